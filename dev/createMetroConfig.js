@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Returns the Metro configuration of the dev entry in `entryDirectory`. */
+module.exports = function createMetroConfig(entryDirectory) {
+  const config = getDefaultConfig(entryDirectory);
+  config.watchFolders = [path.resolve(entryDirectory, '../..')];
+  config.resolver.sourceExts.push('sql');
+  config.resolver.assetExts.push('wasm');
+  return config;
+};

@@ -1,0 +1,7 @@
+const createAppConfig = require('../../app.config');
+
+module.exports = (context) => ({
+  ...createAppConfig(context),
+  platforms: ['web'],
+  web: { favicon: '../../assets/favicon.png' },
+});
