@@ -30,3 +30,53 @@ CREATE TABLE `profile` (
 	`is_onboarded` integer NOT NULL,
 	`pending_edits` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `best_efforts` (
+	`run_id` text NOT NULL,
+	`distance` text NOT NULL,
+	`duration_sec` real NOT NULL,
+	`is_average_pace` integer NOT NULL,
+	`start` integer NOT NULL,
+	PRIMARY KEY(`run_id`, `distance`),
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `best_efforts_ranking` ON `best_efforts` (`distance`,`duration_sec`,`start`);--> statement-breakpoint
+CREATE TABLE `health_import` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`access` text DEFAULT 'notAsked' NOT NULL,
+	`cursor` text,
+	`last_import_at` integer,
+	`last_error` text
+);
+--> statement-breakpoint
+CREATE TABLE `run_recordings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`external_id` text,
+	`run_id` text,
+	`start` integer NOT NULL,
+	`elapsed_sec` integer NOT NULL,
+	`content` text,
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `run_recordings_external_id_unique` ON `run_recordings` (`external_id`);--> statement-breakpoint
+CREATE INDEX `run_recordings_run_id` ON `run_recordings` (`run_id`);--> statement-breakpoint
+CREATE INDEX `run_recordings_start` ON `run_recordings` (`start`);--> statement-breakpoint
+CREATE TABLE `runs` (
+	`id` text PRIMARY KEY DEFAULT (lower(hex(randomblob(16)))) NOT NULL,
+	`source` text NOT NULL,
+	`start` integer NOT NULL,
+	`utc_offset_min` integer NOT NULL,
+	`date` text NOT NULL,
+	`distance_km` real NOT NULL,
+	`duration_sec` integer NOT NULL,
+	`elapsed_sec` integer NOT NULL,
+	`avg_hr` integer,
+	`is_estimate` integer NOT NULL,
+	`recording_id` integer NOT NULL,
+	`is_excluded_from_bests` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `runs_date_start` ON `runs` (`date`,`start`);--> statement-breakpoint
+CREATE INDEX `runs_source` ON `runs` (`source`);
