@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { SecureStorage } from '@/types/secureStorage';
+
+// The database is kept out of backups, so a token must not move to another phone without it.
+const OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export function createSecureStorage(): SecureStorage {
+  return {
+    getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+    deleteItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  };
+}

@@ -1,0 +1,16 @@
+import { parseDecimal } from '../input/parseDecimal';
+
+export const MIN_WEIGHT_KG = 30;
+export const MAX_WEIGHT_KG = 200;
+
+export type WeightError = 'empty' | 'notNumber' | 'outOfRange';
+export type ParsedWeight = { weightKg: number; error: null } | { error: WeightError };
+
+/** Parses a typed body weight such as `70,5` or `70 kg`, rounded to 0.1 kg. */
+export function parseWeightKg(text: string): ParsedWeight {
+  if (text.trim() === '') return { error: 'empty' };
+  const weightKg = parseDecimal(text.replace(/kg\s*$/i, ''));
+  if (weightKg === null) return { error: 'notNumber' };
+  if (weightKg < MIN_WEIGHT_KG || weightKg > MAX_WEIGHT_KG) return { error: 'outOfRange' };
+  return { weightKg: Math.round(weightKg * 10) / 10, error: null };
+}

@@ -1,0 +1,46 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Entitlement, EntitlementSource, Purchase } from './types';
+
+export const TRIAL_DAY_COUNT = 7;
+const OFFLINE_GRACE_MS = 72 * millisecondsInHour;
+
+export type Subscription =
+  | { status: 'free' | 'lapsed' }
+  | {
+      /** `grace` is past `expiresAt`, with no word from the server on a renewal. */
+      status: 'active' | 'grace';
+      source: EntitlementSource;
+      expiresAt: number;
+      graceEndsAt: number;
+    };
+
+function evaluateTerm(source: EntitlementSource, expiresAt: number, now: number): Subscription {
+  const graceEndsAt = expiresAt + OFFLINE_GRACE_MS;
+  if (now >= graceEndsAt) return { status: 'lapsed' };
+  return { status: now < expiresAt ? 'active' : 'grace', source, expiresAt, graceEndsAt };
+}
+
+/**
+ * The server reports the free tier from `expiresAt` on, so a cached Pro tier past that instant
+ * means that it has not been reached since. A purchase counts until the server has judged it.
+ */
+export function computeSubscription(
+  entitlement: Entitlement,
+  unreportedPurchase: Purchase | null,
+  trustedNow: number,
+): Subscription {
+  const { tier, source, expiresAt } = entitlement;
+  const confirmedExpiresAt = tier === 'pro' ? expiresAt : null;
+  if (unreportedPurchase && unreportedPurchase.expiresAt > (confirmedExpiresAt ?? 0)) {
+    return evaluateTerm(unreportedPurchase.period, unreportedPurchase.expiresAt, trustedNow);
+  }
+  if (source !== null && confirmedExpiresAt !== null) {
+    return evaluateTerm(source, confirmedExpiresAt, trustedNow);
+  }
+  return { status: expiresAt === null ? 'free' : 'lapsed' };
+}
+
+export function grantsPro({ status }: Subscription): boolean {
+  return status === 'active' || status === 'grace';
+}

@@ -1,0 +1,39 @@
+import type { welcome as en } from '../en/welcome';
+
+export const welcome: typeof en = {
+  appName: 'Pacelight',
+  headline: 'Hayatına ayak uyduran yarış planı.',
+  subline: 'Bugün ne koşacağını ve nedenini bil. Koşuların ve sağlık verilerin telefonunda kalır.',
+  continueWithEmail: 'E-posta ile devam et',
+  signedOut: 'Yeniden giriş yapman gerekiyor. Koşuların ve planın bu telefonda duruyor.',
+  email: {
+    title: 'E-posta adresin ne?',
+    body: 'Sana {{digitCount}} haneli bir kod göndereceğiz. Şifre yok; ilk kez geliyorsan da geri dönüyorsan da adımlar aynı.',
+    label: 'E-posta',
+    placeholder: 'sen@example.com',
+    submit: 'Kodu gönder',
+  },
+  code: {
+    title: 'Gelen kutuna bak',
+    body: '{{email}} adresine bir kod gönderdik. {{minuteCount}} dakika geçerli.',
+    label: '{{digitCount}} haneli kod',
+    submit: 'Giriş yap',
+    resend: 'Yeni kod gönder',
+    resendIn: 'Yeni kod için {{time}}',
+    resent: 'Yeni kodun yolda.',
+    spamHint: 'Gelmedi mi? İstenmeyen klasörüne de bak.',
+  },
+  errors: {
+    emailEmpty: 'E-posta adresini yaz.',
+    emailTooLong: 'Bu, bir e-posta adresi için fazla uzun.',
+    emailInvalid: 'Bu bir e-posta adresine benzemiyor. sen@example.com gibi yaz.',
+    codeLength: 'Kod {{digitCount}} haneli olmalı.',
+    wrongCode: 'Kod doğru değil. Son gelen e-postaya bakıp yeniden dene.',
+    expiredCode: 'Bu kodun süresi dolmuş. Yeni bir kod iste.',
+    lockedCode: 'Bu kod için çok fazla yanlış deneme oldu. Yeni bir kod iste.',
+    rateLimited: 'Çok fazla deneme oldu. {{duration}} sonra yeniden dene.',
+    mailUnavailable: 'E-postayı şu an gönderemedik. Birazdan yeniden dene.',
+    unreachable: 'Giriş yapmak için internete bağlan, sonra yeniden dene.',
+    unexpected: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden dene.',
+  },
+};

@@ -1,0 +1,9 @@
+import { getEntitlement, upsertEntitlement } from '@/db/profileQueries';
+import { advanceTimeAnchor } from '@/domain/entitlement/trustedTime';
+
+import type { AccountServices } from '../appServices';
+
+/** Stores the time that has passed, so that setting the device clock back cannot return it. */
+export function recordElapsedTime({ db, clock }: Pick<AccountServices, 'db' | 'clock'>): void {
+  upsertEntitlement(db, advanceTimeAnchor(getEntitlement(db), clock.now()));
+}
