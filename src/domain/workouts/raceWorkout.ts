@@ -1,0 +1,51 @@
+import type { RaceDistance } from '../plan/race';
+import { createSingleBlock, RACE_PACE_ZONE } from './blocks';
+import { RUN_WALK_WEEK_COUNT } from './runWalkWorkouts';
+import type { WorkoutReasonKey } from './textKeys';
+import type { Workout, WorkoutRequest, WorkoutStep } from './types';
+
+const RACE_REASONS: Record<RaceDistance, WorkoutReasonKey> = {
+  '5k': 'race5k',
+  '10k': 'race10k',
+  half: 'raceHalf',
+  marathon: 'raceMarathon',
+};
+
+export function createRaceWorkout(request: WorkoutRequest): Workout {
+  const { targetKm, runWalk, raceDistance } = request;
+  const name = { key: 'race' } as const;
+  if (
+    runWalk === 'longRuns' ||
+    (runWalk === 'beginner' && request.weekNumber <= RUN_WALK_WEEK_COUNT)
+  ) {
+    const step: WorkoutStep = {
+      kind: 'runWalk',
+      distanceKm: targetKm,
+      zone: 2,
+      isRacePace: request.daysToRace === 0,
+    };
+    return {
+      name,
+      paceZone: 2,
+      reason: { key: 'raceRunWalk' },
+      blocks: [{ repeatCount: 1, steps: [step] }],
+    };
+  }
+  if (request.daysToRace > 0) {
+    return {
+      name,
+      paceZone: 4,
+      reason: { key: 'raceTuneUp' },
+      blocks: [createSingleBlock('run', targetKm, 4)],
+    };
+  }
+  const zone = RACE_PACE_ZONE[raceDistance];
+  return {
+    name,
+    paceZone: zone,
+    reason: { key: RACE_REASONS[raceDistance] },
+    blocks: [
+      { repeatCount: 1, steps: [{ kind: 'run', distanceKm: targetKm, zone, isRacePace: true }] },
+    ],
+  };
+}

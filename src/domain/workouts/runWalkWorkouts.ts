@@ -1,0 +1,98 @@
+import { createSingleBlock, getCyclicItem, METERS_PER_KM, subtractKm } from './blocks';
+import type { WorkoutReasonKey } from './textKeys';
+import type { Workout, WorkoutBlock, WorkoutRequest } from './types';
+
+interface RunWalkCycle {
+  runSec: number;
+  walkSec: number;
+}
+
+/** The cycle of long runs and of the race for a runner who chose run-walk. */
+export const LONG_RUN_WALK_CYCLE: RunWalkCycle = { runSec: 240, walkSec: 60 };
+export const WALK_PACE_SEC_PER_KM = 660;
+
+const FIRST_CYCLE: RunWalkCycle = { runSec: 60, walkSec: 90 };
+
+/** A beginner's cycle in each week. Weeks 4 and 8 are step-back weeks, and repeat the week before. */
+const WEEKLY_CYCLES: readonly RunWalkCycle[] = [
+  FIRST_CYCLE,
+  { runSec: 90, walkSec: 90 },
+  { runSec: 120, walkSec: 90 },
+  { runSec: 120, walkSec: 90 },
+  { runSec: 180, walkSec: 90 },
+  { runSec: 240, walkSec: 60 },
+  { runSec: 360, walkSec: 60 },
+  { runSec: 360, walkSec: 60 },
+  { runSec: 600, walkSec: 60 },
+];
+
+/** The number of weeks after which a beginner runs continuously. */
+export const RUN_WALK_WEEK_COUNT = WEEKLY_CYCLES.length;
+
+/** Converts minutes to distance. It is never shown as a pace. */
+const BEGINNER_PACE_SEC_PER_KM = 450;
+const WARM_UP_SEC = 300;
+const MAX_WARM_UP_SHARE = 0.15;
+const WARM_UP_INCREMENT_SEC = 60;
+
+const GENERAL_REASONS = ['runWalkSlow', 'runWalkBreaks', 'runWalkHabit'] as const;
+
+export function createBeginnerWorkout(request: WorkoutRequest): Workout {
+  const cycle = WEEKLY_CYCLES[request.weekNumber - 1] ?? FIRST_CYCLE;
+  const blocks = createTimedBlocks(request.targetKm, cycle);
+  return {
+    name: { key: 'runWalk', params: { runSec: cycle.runSec, walkSec: cycle.walkSec } },
+    paceZone: 2,
+    reason: { key: selectReasonKey(request), params: { runSec: cycle.runSec } },
+    blocks: blocks ?? [createSingleBlock('walk', request.targetKm, 1)],
+  };
+}
+
+/**
+ * The times are the prescription. The distances are estimates, scaled so that they add up to
+ * `targetKm`. Returns null when `targetKm` is too short for one cycle.
+ */
+function createTimedBlocks(targetKm: number, cycle: RunWalkCycle): WorkoutBlock[] | null {
+  const maxWarmUpSec = Math.min(WARM_UP_SEC, targetKm * MAX_WARM_UP_SHARE * WALK_PACE_SEC_PER_KM);
+  const warmUpSec = Math.ceil(maxWarmUpSec / WARM_UP_INCREMENT_SEC) * WARM_UP_INCREMENT_SEC;
+  const warmUpKm = floorToMeter(maxWarmUpSec / WALK_PACE_SEC_PER_KM);
+  const nominalRunKm = cycle.runSec / BEGINNER_PACE_SEC_PER_KM;
+  const nominalWalkKm = cycle.walkSec / WALK_PACE_SEC_PER_KM;
+  const cycleCount = (targetKm - 2 * warmUpKm) / (nominalRunKm + nominalWalkKm);
+  const repeatCount = Math.round(cycleCount);
+  if (repeatCount === 0) return null;
+
+  const runKm = floorToMeter((nominalRunKm * cycleCount) / repeatCount);
+  const walkKm = floorToMeter((nominalWalkKm * cycleCount) / repeatCount);
+  const coolDownKm = subtractKm(targetKm, warmUpKm + repeatCount * (runKm + walkKm));
+  return [
+    {
+      repeatCount: 1,
+      steps: [{ kind: 'walk', distanceKm: warmUpKm, zone: 1, durationSec: warmUpSec }],
+    },
+    {
+      repeatCount,
+      steps: [
+        { kind: 'run', distanceKm: runKm, zone: 2, durationSec: cycle.runSec },
+        { kind: 'walk', distanceKm: walkKm, zone: 1, durationSec: cycle.walkSec },
+      ],
+    },
+    {
+      repeatCount: 1,
+      steps: [{ kind: 'walk', distanceKm: coolDownKm, zone: 1, durationSec: warmUpSec }],
+    },
+  ];
+}
+
+function floorToMeter(distanceKm: number): number {
+  return Math.floor(distanceKm * METERS_PER_KM) / METERS_PER_KM;
+}
+
+function selectReasonKey({ type, typeIndex, weekNumber }: WorkoutRequest): WorkoutReasonKey {
+  if (type === 'long') return 'runWalkLong';
+  if (typeIndex > 0) return getCyclicItem(GENERAL_REASONS, weekNumber + typeIndex);
+  if (weekNumber <= 1) return 'runWalkFirst';
+  const isRepeatedCycle =
+    WEEKLY_CYCLES[weekNumber - 1]?.runSec === WEEKLY_CYCLES[weekNumber - 2]?.runSec;
+  return isRepeatedCycle ? 'runWalkRepeat' : 'runWalkProgress';
+}
