@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StackHeaderProps {
+  title?: string;
+  leading?: 'back' | 'close' | 'none';
+  /** Defaults to going back. */
+  onLeadingPress?: () => void;
+  action?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  leading = 'back',
+  onLeadingPress,
+  action,
+}: StackHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'back' ? ChevronLeft : X}
+            label={t(`common.${leading}`)}
+            onPress={onLeadingPress ?? (() => navigation.goBack())}
+          />
+        )}
+      </View>
+      {title !== undefined && (
+        <AppText
+          variant="heading"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  trailingSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

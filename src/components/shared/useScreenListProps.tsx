@@ -1,0 +1,50 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+
+export interface RefreshProps {
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+type ScreenListProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps' | 'indicatorStyle'
+>;
+
+/** Returns the height that the tab bar or the home indicator covers at the foot of the screen. */
+export function useBottomInset(): number {
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  return tabBarHeight ?? insets.bottom;
+}
+
+/** Returns the props that a screen's scroll view or list needs to line up with the other screens. */
+export function useScreenListProps({
+  onRefresh,
+  isRefreshing = false,
+}: RefreshProps = {}): ScreenListProps {
+  const bottomInset = useBottomInset();
+  return {
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.xs,
+      paddingBottom: bottomInset + spacing.lg,
+    },
+    keyboardShouldPersistTaps: 'handled',
+    indicatorStyle: 'white',
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.raised}
+      />
+    ),
+  };
+}
