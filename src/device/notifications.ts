@@ -1,0 +1,63 @@
+import * as Notifications from 'expo-notifications';
+
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationService,
+} from '@/types/notifications';
+
+const CHANNEL_ID = 'morning-reminder';
+
+export function createNotificationService(): NotificationService {
+  // Updates run in order, so that an earlier one cannot schedule after a later one has cancelled.
+  let lastUpdate = Promise.resolve();
+  const enqueueUpdate = (update: () => Promise<void>): Promise<void> => {
+    lastUpdate = lastUpdate.then(update, update);
+    return lastUpdate;
+  };
+
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission(channelName) {
+      // Android 13 and later show the prompt only after a channel exists.
+      await upsertChannel(channelName);
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    replaceScheduled: (notifications, channelName) =>
+      enqueueUpdate(async () => {
+        await upsertChannel(channelName);
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        for (const notification of notifications) await scheduleNotification(notification);
+      }),
+
+    cancelScheduled: () => enqueueUpdate(Notifications.cancelAllScheduledNotificationsAsync),
+  };
+}
+
+async function scheduleNotification(notification: LocalNotification): Promise<void> {
+  const { id, triggerAtMs, title, body } = notification;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: triggerAtMs,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+/** The library ignores this call on iOS, which has no channels. */
+async function upsertChannel(name: string): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}

@@ -1,0 +1,51 @@
+import type { MetricAssessment } from './assessMetric';
+import type { ReadinessAssessment } from './computeReadiness';
+
+export type BadgeState =
+  | { kind: 'go' }
+  | { kind: 'restingHrHigh'; riseBpm: number }
+  | { kind: 'hrvLow'; dropPct: number }
+  /** The morning's reading gave `easy`, and the device has since replaced it with a normal one. */
+  | { kind: 'revised' }
+  | { kind: 'recovering' }
+  | { kind: 'noReading' }
+  | { kind: 'notEnoughData'; nightCount: number }
+  | { kind: 'notConnected' };
+
+export interface BadgeContext {
+  /** True during a sore niggle or an illness. */
+  isRecovering: boolean;
+  isHealthConnected: boolean;
+}
+
+/** Selects what the badge says, with the main reason. Shared by every surface that shows it. */
+export function getBadgeState(assessment: ReadinessAssessment, context: BadgeContext): BadgeState {
+  if (context.isRecovering) return { kind: 'recovering' };
+  if (assessment.readiness === 'go') return { kind: 'go' };
+  if (assessment.readiness === 'easy') return getEasyState(assessment);
+  if (!context.isHealthConnected) return { kind: 'notConnected' };
+  return getUnknownState([assessment.restingHr, assessment.hrv]);
+}
+
+/** Returns last night's rounded distance from the mean, in bpm or, for HRV, in percent. */
+export function getDeviation({ metric, lastNightValue, baseline }: MetricAssessment): number {
+  if (lastNightValue === null || baseline === null) return 0;
+  const difference = Math.abs(lastNightValue - baseline.mean);
+  return Math.round(metric === 'restingHr' ? difference : (100 * difference) / baseline.mean);
+}
+
+function getEasyState({ restingHr, hrv }: ReadinessAssessment): BadgeState {
+  if (restingHr.isOutOfRange) return { kind: 'restingHrHigh', riseBpm: getDeviation(restingHr) };
+  if (hrv.isOutOfRange) return { kind: 'hrvLow', dropPct: getDeviation(hrv) };
+  return { kind: 'revised' };
+}
+
+/** A missing reading is the reason only when a reading would have been enough for an assessment. */
+function getUnknownState(metrics: MetricAssessment[]): BadgeState {
+  const measured = metrics.filter(({ lastNightValue }) => lastNightValue !== null);
+  if (measured.length === 0 && metrics.some(({ baseline }) => baseline)) {
+    return { kind: 'noReading' };
+  }
+  const nightCounts = (measured.length > 0 ? measured : metrics).map((m) => m.nightCount);
+  return { kind: 'notEnoughData', nightCount: Math.max(...nightCounts) };
+}

@@ -1,0 +1,44 @@
+import { listDayChecks, upsertNight, upsertReadiness } from '@/db/dayCheckQueries';
+import { getBaselineStartDate } from '@/domain/readiness/assessMetric';
+import { buildNights, toNight } from '@/domain/readiness/buildNights';
+import { computeReadiness } from '@/domain/readiness/computeReadiness';
+import { listImportWindows } from '@/domain/readiness/importWindow';
+import type { Night } from '@/domain/readiness/types';
+
+import type { AccountServices } from '../appServices';
+import { getToday } from '../clock';
+import { applyPlanInput } from '../plan/applyPlanInput';
+
+/**
+ * Imports the nights that today's readiness depends on, then stores that readiness and reshapes
+ * the plan in one transaction. Earlier days keep the readiness that the runner was shown.
+ * Rejects, having written nothing, when the health store fails.
+ */
+export async function importNights(services: AccountServices): Promise<void> {
+  const { db, clock, health } = services;
+  if ((await health.getAccess()) !== 'granted') return;
+
+  const today = getToday(clock);
+  const timeZone = clock.getTimeZone();
+  const startDate = getBaselineStartDate(today);
+  const storedNights = listDayChecks(db, startDate, today);
+  const nights: Night[] = [];
+  for (const { dates, range } of listImportWindows(storedNights, today, timeZone)) {
+    const samples = await health.readNightSamples(range);
+    nights.push(...buildNights({ samples, dates, timeZone, storedNights }));
+  }
+
+  const changedNights = nights.filter((night) => hasChanged(night, storedNights));
+  if (changedNights.length === 0) return;
+
+  applyPlanInput(services, (tx) => {
+    changedNights.forEach((night) => upsertNight(tx, night));
+    const { readiness } = computeReadiness(listDayChecks(tx, startDate, today), today);
+    upsertReadiness(tx, today, readiness);
+  });
+}
+
+function hasChanged(night: Night, storedNights: readonly Night[]): boolean {
+  const stored = storedNights.find(({ date }) => date === night.date);
+  return JSON.stringify(night) !== JSON.stringify(toNight(night.date, stored));
+}
