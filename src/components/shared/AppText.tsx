@@ -52,7 +52,7 @@ export function AppText({
 function UpperCaseText({ children }: { children: ReactNode }): ReactNode {
   const formatter = useFormatter();
   return Children.map(children, (child) =>
-    typeof child === 'string' ? formatter.upperCase(child) : child,
+    typeof child === 'string' ? formatter.toUpperCase(child) : child,
   );
 }
 
