@@ -1,7 +1,7 @@
 /** The "P" mark in a square view box: a running track with the runner's light inside. */
 export const brandMark = {
   viewBoxSize: 48,
-  path: 'M14 42V18a11 11 0 1 1 11 11h-2',
+  path: 'M13.5 42V17a11.5 11.5 0 1 1 11.5 11.5h-2.5',
   strokeWidth: 5,
-  dot: { cx: 25, cy: 18, r: 3.4 },
+  dot: { cx: 25, cy: 17, r: 3.4 },
 } as const;
