@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   type LocalDate,
 } from '../calendar/localDate';
+import { computeMedian } from '../math/statistics';
 import type { RaceResult } from '../plan/race';
 import type { RunSummary } from '../runs/types';
 import { computeOxygenCost, computeVdot } from './danielsGilbert';
@@ -112,10 +113,4 @@ function computeMeanWeeklyKm(runs: readonly FitnessRun[], today: LocalDate): num
     0,
   );
   return (totalKm * DAYS_PER_WEEK) / WEEKLY_KM_WINDOW_DAYS;
-}
-
-function computeMedian(values: readonly number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  const middle = (sorted.length - 1) / 2;
-  return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
 }

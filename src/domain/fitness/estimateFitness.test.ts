@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+
+import { addLocalDays } from '../calendar/localDate';
+import type { RaceResult } from '../plan/race';
+import { estimateFitness, type FitnessRun } from './estimateFitness';
+
+const today = '2027-03-01';
+
+function createRun(daysAgo: number, overrides: Partial<FitnessRun> = {}): FitnessRun {
+  return {
+    date: addLocalDays(today, -daysAgo),
+    distanceKm: 10,
+    durationSec: 3600,
+    isEstimate: false,
+    ...overrides,
+  };
+}
+
+function createRuns(lastDaysAgo = 0) {
+  return Array.from({ length: 14 }, (_, index) => createRun(lastDaysAgo + index * 2));
+}
+
+function createResult(daysAgo: number, durationSec = 1200) {
+  return { date: addLocalDays(today, -daysAgo), distanceKm: 5, durationSec };
+}
+
+function estimate(runs: FitnessRun[], raceResults: RaceResult[] = []) {
+  return estimateFitness({ runs, raceResults, today });
+}
+
+describe('estimateFitness', () => {
+  it.each([
+    ['no runs', []],
+    ['two runs', [createRun(1), createRun(3)]],
+    ['only estimates', createRuns().map((run) => ({ ...run, isEstimate: true }))],
+    ['only impossible paces', createRuns().map((run) => ({ ...run, durationSec: 24 }))],
+    ['only walks', createRuns().map((run) => ({ ...run, durationSec: 8000 }))],
+    ['only runs older than 12 weeks', createRuns(85)],
+  ])('returns null with %s', (_, runs) => {
+    expect(estimate(runs)).toBeNull();
+  });
+
+  it('derives fitness from the habitual pace', () => {
+    expect(estimate(createRuns())).toEqual({
+      vdot: expect.closeTo(38.7, 1),
+      source: 'runs',
+      habitualPaceSecPerKm: 360,
+      weeklyKm: 35,
+    });
+  });
+
+  it('ignores one unusually fast run', () => {
+    expect(estimate([...createRuns(), createRun(1, { durationSec: 2400 })])?.vdot).toBeCloseTo(
+      38.7,
+      1,
+    );
+  });
+
+  it('rises when a second fast run agrees', () => {
+    const fastRuns = [createRun(1, { durationSec: 2400 }), createRun(5, { durationSec: 2700 })];
+    expect(estimate([...createRuns(), ...fastRuns])?.vdot).toBeCloseTo(45.3, 1);
+  });
+
+  it('prefers a recent race result to training runs', () => {
+    expect(estimate(createRuns(), [createResult(10)])).toMatchObject({
+      vdot: expect.closeTo(49.81, 2),
+      source: 'raceResult',
+    });
+  });
+
+  it('takes the latest of several results', () => {
+    expect(
+      estimate([], [createResult(40), createResult(3, 1620), createResult(20)])?.vdot,
+    ).toBeCloseTo(34.96, 2);
+  });
+
+  it('fades an old result towards the training runs', () => {
+    expect(estimate(createRuns(), [createResult(300)])).toMatchObject({
+      vdot: expect.closeTo(41, 1),
+      source: 'runs',
+    });
+  });
+
+  it.each([
+    [7, 0.994],
+    [14, 0.973],
+    [28, 0.931],
+    [42, 0.889],
+    [75, 0.8],
+  ])('multiplies fitness after %i days without running by %f', (dayCount, factor) => {
+    expect(
+      Number(estimate(createRuns(dayCount))?.vdot) / Number(estimate(createRuns())?.vdot),
+    ).toBeCloseTo(factor, 3);
+  });
+
+  it('does not restore fitness with the first run after a break', () => {
+    expect(estimate([...createRuns(28), createRun(0)])?.vdot).toBeCloseTo(36.1, 1);
+  });
+});
