@@ -12,6 +12,91 @@ CREATE TABLE `day_checks` (
 	`readiness` text DEFAULT 'unknown' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `kept_rest_days` (
+	`date` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `plan_changes` (
+	`race_id` text NOT NULL,
+	`made_on` text NOT NULL,
+	`diff` text NOT NULL,
+	PRIMARY KEY(`race_id`, `made_on`),
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `plan_edits` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`race_id` text NOT NULL,
+	`made_on` text NOT NULL,
+	`details` text NOT NULL,
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `plan_edits_id_unique` ON `plan_edits` (`id`);--> statement-breakpoint
+CREATE INDEX `plan_edits_race` ON `plan_edits` (`race_id`);--> statement-breakpoint
+CREATE TABLE `race_snapshots` (
+	`race_id` text PRIMARY KEY NOT NULL,
+	`made_on` text NOT NULL,
+	`snapshot` text NOT NULL,
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `races` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`distance` text NOT NULL,
+	`date` text NOT NULL,
+	`goal_time_sec` integer,
+	`base` text NOT NULL,
+	`run_days` text NOT NULL,
+	`long_run_day` integer NOT NULL,
+	`weekly_max_km` real,
+	`recent_result` text,
+	`is_run_walk` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`start_date` text NOT NULL,
+	`plan_computed_on` text NOT NULL,
+	`is_archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `saved_plans` (
+	`race_id` text PRIMARY KEY NOT NULL,
+	`plan` text NOT NULL,
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`race_id` text NOT NULL,
+	`date` text NOT NULL,
+	`week_number` integer NOT NULL,
+	`type` text NOT NULL,
+	`target_km` real NOT NULL,
+	`workout` text NOT NULL,
+	`fuel_practice` integer NOT NULL,
+	`status` text NOT NULL,
+	`run_ids` text NOT NULL,
+	`original` text,
+	`change_reason` text,
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_race_date` ON `sessions` (`race_id`,`date`);--> statement-breakpoint
+CREATE TABLE `training_weeks` (
+	`race_id` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`number` integer NOT NULL,
+	`phase` text NOT NULL,
+	`is_step_back` integer NOT NULL,
+	`planned_km` real NOT NULL,
+	`long_run_km` real NOT NULL,
+	`change_reason` text,
+	PRIMARY KEY(`race_id`, `start_date`),
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`tier` text NOT NULL,
@@ -60,7 +145,7 @@ CREATE TABLE `run_recordings` (
 	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `run_recordings_external_id_unique` ON `run_recordings` (`external_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `run_recordings_externalId_unique` ON `run_recordings` (`external_id`);--> statement-breakpoint
 CREATE INDEX `run_recordings_run_id` ON `run_recordings` (`run_id`);--> statement-breakpoint
 CREATE INDEX `run_recordings_start` ON `run_recordings` (`start`);--> statement-breakpoint
 CREATE TABLE `runs` (
