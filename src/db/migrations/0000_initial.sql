@@ -116,6 +116,12 @@ CREATE TABLE `profile` (
 	`pending_edits` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `reminder_preference` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_enabled` integer NOT NULL,
+	`minute_of_day` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `best_efforts` (
 	`run_id` text NOT NULL,
 	`distance` text NOT NULL,
