@@ -1,0 +1,47 @@
+import { getInstantInZone, getUtcOffsetMin } from '../calendar/timeZone';
+import { computeAveragePaceEfforts } from './bestEfforts';
+import { MS_PER_SECOND } from './elapsedTime';
+import type { CurrentTime, ManualRun } from './parseManualRun';
+import type { AnalyzedRecording } from './types';
+
+const NOON_MINUTE_OF_DAY = 12 * 60;
+
+export interface ManualRunOptions {
+  /** "I did it" saved unchanged. */
+  isEstimate?: boolean;
+  /** The runner confirmed that this is not the similar run of the same date. */
+  isSeparateRun?: boolean;
+}
+
+export function analyzeManualRun(
+  { startMinute, ...run }: ManualRun,
+  { now, timeZone }: CurrentTime,
+  { isEstimate = false, isSeparateRun = false }: ManualRunOptions,
+): AnalyzedRecording {
+  const toInstant = (minuteOfDay: number): number =>
+    getInstantInZone(run.date, minuteOfDay, timeZone);
+  // With no time given, the run starts at noon, or earlier where it would end after `now`.
+  const defaultStart = Math.min(
+    toInstant(NOON_MINUTE_OF_DAY),
+    now - run.durationSec * MS_PER_SECOND,
+  );
+  const start =
+    startMinute === null ? Math.max(toInstant(0), defaultStart) : toInstant(startMinute);
+  return {
+    totals: {
+      ...run,
+      source: 'manual',
+      start,
+      utcOffsetMin: getUtcOffsetMin(start, timeZone),
+      elapsedSec: run.durationSec,
+      isEstimate,
+    },
+    detail: {
+      cadence: null,
+      analysis: null,
+      bestEfforts: isEstimate ? [] : computeAveragePaceEfforts(run.distanceKm, run.durationSec),
+    },
+    hasStartTime: startMinute !== null,
+    isSeparateRun,
+  };
+}

@@ -1,0 +1,13 @@
+import type { RunSummary } from './types';
+
+export const MS_PER_SECOND = 1000;
+
+export type TimeSpan = Pick<RunSummary, 'start' | 'elapsedSec'>;
+
+export function getEndMs({ start, elapsedSec }: TimeSpan): number {
+  return start + elapsedSec * MS_PER_SECOND;
+}
+
+export function toElapsedSec(startMs: number, instantMs: number): number {
+  return (instantMs - startMs) / MS_PER_SECOND;
+}
