@@ -23,8 +23,7 @@ export function getBadgeState(assessment: ReadinessAssessment, context: BadgeCon
   if (context.isRecovering) return { kind: 'recovering' };
   if (assessment.readiness === 'go') return { kind: 'go' };
   if (assessment.readiness === 'easy') return getEasyState(assessment);
-  if (!context.isHealthConnected) return { kind: 'notConnected' };
-  return getUnknownState([assessment.restingHr, assessment.hrv]);
+  return getUnknownState([assessment.restingHr, assessment.hrv], context);
 }
 
 /** Returns last night's rounded distance from the mean, in bpm or, for HRV, in percent. */
@@ -41,10 +40,11 @@ function getEasyState({ restingHr, hrv }: ReadinessAssessment): BadgeState {
 }
 
 /** A missing reading is the reason only when a reading would have been enough for an assessment. */
-function getUnknownState(metrics: MetricAssessment[]): BadgeState {
+function getUnknownState(metrics: MetricAssessment[], context: BadgeContext): BadgeState {
   const measured = metrics.filter(({ lastNightValue }) => lastNightValue !== null);
-  if (measured.length === 0 && metrics.some(({ baseline }) => baseline)) {
-    return { kind: 'noReading' };
+  if (measured.length === 0) {
+    if (!context.isHealthConnected) return { kind: 'notConnected' };
+    if (metrics.some(({ baseline }) => baseline)) return { kind: 'noReading' };
   }
   const nightCounts = (measured.length > 0 ? measured : metrics).map((m) => m.nightCount);
   return { kind: 'notEnoughData', nightCount: Math.max(...nightCounts) };

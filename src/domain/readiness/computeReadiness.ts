@@ -57,7 +57,7 @@ export function computeReadiness(
   };
 }
 
-export function isMetricUsable({ lastNightValue, baseline }: MetricAssessment): boolean {
+function isMetricUsable({ lastNightValue, baseline }: MetricAssessment): boolean {
   return lastNightValue !== null && baseline !== null;
 }
 

@@ -1,4 +1,5 @@
 import { listDayChecks, upsertNight, upsertReadiness } from '@/db/dayCheckQueries';
+import { readHealthImportState } from '@/db/healthImportQueries';
 import { getBaselineStartDate } from '@/domain/readiness/assessMetric';
 import { buildNights, toNight } from '@/domain/readiness/buildNights';
 import { computeReadiness } from '@/domain/readiness/computeReadiness';
@@ -12,11 +13,14 @@ import { applyPlanInput } from '../plan/applyPlanInput';
 /**
  * Imports the nights that today's readiness depends on, then stores that readiness and reshapes
  * the plan in one transaction. Earlier days keep the readiness that the runner was shown.
- * Rejects, having written nothing, when the health store fails.
+ * Runs after `importRuns`, which records the health access. Rejects, having written nothing,
+ * when the health store fails.
  */
 export async function importNights(services: AccountServices): Promise<void> {
   const { db, clock, health } = services;
-  if ((await health.getAccess()) !== 'granted') return;
+  // `denied` refers to workouts, and Health Connect can still grant the night's types.
+  const { access } = readHealthImportState(db);
+  if (access === 'notAsked' || access === 'unavailable') return;
 
   const today = getToday(clock);
   const timeZone = clock.getTimeZone();

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { spacing } from '@/constants/theme';
+
+interface MetricHeaderProps extends PropsWithChildren {
+  title: string;
+  value: string;
+}
+
+/** `children` sit at the trailing edge, and wrap below the value with large text. */
+export function MetricHeader({ title, value, children }: MetricHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText variant="caption" role="heading">
+          {title}
+        </AppText>
+        <AppText variant="subtitle">{value}</AppText>
+      </View>
+      <View style={styles.text}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,14 @@
+import type { reminder as en } from '../en/reminder';
+
+export const reminder: typeof en = {
+  section: 'Bildirimler',
+  title: 'Sabah hatırlatması',
+  subtitle: 'Günün koşusu ve nedeni, uygulamayı açmadan',
+  time: 'Hatırlatma saati',
+  hour: 'Saat',
+  minute: 'Dakika',
+  denied: 'Pacelight bildirimleri kapalı. Hatırlatma almak için Ayarlar’dan izin ver.',
+  scheduleFailed: 'Sabah hatırlatman kurulamadı. Ayarlar’dan kapatıp yeniden aç.',
+  runTitle: 'Bugün: {{name}} · {{amount}}',
+  restTitle: 'Bugün: {{name}}',
+};
