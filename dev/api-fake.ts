@@ -66,7 +66,9 @@ function normalizeEmail(email: string): string {
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('Request aborted')));
+    const rejectRequest = () => reject(new Error('Request aborted'));
+    if (signal.aborted) rejectRequest();
+    signal.addEventListener('abort', rejectRequest);
   });
 }
 

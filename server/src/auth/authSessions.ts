@@ -1,0 +1,73 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database, QueryExecutor } from '../db/database';
+import { authSessions, entitlements, users } from '../db/schema';
+import type { AccountRows } from '../me/accounts';
+import { addSeconds, DAY_SEC } from '../time';
+
+const TOKEN_BYTE_COUNT = 32;
+const TOKEN_LIFETIME_SEC = 180 * DAY_SEC;
+const TOKEN_RENEWAL_INTERVAL_SEC = DAY_SEC;
+
+export interface AuthSession extends AccountRows {
+  tokenHash: string;
+  expiresAt: Date;
+}
+
+export type AuthSessionLookup = (token: string) => Promise<AuthSession | undefined>;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function createAuthSession(
+  db: QueryExecutor,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await db.insert(authSessions).values({
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: addSeconds(now, TOKEN_LIFETIME_SEC),
+  });
+  return token;
+}
+
+/** Runs on every authenticated request, so it is one prepared statement with the account joined. */
+export function prepareAuthSessionLookup(db: Database): AuthSessionLookup {
+  const statement = db
+    .select({
+      tokenHash: authSessions.tokenHash,
+      expiresAt: authSessions.expiresAt,
+      user: users,
+      entitlement: entitlements,
+    })
+    .from(authSessions)
+    .innerJoin(users, eq(users.id, authSessions.userId))
+    .innerJoin(entitlements, eq(entitlements.userId, authSessions.userId))
+    .where(eq(authSessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_auth_session');
+  return async (token) => (await statement.execute({ tokenHash: hashToken(token) }))[0];
+}
+
+/** Slides the expiry forward, with at most one write per renewal interval. */
+export async function renewAuthSession(
+  db: Database,
+  authSession: AuthSession,
+  now: Date,
+): Promise<void> {
+  const expiresAt = addSeconds(now, TOKEN_LIFETIME_SEC);
+  if (expiresAt < addSeconds(authSession.expiresAt, TOKEN_RENEWAL_INTERVAL_SEC)) return;
+  await db
+    .update(authSessions)
+    .set({ expiresAt })
+    .where(eq(authSessions.tokenHash, authSession.tokenHash));
+}
+
+export async function revokeAuthSession(db: Database, { tokenHash }: AuthSession): Promise<void> {
+  await db.delete(authSessions).where(eq(authSessions.tokenHash, tokenHash));
+}

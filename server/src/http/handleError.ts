@@ -1,0 +1,30 @@
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { z } from 'zod';
+
+import type { AppEnvironment } from './environment';
+import { ApiError, RateLimitError, STATUS_BY_ERROR_CODE } from './errors';
+
+export function createValidationError({ issues }: z.ZodError): ApiError {
+  const message = issues
+    .map((issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`)
+    .join('; ');
+  const isEmailInvalid = issues.some((issue) => issue.path[0] === 'email');
+  return new ApiError(isEmailInvalid ? 'invalid_email' : 'invalid_request', message);
+}
+
+function convertToApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+  // Hono's validator throws these for malformed JSON and for another content type.
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError('invalid_request', 'The request body must be valid application/json');
+  }
+  return new ApiError('internal_error', 'Internal server error', { cause: error });
+}
+
+export const handleError: ErrorHandler<AppEnvironment> = (error, context) => {
+  const { code, message, cause } = convertToApiError(error);
+  if (cause) context.var.services.logger.error({ code, error: cause }, 'Request failed');
+  if (error instanceof RateLimitError) context.header('Retry-After', String(error.retryAfterSec));
+  return context.json({ error: { code, message } }, STATUS_BY_ERROR_CODE[code]);
+};

@@ -1,0 +1,22 @@
+import type { RouteHandler } from '@hono/zod-openapi';
+
+import type { AuthenticatedEnvironment } from '../auth/requireAuthSession';
+import { getAccount, serializeAccount, updateUser } from './accounts';
+import type { getAccountRoute, updateUserRoute } from './routes';
+
+export const handleGetAccount: RouteHandler<typeof getAccountRoute, AuthenticatedEnvironment> = (
+  context,
+) => {
+  const { services, authSession } = context.var;
+  return context.json(serializeAccount(authSession, services.clock.now()), 200);
+};
+
+export const handleUpdateUser: RouteHandler<
+  typeof updateUserRoute,
+  AuthenticatedEnvironment
+> = async (context) => {
+  const { db, clock } = context.var.services;
+  const userId = context.var.authSession.user.id;
+  await updateUser(db, userId, context.req.valid('json'));
+  return context.json(serializeAccount(await getAccount(db, userId), clock.now()), 200);
+};
