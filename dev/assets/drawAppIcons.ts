@@ -1,6 +1,7 @@
 // Renders the files in assets/ from the brand mark. Run it with `npx tsx dev/assets/drawAppIcons.ts`.
 import { chromium } from '@playwright/test';
 
+import { getChromiumOptions } from '../chromium';
 import { brandMark } from '@/constants/brandMark';
 import { colors } from '@/constants/theme';
 
@@ -47,7 +48,7 @@ function createIconHtml({ markScale, color, hasGlow, hasBackground }: IconSpec):
 }
 
 async function drawAppIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumOptions());
   const page = await browser.newPage();
   for (const icon of ICONS) {
     await page.setViewportSize({ width: icon.sizePx, height: icon.sizePx });

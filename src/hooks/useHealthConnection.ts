@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { connectHealth } from '@/services/runs/connectHealth';
+
+import { showToast } from './showToast';
+import { useAppServices } from './useAppServices';
+import { useLocalMutation } from './useLocalMutation';
+
+interface HealthConnection {
+  /** Shows the permission prompt, then imports. */
+  connect: () => void;
+  isConnecting: boolean;
+  /** The recordings that `connect` has read so far. */
+  readCount: number;
+  openSettings: () => void;
+}
+
+export function useHealthConnection(): HealthConnection {
+  const { t } = useTranslation();
+  const { health } = useAppServices();
+  const [readCount, setReadCount] = useState(0);
+  const connection = useLocalMutation((services) => connectHealth(services, setReadCount));
+  const settingsLaunch = useMutation({
+    mutationFn: () => health.openSettings(),
+    onError: () => showToast({ message: t('runs.health.settingsFailed'), tone: 'error' }),
+  });
+
+  return {
+    connect: () => connection.mutate(),
+    isConnecting: connection.isPending,
+    readCount,
+    openSettings: () => settingsLaunch.mutate(),
+  };
+}

@@ -1,0 +1,52 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { listRunWeekPage } from '@/db/runQueries';
+import type { LocalDate } from '@/domain/calendar/localDate';
+import type { Session } from '@/domain/plan/types';
+import type { RunWeek } from '@/domain/runs/groupRunsByWeek';
+
+import { useAccountServices } from './useAccountServices';
+import { useIsPro } from './useIsPro';
+import { LOCAL_QUERY_KEY } from './useLocalQuery';
+import { useTraining } from './useTraining';
+
+export type SessionsByRunId = ReadonlyMap<string, Session>;
+
+interface RunWeeks {
+  weeks: RunWeek[];
+  /** The sessions that the runs completed. Empty while the plan is hidden from a free runner. */
+  sessionsByRunId: SessionsByRunId;
+  loadNextPage: () => void;
+}
+
+/** Pages through the runs by calendar week, newest first. */
+export function useRunWeeks(): RunWeeks {
+  const { db, accountId } = useAccountServices();
+  const isPro = useIsPro();
+  const sessions = useTraining()?.plan.sessions;
+
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [LOCAL_QUERY_KEY, accountId, 'runWeeks'],
+    queryFn: ({ pageParam }) => listRunWeekPage(db, pageParam),
+    initialPageParam: null as LocalDate | null,
+    initialData: () => ({ pages: [listRunWeekPage(db, null)], pageParams: [null] }),
+    getNextPageParam: (page) => page.nextBeforeDate,
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+  const sessionsByRunId = useMemo(() => indexByRunId(isPro ? sessions : []), [isPro, sessions]);
+
+  return {
+    weeks: data.pages.flatMap((page) => page.weeks),
+    sessionsByRunId,
+    loadNextPage: () => {
+      // Cancelling a refetch would keep pages that a write has made stale.
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}
+
+function indexByRunId(sessions: Session[] = []): SessionsByRunId {
+  return new Map(sessions.flatMap((session) => session.runIds.map((runId) => [runId, session])));
+}
