@@ -1,0 +1,14 @@
+export const app = {
+  failure: {
+    unknown: {
+      title: 'Something went wrong',
+      message:
+        'Your runs and your plan are still on this phone. Try again, and restart Pacelight if this comes back.',
+    },
+    storage: {
+      title: 'Your data could not be opened',
+      message:
+        'Nothing has been deleted. If your phone is low on storage, free up some space and try again.',
+    },
+  },
+};

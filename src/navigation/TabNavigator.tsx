@@ -1,0 +1,36 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { FloatingTabBar } from './FloatingTabBar';
+import { useIsPro } from '@/hooks/useIsPro';
+import { PlanScreen } from '@/screens/PlanScreen';
+import { RunsScreen } from '@/screens/RunsScreen';
+import { TodayScreen } from '@/screens/TodayScreen';
+import type { TabParamList } from '@/types/navigation';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  const isPro = useIsPro();
+  const navigation = useNavigation();
+  const proTabListeners = {
+    tabPress: (event: { preventDefault: () => void }) => {
+      if (isPro) return;
+      event.preventDefault();
+      navigation.navigate('Paywall');
+    },
+  };
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} listeners={proTabListeners} />
+      <Tab.Screen name="Runs" component={RunsScreen} />
+    </Tab.Navigator>
+  );
+}

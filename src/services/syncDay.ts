@@ -1,0 +1,15 @@
+import type { AccountServices } from './appServices';
+import { importNights } from './readiness/importNights';
+import { importRuns } from './runs/importRuns';
+
+/**
+ * Brings the account up to date with the health store and the date. Runs come first, so that a
+ * session is marked missed only after its run has had the chance to arrive.
+ */
+export async function syncDay(
+  services: AccountServices,
+  onProgress?: (readCount: number) => void,
+): Promise<void> {
+  await importRuns(services, onProgress);
+  await importNights(services);
+}
