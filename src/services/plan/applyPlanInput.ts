@@ -1,0 +1,61 @@
+import { readTraining, type PlanServices, type Training } from './readTraining';
+import type { AppDatabase } from '@/db/database';
+import { recordPlanChange } from '@/db/planChangeQueries';
+import { getSavedPlan, insertKeptRestDays, writePlan } from '@/db/planQueries';
+import type { LocalDate } from '@/domain/calendar/localDate';
+import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
+import { diffPlans } from '@/domain/plan/diffPlans';
+import { reshapePlan } from '@/domain/plan/reshape/reshapePlan';
+import type { Plan } from '@/domain/plan/types';
+
+/** Recomputes the plan of `training` for its `today`, without storing it. */
+export function reshapeTraining(training: Training, savedPlan: Plan): Plan {
+  const { race, plan, runs, dayChecks, edits, today, fitness } = training;
+  return reshapePlan({
+    race,
+    savedPlan,
+    previousPlan: plan,
+    runs,
+    dayChecks,
+    edits,
+    today,
+    easyPaceSecPerKm: getEasyPaceSecPerKm(fitness),
+  });
+}
+
+/** Lists the rest days that have ended since `storedPlan` was computed. */
+function listNewRestDates(storedPlan: Plan, plan: Plan): LocalDate[] {
+  return plan.sessions
+    .filter(
+      ({ type, date }) =>
+        type === 'rest' && date >= storedPlan.computedOn && date < plan.computedOn,
+    )
+    .map(({ date }) => date);
+}
+
+/** Brings the stored plan in line with its stored inputs. Call it inside a transaction. */
+export function updatePlan(services: PlanServices): void {
+  const training = readTraining(services);
+  if (!training) return;
+  const { db } = services;
+  const { race, plan: storedPlan, today } = training;
+  const plan = reshapeTraining(training, getSavedPlan(db, race.id));
+  writePlan(db, race.id, storedPlan, plan);
+  recordPlanChange(db, race.id, { madeOn: today, diff: diffPlans(storedPlan, plan) });
+  insertKeptRestDays(db, listNewRestDates(storedPlan, plan));
+}
+
+/**
+ * Runs `write`, which changes an input of the plan, then reshapes the plan. Both happen in one
+ * transaction, so that a failure leaves the inputs and the plan as they were.
+ */
+export function applyPlanInput<Result>(
+  { db, clock }: PlanServices,
+  write: (transaction: AppDatabase) => Result,
+): Result {
+  return db.transaction((transaction) => {
+    const result = write(transaction);
+    updatePlan({ db: transaction, clock });
+    return result;
+  }) as Result;
+}

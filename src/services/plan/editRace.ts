@@ -1,0 +1,86 @@
+import { reshapeTraining, updatePlan } from './applyPlanInput';
+import { assertRaceDate } from './assertRaceDate';
+import { readTraining, type PlanServices, type Training } from './readTraining';
+import { recordPlanChange } from '@/db/planChangeQueries';
+import { deletePlanEdits, insertPlanEdit } from '@/db/planEditQueries';
+import { getSavedPlan, upsertSavedPlan, writePlan } from '@/db/planQueries';
+import { popRaceSnapshot, updateRace, upsertRaceSnapshot } from '@/db/raceQueries';
+import { runWithRollback } from '@/db/runWithRollback';
+import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
+import { listObsoleteEdits, rebuildPlan, requiresRebuild } from '@/domain/plan/build/rebuildPlan';
+import { diffPlans } from '@/domain/plan/diffPlans';
+import type { RaceSetup } from '@/domain/plan/race';
+import type { Plan, PlanDiff } from '@/domain/plan/types';
+
+export interface RaceEditResult {
+  plan: Plan;
+  diff: PlanDiff;
+}
+
+function getTraining(services: PlanServices): Training {
+  const training = readTraining(services);
+  if (!training) throw new Error('Editing a race requires a current race');
+  return training;
+}
+
+/** Reshapes `basePlan` with the stored inputs, and stores the result in place of `before.plan`. */
+function replacePlan(services: PlanServices, before: Training, basePlan: Plan): RaceEditResult {
+  const { db } = services;
+  const raceId = before.race.id;
+  const training = { ...getTraining(services), plan: basePlan };
+  const plan = reshapeTraining(training, getSavedPlan(db, raceId));
+  const diff = diffPlans(before.plan, plan, 'raceEdited');
+  writePlan(db, raceId, before.plan, plan);
+  recordPlanChange(db, raceId, { madeOn: before.today, diff });
+  return { plan, diff };
+}
+
+function writeRaceEdit(services: PlanServices, setup: RaceSetup): RaceEditResult {
+  const { db } = services;
+  updatePlan(services);
+  const before = getTraining(services);
+  const { today, race: previousRace, plan: previousPlan, edits, fitness } = before;
+  if (setup.date !== previousRace.date) assertRaceDate(setup.date, today);
+
+  const race = { ...previousRace, ...setup };
+  const savedPlan = getSavedPlan(db, race.id);
+  upsertRaceSnapshot(db, today, { race: previousRace, savedPlan, plan: previousPlan, edits });
+  updateRace(db, race);
+  if (!requiresRebuild(previousRace, race)) return replacePlan(services, before, previousPlan);
+
+  const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
+  const rebuiltPlan = rebuildPlan({ race, previousRace, previousPlan, today, easyPaceSecPerKm });
+  upsertSavedPlan(db, race.id, rebuiltPlan);
+  deletePlanEdits(db, listObsoleteEdits(edits, today));
+  return replacePlan(services, before, rebuiltPlan);
+}
+
+/** Changes the current race. Its history stays, and the rest of the plan is rebuilt. */
+export function editRace({ db, clock }: PlanServices, setup: RaceSetup): RaceEditResult {
+  return db.transaction((transaction) => writeRaceEdit({ db: transaction, clock }, setup));
+}
+
+/** Returns what `editRace` would do, and stores nothing. */
+export function previewRaceEdit(services: PlanServices, setup: RaceSetup): RaceEditResult {
+  return runWithRollback(services.db, () => writeRaceEdit(services, setup));
+}
+
+/** Restores the race as it was before today's latest edit. Call it inside a transaction. */
+export function undoRaceEdit(services: PlanServices): void {
+  const { db } = services;
+  const before = getTraining(services);
+  const snapshot = popRaceSnapshot(db, before.race.id, before.today);
+  if (!snapshot) return;
+
+  // Moves and tune-up races made since the edit refer to sessions that the undo replaces.
+  const snapshotEditIds = new Set(snapshot.edits.map(({ id }) => id));
+  const laterEdits = before.edits.filter(({ id }) => !snapshotEditIds.has(id));
+  const obsoleteEdits = listObsoleteEdits(laterEdits, before.today);
+  deletePlanEdits(db, before.edits);
+  for (const edit of [...snapshot.edits, ...laterEdits]) {
+    if (!obsoleteEdits.includes(edit)) insertPlanEdit(db, before.race.id, edit);
+  }
+  updateRace(db, snapshot.race);
+  upsertSavedPlan(db, before.race.id, snapshot.savedPlan);
+  replacePlan(services, before, snapshot.plan);
+}
