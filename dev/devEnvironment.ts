@@ -1,0 +1,78 @@
+import { createFakeApi, type FakeApi } from './api-fake';
+import { createFakeBillingService, type FakeBillingService } from './billing-fake';
+import type { FakeClock } from './clock-fake';
+import { createFakeHealthService, type FakeHealthService } from './health-fake';
+import { createFakeLinkService, type FakeLinkService } from './links-fake';
+import { createFakeNotificationService, type FakeNotificationService } from './notifications-fake';
+import { createFakeSecureStorage, type FakeSecureStorage } from './secureStorage-fake';
+import { createApiClient, type ApiFetch } from '@/api/client';
+import { createDatabasePool, type DatabaseDriver } from '@/db/databasePool';
+import type { AppServices } from '@/services/appServices';
+
+const FAKE_API_URL = 'http://localhost';
+
+/** The app's services, with the controls of the fakes behind them. */
+export interface DevEnvironment {
+  services: AppServices;
+  clock: FakeClock;
+  health: FakeHealthService;
+  billing: FakeBillingService;
+  notifications: FakeNotificationService;
+  secureStorage: FakeSecureStorage;
+  links: FakeLinkService;
+  /** `fakeApi.state.network` also switches off the connection to a real server. */
+  fakeApi: FakeApi;
+  readSignInCode: (email: string) => Promise<string>;
+}
+
+export interface DevEnvironmentOptions {
+  clock: FakeClock;
+  databaseDriver: DatabaseDriver;
+  /** The address of a dev server. Without it, the API is the in-memory one. */
+  apiUrl?: string;
+  /** Real adapters that replace the fakes of the same name. */
+  adapters?: Partial<AppServices>;
+}
+
+async function fetchSignInCode(apiUrl: string, email: string): Promise<string | undefined> {
+  const response = await fetch(`${apiUrl}/dev/inbox/latest?to=${encodeURIComponent(email)}`);
+  return ((await response.json()) as { code?: string }).code;
+}
+
+function createRandomId(): string {
+  return Math.random().toString(36).slice(2) + Math.random().toString(36).slice(2);
+}
+
+export function createDevEnvironment(options: DevEnvironmentOptions): DevEnvironment {
+  const { clock, databaseDriver, apiUrl, adapters } = options;
+  const fakeApi = createFakeApi({ clock });
+  const fakes = {
+    clock,
+    health: createFakeHealthService({ clock }),
+    billing: createFakeBillingService(clock),
+    notifications: createFakeNotificationService(),
+    secureStorage: createFakeSecureStorage(),
+    links: createFakeLinkService(),
+  };
+  const fetchApi: ApiFetch = (request, init) =>
+    apiUrl && fakeApi.state.network === 'online'
+      ? fetch(request, init)
+      : fakeApi.fetch(request, init);
+
+  return {
+    ...fakes,
+    fakeApi,
+    services: {
+      ...fakes,
+      ...createDatabasePool(databaseDriver),
+      createId: createRandomId,
+      api: createApiClient({ baseUrl: apiUrl ?? FAKE_API_URL, fetch: fetchApi }),
+      ...adapters,
+    },
+    readSignInCode: async (email) => {
+      const code = apiUrl ? await fetchSignInCode(apiUrl, email) : fakeApi.getLastCode(email);
+      if (!code) throw new Error(`No sign-in code was sent to ${email}`);
+      return code;
+    },
+  };
+}

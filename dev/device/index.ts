@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DeviceBuild } from './DeviceBuild';
+
+registerRootComponent(DeviceBuild);

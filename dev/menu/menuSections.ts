@@ -1,0 +1,95 @@
+import { BILLING_OUTCOMES } from '../billing-fake';
+import type { DevEnvironment } from '../devEnvironment';
+import { generateRun } from '../runs/generateRun';
+import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
+import { getInstantInZone } from '@/domain/calendar/timeZone';
+import { getToday } from '@/services/clock';
+
+export interface MenuAction {
+  label: string;
+  isSelected?: boolean;
+  run: () => void;
+}
+
+export interface MenuSection {
+  title: string;
+  actions: MenuAction[];
+}
+
+const DAY_STEPS = [-1, 1, 7, 14, 28];
+const RUN_DISTANCES_KM = [3, 5, 7, 9.2, 12, 16, 21];
+const NETWORK_STATES = ['online', 'offline', 'hang'] as const;
+const SLOWEST_RUN_MIN_PER_KM = 8;
+
+/** Adds a run that starts now, and moves the clock past its end so that the store returns it. */
+function addHealthRun({ clock, health }: DevEnvironment, distanceKm: number): void {
+  const date = getToday(clock);
+  const timeZone = clock.getTimeZone();
+  const startMinute = Math.ceil(
+    (clock.now() - getInstantInZone(date, 0, timeZone)) / MS_PER_MINUTE,
+  );
+  health.addRuns([generateRun({ kind: 'easy', date, distanceKm, timeZone, startMinute })]);
+  clock.addMinutes(distanceKm * SLOWEST_RUN_MIN_PER_KM);
+}
+
+function createChoices<Value extends string>(
+  values: readonly Value[],
+  selectedValue: string,
+  select: (value: Value) => void,
+): MenuAction[] {
+  return values.map((value) => ({
+    label: value,
+    isSelected: value === selectedValue,
+    run: () => select(value),
+  }));
+}
+
+export function listMenuSections(environment: DevEnvironment): MenuSection[] {
+  const { clock, health, billing, notifications, fakeApi } = environment;
+  return [
+    {
+      title: `Date: ${getToday(clock)}`,
+      actions: DAY_STEPS.map((dayCount) => ({
+        label: `${dayCount > 0 ? '+' : ''}${dayCount} d`,
+        run: () => clock.addDays(dayCount),
+      })),
+    },
+    {
+      title: 'Add a run to the health store',
+      actions: RUN_DISTANCES_KM.map((distanceKm) => ({
+        label: `Run ${distanceKm} km`,
+        run: () => addHealthRun(environment, distanceKm),
+      })),
+    },
+    {
+      title: 'Network',
+      actions: createChoices(NETWORK_STATES, fakeApi.state.network, (network) => {
+        fakeApi.state.network = network;
+      }),
+    },
+    {
+      title: 'Billing outcome',
+      actions: createChoices(BILLING_OUTCOMES, billing.state.outcome, (outcome) => {
+        billing.state.outcome = outcome;
+      }),
+    },
+    {
+      title: 'Permissions',
+      actions: (['granted', 'denied'] as const).flatMap((permission) => [
+        {
+          label: `Health ${permission}`,
+          run: () => {
+            health.setAccess(permission);
+            health.setRequestOutcome(permission);
+          },
+        },
+        {
+          label: `Notifications ${permission}`,
+          run: () => {
+            notifications.state.permission = permission;
+          },
+        },
+      ]),
+    },
+  ];
+}

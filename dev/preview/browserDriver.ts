@@ -1,0 +1,40 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import { Asset } from 'expo-asset';
+import { get, set } from 'idb-keyval';
+import initSqlJs, { type Database } from 'sql.js';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import { DRIZZLE_OPTIONS, ENABLE_FOREIGN_KEYS_SQL } from '@/db/database';
+import type { DatabaseDriver } from '@/db/databasePool';
+import { migrateDatabase } from '@/db/migrateDatabase';
+
+const SNAPSHOT_DELAY_MS = 200;
+
+/** Returns a query listener that saves a snapshot of `connection` shortly after each write. */
+function createSnapshotWriter(name: string, connection: Database): (query: string) => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return (query) => {
+    if (query.startsWith('select')) return;
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      void set(name, connection.export());
+      // export() reopens the connection.
+      connection.run(ENABLE_FOREIGN_KEYS_SQL);
+    }, SNAPSHOT_DELAY_MS);
+  };
+}
+
+/** SQLite in WebAssembly. With `isPersistent`, snapshots in IndexedDB survive a reload. */
+export function createBrowserDriver(isPersistent: boolean): DatabaseDriver {
+  return {
+    async open(name) {
+      const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+      const connection = new sqlJs.Database(isPersistent ? await get<Uint8Array>(name) : undefined);
+      const logger = isPersistent && { logQuery: createSnapshotWriter(name, connection) };
+      const db = drizzle(connection, { ...DRIZZLE_OPTIONS, logger });
+      await migrateDatabase(db);
+      connection.run(ENABLE_FOREIGN_KEYS_SQL);
+      return db;
+    },
+  };
+}

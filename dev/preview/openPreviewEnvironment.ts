@@ -1,0 +1,50 @@
+import type { DevEnvironment } from '../devEnvironment';
+import { openLiveEnvironment, openScenarioEnvironment } from '../openEnvironment';
+import { seedHealthStore } from '../scenarios/seedHealthStore';
+import { createBrowserDriver } from './browserDriver';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+const STORAGE_KEY = 'previewFakes';
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+
+/** Keeps the fakes' state across reloads. The first visit fills the health store instead. */
+function persistFakes(environment: DevEnvironment): void {
+  const { clock, health, billing, notifications, secureStorage } = environment;
+  const fakes = Object.entries({ clock, health, billing, notifications, secureStorage });
+
+  const storedJson = localStorage.getItem(STORAGE_KEY);
+  if (storedJson) {
+    const storedStates = JSON.parse(storedJson) as Record<string, object>;
+    fakes.forEach(([name, fake]) => Object.assign(fake.state, storedStates[name]));
+  } else {
+    seedHealthStore(environment);
+  }
+  window.addEventListener('pagehide', () => {
+    const states = Object.fromEntries(fakes.map(([name, fake]) => [name, fake.state]));
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(states));
+  });
+}
+
+/**
+ * Opens what the URL's `query` names: `scenario`, with optional `language`, `unit` and
+ * `api=server`. A scenario starts afresh on each load; without one, data survives a reload.
+ */
+export async function openPreviewEnvironment(query: URLSearchParams): Promise<DevEnvironment> {
+  const scenarioName = query.get('scenario');
+  if (!scenarioName) {
+    const environment = openLiveEnvironment({
+      databaseDriver: createBrowserDriver(true),
+      apiUrl: API_URL,
+    });
+    persistFakes(environment);
+    return environment;
+  }
+  usePreferencesStore.setState({
+    language: query.get('language') === 'tr' ? 'tr' : 'en',
+    unit: query.get('unit') === 'mi' ? 'mi' : 'km',
+  });
+  return openScenarioEnvironment(scenarioName, {
+    databaseDriver: createBrowserDriver(false),
+    apiUrl: query.get('api') === 'server' ? API_URL : undefined,
+  });
+}

@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+
+import { addBuildPlanCommand } from './buildPlanCommand';
+import { addComputeReadinessCommand } from './computeReadinessCommand';
+import { addImportRunsCommand } from './importRunsCommand';
+import { printRefusal } from './output';
+
+const program = new Command('replay')
+  .description("Feeds recorded data through the app's services and prints one JSON value")
+  .exitOverride();
+
+addBuildPlanCommand(program);
+addImportRunsCommand(program);
+addComputeReadinessCommand(program);
+
+program.parseAsync().catch(printRefusal);

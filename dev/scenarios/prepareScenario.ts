@@ -1,0 +1,25 @@
+import type { DevEnvironment } from '../devEnvironment';
+import { accountScenarios } from './accountScenarios';
+import { planScenarios } from './planScenarios';
+import { readinessScenarios } from './readinessScenarios';
+import { runsScenarios } from './runsScenarios';
+import type { ScenarioGroup } from './scenario';
+import { todayScenarios } from './todayScenarios';
+
+export const SCENARIOS: ScenarioGroup = {
+  ...planScenarios,
+  ...todayScenarios,
+  ...readinessScenarios,
+  ...runsScenarios,
+  ...accountScenarios,
+};
+
+export async function prepareScenario(name: string, environment: DevEnvironment): Promise<void> {
+  const scenario = SCENARIOS[name];
+  if (!scenario) {
+    throw new RangeError(
+      `Unknown scenario "${name}"; expected ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
+  await scenario.prepare(environment);
+}
