@@ -18,7 +18,7 @@ export function createFakeSecureStorage(
       state.items[key] = value;
     },
     deleteItem: async (key) => {
-      delete state.items[key];
+      Reflect.deleteProperty(state.items, key);
     },
   };
 }

@@ -2,6 +2,7 @@ import { parseDecimal } from '../input/parseDecimal';
 
 export const MIN_WEIGHT_KG = 30;
 export const MAX_WEIGHT_KG = 200;
+const KG_PER_POUND = 0.45359237;
 
 export type WeightError = 'empty' | 'notNumber' | 'outOfRange';
 export type ParsedWeight = { weightKg: number; error: null } | { error: WeightError };
@@ -13,4 +14,8 @@ export function parseWeightKg(text: string): ParsedWeight {
   if (weightKg === null) return { error: 'notNumber' };
   if (weightKg < MIN_WEIGHT_KG || weightKg > MAX_WEIGHT_KG) return { error: 'outOfRange' };
   return { weightKg: Math.round(weightKg * 10) / 10, error: null };
+}
+
+export function convertKgToPounds(weightKg: number): number {
+  return weightKg / KG_PER_POUND;
 }

@@ -5,15 +5,15 @@ import type { Entitlement, EntitlementSource, Purchase } from './types';
 export const TRIAL_DAY_COUNT = 7;
 const OFFLINE_GRACE_MS = 72 * millisecondsInHour;
 
-export type Subscription =
-  | { status: 'free' | 'lapsed' }
-  | {
-      /** `grace` is past `expiresAt`, with no word from the server on a renewal. */
-      status: 'active' | 'grace';
-      source: EntitlementSource;
-      expiresAt: number;
-      graceEndsAt: number;
-    };
+interface ProSubscription {
+  /** `grace` is past `expiresAt`, with no answer from the server about a renewal. */
+  status: 'active' | 'grace';
+  source: EntitlementSource;
+  expiresAt: number;
+  graceEndsAt: number;
+}
+
+export type Subscription = ProSubscription | { status: 'free' | 'lapsed' };
 
 function evaluateTerm(source: EntitlementSource, expiresAt: number, now: number): Subscription {
   const graceEndsAt = expiresAt + OFFLINE_GRACE_MS;
@@ -41,6 +41,6 @@ export function computeSubscription(
   return { status: expiresAt === null ? 'free' : 'lapsed' };
 }
 
-export function grantsPro({ status }: Subscription): boolean {
-  return status === 'active' || status === 'grace';
+export function grantsPro(subscription: Subscription): subscription is ProSubscription {
+  return subscription.status === 'active' || subscription.status === 'grace';
 }

@@ -1,5 +1,4 @@
 export const welcome = {
-  appName: 'Pacelight',
   headline: 'A race plan that bends with your life.',
   subline: 'Know what to run today, and why. Your runs and health data stay on your phone.',
   continueWithEmail: 'Continue with e-mail',

@@ -1,7 +1,6 @@
 import type { welcome as en } from '../en/welcome';
 
 export const welcome: typeof en = {
-  appName: 'Pacelight',
   headline: 'Hayatına ayak uyduran yarış planı.',
   subline: 'Bugün ne koşacağını ve nedenini bil. Koşuların ve sağlık verilerin telefonunda kalır.',
   continueWithEmail: 'E-posta ile devam et',

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { UnitPicker } from '../settings/UnitPicker';
+import { useWeightInput } from '../settings/useWeightInput';
+import { WeightField } from '../settings/WeightField';
+import { Button } from '../shared/Button';
+import { FieldLabel } from '../shared/FieldLabel';
+import { Screen } from '../shared/Screen';
+import { StackHeader } from '../shared/StackHeader';
+import { TextLink } from '../shared/TextLink';
+import { StepIntro } from '../welcome/StepIntro';
+import { StepProgress } from './StepProgress';
+import { colors, spacing } from '@/constants/theme';
+import { useEditProfile } from '@/hooks/useEditProfile';
+import { useSignOut } from '@/hooks/useSignOut';
+
+interface BodyStepProps {
+  isPrefilled: boolean;
+  onNext: () => void;
+}
+
+export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
+  const { t } = useTranslation();
+  const weightInput = useWeightInput();
+  const editProfile = useEditProfile();
+  const signOut = useSignOut();
+
+  function handleSubmit(): void {
+    const weightKg = weightInput.validate();
+    if (weightKg !== null) editProfile.mutate({ weightKg }, { onSuccess: onNext });
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          leading="none"
+          action={
+            <TextLink
+              label={t('settings.account.signOut')}
+              color={colors.secondary}
+              onPress={() => signOut.mutate()}
+            />
+          }
+        />
+      }
+      footer={<Button label={t('common.continue')} onPress={handleSubmit} />}
+    >
+      <StepProgress step={1} />
+      <StepIntro
+        title={t(isPrefilled ? 'onboarding.body.returningTitle' : 'onboarding.body.title')}
+        text={t(isPrefilled ? 'onboarding.body.returningText' : 'onboarding.body.text')}
+      />
+      <WeightField input={weightInput} onSubmit={handleSubmit} />
+      <View style={styles.units}>
+        <FieldLabel>{t('settings.preferences.units')}</FieldLabel>
+        <UnitPicker />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { gap: spacing.sm, marginTop: spacing.sm },
+});

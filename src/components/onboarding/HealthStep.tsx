@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ImportProgress } from '../runs/ImportProgress';
+import { Button } from '../shared/Button';
+import { Screen } from '../shared/Screen';
+import { StackHeader } from '../shared/StackHeader';
+import { StepIntro } from '../welcome/StepIntro';
+import { HealthReadList } from './HealthReadList';
+import { HealthResult } from './HealthResult';
+import { StepProgress } from './StepProgress';
+import { useHealthConnection } from '@/hooks/useHealthConnection';
+import { useHealthStatus } from '@/hooks/useHealthStatus';
+
+interface HealthStepProps {
+  onBack: () => void;
+  onNext: () => void;
+}
+
+export function HealthStep({ onBack, onNext }: HealthStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { access, storeName } = useHealthStatus();
+  const { connect, isConnecting, readCount } = useHealthConnection();
+  const store = t(`runs.health.stores.${storeName}`);
+  const hasResult = access !== 'notAsked' && !isConnecting;
+
+  const footer = hasResult ? (
+    <Button label={t('common.continue')} onPress={onNext} />
+  ) : (
+    <>
+      <Button
+        label={t('runs.health.notAsked.action', { store })}
+        isLoading={isConnecting}
+        onPress={connect}
+      />
+      <Button
+        label={t('common.notNow')}
+        variant="ghost"
+        isDisabled={isConnecting}
+        onPress={onNext}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<StackHeader onLeadingPress={onBack} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <StepProgress step={2} />
+      {hasResult ? (
+        <HealthResult store={store} />
+      ) : (
+        <>
+          <StepIntro
+            title={t('onboarding.health.title')}
+            text={t('onboarding.health.text', { store })}
+          />
+          {isConnecting ? (
+            <ImportProgress store={store} readCount={readCount} />
+          ) : (
+            <HealthReadList />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../shared/Button';
+import { Screen } from '../shared/Screen';
+import { StackHeader } from '../shared/StackHeader';
+import { TextField } from '../shared/TextField';
+import { StepIntro } from './StepIntro';
+import { useSignInErrorMessage } from './useSignInErrorMessage';
+import { colors } from '@/constants/theme';
+import { parseEmail, SIGN_IN_CODE_LENGTH, type EmailError } from '@/domain/account/credentials';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useRequestEmailCode, type SentCode } from '@/hooks/useEmailSignIn';
+
+interface EmailStepProps {
+  lastSentCode: SentCode | null;
+  onCodeSent: (sentCode: SentCode) => void;
+}
+
+export function EmailStep({ lastSentCode, onCodeSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useAppServices();
+  const [text, setText] = useState(lastSentCode?.email ?? '');
+  const [inputError, setInputError] = useState<EmailError | null>(null);
+  const request = useRequestEmailCode();
+  const requestError = useSignInErrorMessage(request.error);
+
+  function handleChange(nextText: string): void {
+    setText(nextText);
+    setInputError(null);
+    if (request.isError) request.reset();
+  }
+
+  function handleSubmit(): void {
+    const parsed = parseEmail(text);
+    setInputError(parsed.error);
+    if (parsed.error !== null || request.isPending) return;
+    // Within the resend delay the server refuses a second code, and the first still works.
+    if (lastSentCode?.email === parsed.email && clock.now() < lastSentCode.resendAt) {
+      onCodeSent(lastSentCode);
+    } else {
+      request.mutate(parsed.email, { onSuccess: (sentCode) => onCodeSent(sentCode) });
+    }
+  }
+
+  return (
+    <Screen
+      tint={colors.accent}
+      header={<StackHeader />}
+      footer={
+        <Button
+          label={t('welcome.email.submit')}
+          isLoading={request.isPending}
+          onPress={handleSubmit}
+        />
+      }
+    >
+      <StepIntro
+        title={t('welcome.email.title')}
+        text={t('welcome.email.body', { digitCount: SIGN_IN_CODE_LENGTH })}
+      />
+      <TextField
+        label={t('welcome.email.label')}
+        placeholder={t('welcome.email.placeholder')}
+        value={text}
+        error={inputError ? t(`welcome.errors.${inputError}`) : requestError}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { secondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import type { welcome } from '@/i18n/en/welcome';
+import { AccountRequestError, type AccountErrorCode } from '@/services/account/accountRequest';
+
+const MESSAGE_KEYS: Partial<Record<AccountErrorCode, keyof typeof welcome.errors>> = {
+  invalid_email: 'emailInvalid',
+  invalid_code: 'wrongCode',
+  code_expired: 'expiredCode',
+  too_many_attempts: 'lockedCode',
+  rate_limited: 'rateLimited',
+  mail_unavailable: 'mailUnavailable',
+  unreachable: 'unreachable',
+};
+
+export function useSignInErrorMessage(error: Error | null): string | undefined {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  if (!error) return undefined;
+  if (!(error instanceof AccountRequestError)) return t('common.saveFailed');
+  const retryAfterMin = Math.max(1, Math.ceil(error.retryAfterSec / secondsInMinute));
+  return t(`welcome.errors.${MESSAGE_KEYS[error.code] ?? 'unexpected'}`, {
+    duration: formatDuration(retryAfterMin * secondsInMinute),
+  });
+}

@@ -1,0 +1,42 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { playSuccessHaptic } from './haptics';
+import { useAppServices } from './useAppServices';
+import { requestEmailCode } from '@/services/account/requestEmailCode';
+import { signInWithEmailCode } from '@/services/account/signInWithEmailCode';
+import { useAuthSessionStore } from '@/stores/authSessionStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+export interface SentCode {
+  email: string;
+  lifetimeSec: number;
+  /** Epoch milliseconds from which the server sends another code. */
+  resendAt: number;
+}
+
+export function useRequestEmailCode(): UseMutationResult<SentCode, Error, string> {
+  const services = useAppServices();
+  const { language } = usePreferencesStore();
+  return useMutation({
+    mutationFn: async (email: string) => {
+      const response = await requestEmailCode(services, { email, locale: language });
+      const resendAt = services.clock.now() + response.resendAfterSec * millisecondsInSecond;
+      return { email, lifetimeSec: response.expiresInSec, resendAt };
+    },
+  });
+}
+
+export function useVerifyEmailCode(email: string): UseMutationResult<void, Error, string> {
+  const services = useAppServices();
+  const { language, unit } = usePreferencesStore();
+  return useMutation({
+    mutationFn: async (code: string) => {
+      const result = await signInWithEmailCode(services, { email, code, locale: language, unit });
+      playSuccessHaptic();
+      usePreferencesStore.setState({ unit: result.unit });
+      useAuthSessionStore.setState({ authSession: result.authSession });
+    },
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,40 @@
+export const legal = {
+  terms: {
+    title: 'Terms',
+    health: {
+      heading: 'Guidance, not medical advice',
+      text: 'Pacelight suggests training from general running science. It can’t examine you or diagnose anything. Stop and see a doctor if you have chest pain, feel faint, or have pain that lasts or changes how you run.',
+    },
+    free: {
+      heading: 'Free and Pro',
+      text: 'Your runs and progress are free. The race plan and the coaching features need Pro. When Pro ends, your race and plan are kept and hidden until you come back.',
+    },
+    trial: {
+      heading: 'The free trial',
+      text: 'Each account can try Pro once, for {{trialDayCount}} days. The trial needs no payment details, ends by itself and never turns into a paid subscription.',
+    },
+    subscription: {
+      heading: 'Subscriptions',
+      text: 'Where subscriptions are offered, your app store charges the price shown, and charges it again each month or year until you cancel in your store account. After you cancel, Pro lasts to the end of the period you paid for. Refunds follow your store’s rules.',
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    phone: {
+      heading: 'What stays on your phone',
+      text: 'Your runs, heart rate, sleep, race and plan are stored and worked out on this phone. They are never sent to us, so we can’t restore them on another phone.',
+    },
+    server: {
+      heading: 'What our server holds',
+      text: 'Your e-mail address, language, units, body weight, caffeine choice, sign-ins, and trial or subscription status. It also uses your network address to limit sign-in attempts. We e-mail you only sign-in codes.',
+    },
+    health: {
+      heading: 'Your health store',
+      text: 'With your permission, Pacelight reads workouts, distance, heart rate, resting heart rate, heart-rate variability and sleep. It writes nothing there, and you can take the permission back in your phone’s settings.',
+    },
+    tracking: {
+      heading: 'No ads, no tracking',
+      text: 'Pacelight has no advertising and no analytics. Payments go through your app store, so we never see your card.',
+    },
+  },
+};

@@ -1,0 +1,42 @@
+import type { legal as en } from '../en/legal';
+
+export const legal: typeof en = {
+  terms: {
+    title: 'Koşullar',
+    health: {
+      heading: 'Yol gösterir, tıbbi tavsiye vermez',
+      text: 'Pacelight, genel koşu bilimine dayanarak antrenman önerir. Seni muayene edemez, tanı koyamaz. Göğsün ağrırsa, bayılacak gibi olursan ya da geçmeyen veya koşunu değiştiren bir ağrın varsa dur ve doktora görün.',
+    },
+    free: {
+      heading: 'Ücretsiz ve Pro',
+      text: 'Koşuların ve gelişimin ücretsizdir. Yarış planı ve koçluk özellikleri için Pro gerekir. Pro bittiğinde yarışın ve planın silinmez; sen dönene kadar gizlenir.',
+    },
+    trial: {
+      heading: 'Ücretsiz deneme',
+      text: 'Her hesap Pro’yu bir kez, {{trialDayCount}} gün boyunca deneyebilir. Deneme için ödeme bilgisi gerekmez; kendiliğinden biter ve ücretli aboneliğe dönüşmez.',
+    },
+    subscription: {
+      heading: 'Abonelikler',
+      text: 'Abonelik sunulan yerlerde uygulama mağazan gösterilen ücreti alır ve mağaza hesabından iptal edene kadar her ay ya da her yıl yeniler. İptal edersen Pro, ödediğin dönemin sonuna kadar sürer. İadelerde mağazanın kuralları geçerlidir.',
+    },
+  },
+  privacy: {
+    title: 'Gizlilik',
+    phone: {
+      heading: 'Telefonunda kalanlar',
+      text: 'Koşuların, nabzın, uykun, yarışın ve planın bu telefonda saklanır ve hesaplanır. Bize hiç gönderilmez; bu yüzden onları başka bir telefona geri yükleyemeyiz.',
+    },
+    server: {
+      heading: 'Sunucumuzda tutulanlar',
+      text: 'E-posta adresin, dilin, birimin, kilon, kafein tercihin, girişlerin ve deneme ya da abonelik durumun. Giriş denemelerini sınırlamak için ağ adresin de kullanılır. Sana yalnızca giriş kodu göndeririz.',
+    },
+    health: {
+      heading: 'Sağlık verilerin',
+      text: 'İzin verirsen Pacelight antrenman, mesafe, nabız, dinlenik nabız, nabız değişkenliği ve uyku verilerini okur. Oraya hiçbir şey yazmaz; izni telefonunun ayarlarından geri alabilirsin.',
+    },
+    tracking: {
+      heading: 'Reklam yok, takip yok',
+      text: 'Pacelight’ta reklam ya da kullanım analizi yoktur. Ödemeler uygulama mağazandan geçer; kart bilgilerini hiç görmeyiz.',
+    },
+  },
+};

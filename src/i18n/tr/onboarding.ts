@@ -1,0 +1,39 @@
+import type { onboarding as en } from '../en/onboarding';
+
+export const onboarding: typeof en = {
+  stepCounter: 'Adım {{step}} / {{stepCount}}',
+  body: {
+    title: 'Önce seni biraz tanıyalım',
+    text: 'Uzun koşularda ve yarış günü ne kadar yiyip içeceğini kilona göre hesaplıyoruz.',
+    returningTitle: 'Tekrar hoş geldin',
+    returningText: 'Bunları hesabından doldurduk. Güncel olmayan varsa değiştir.',
+  },
+  health: {
+    title: 'Koşuların kendiliğinden gelsin',
+    text: 'Pacelight, {{store}} verilerini yalnızca okur. Okuduğu hiçbir şey telefonundan çıkmaz.',
+    reads: {
+      runs: {
+        title: 'Antrenman ve mesafe',
+        text: 'Gerçek formundan başlamak ve koşularını işaretlemek için',
+      },
+      heart: { title: 'Nabız', text: 'Her koşunun seni ne kadar zorladığını görmek için' },
+      nights: {
+        title: 'Uyku, dinlenik nabız ve değişkenliği',
+        text: 'Ne zaman hafiften alman gerektiğini anlamak için',
+      },
+    },
+    found_one: '{{count}} koşu bulundu',
+    found_other: '{{count}} koşu bulundu',
+    foundText: 'Planın, şu an koştuğun yerden başlayacak. Yeni koşuların kendiliğinden gelir.',
+    emptyTitle: '{{store}} içinde henüz koşu yok',
+    emptyText: 'Saatle koşuyorsan, saatinin uygulaması antrenmanlarını {{store}} ile paylaşmalı.',
+    watchSteps: {
+      open: 'Saatinin uygulamasını aç: Garmin Connect, Polar Flow ya da Samsung Health gibi.',
+      share: 'Ayarlarında {{store}} bölümünü bul; antrenman, nabız ve uykuyu aç.',
+      allow: '{{store}} içinde Pacelight’ın okuma iznini kontrol et, sonra buraya dön.',
+    },
+    manualTitle: 'Yine de başlayabilirsin',
+    manualText: 'Planın sağlık verisi olmadan da çalışır. Şu an ne kadar koştuğunu sana soracağız.',
+    checkAgain: 'Yeniden bak',
+  },
+};

@@ -1,0 +1,60 @@
+import type { paywall as en } from '../en/paywall';
+
+export const paywall: typeof en = {
+  restore: 'Geri yükle',
+  generalTitle: 'Yarışa kadar her gün yanında bir koç.',
+  lapsedTitle: 'Planın bıraktığın yerde seni bekliyor.',
+  planTitles: {
+    '5k': '{{weekCount}} haftalık 5K planın hazır.',
+    '10k': '{{weekCount}} haftalık 10K planın hazır.',
+    half: '{{weekCount}} haftalık yarı maraton planın hazır.',
+    marathon: '{{weekCount}} haftalık maraton planın hazır.',
+  },
+  features: {
+    plan: 'Sana göre şekillenen günlük plan',
+    readiness: 'Sabah durumun ve koç notları',
+    fueling: 'Yarış beslenmesi ve karbonhidrat yükleme',
+    form: 'Telefonunda koşu formu analizi',
+  },
+  trial: {
+    name: '{{dayCount}} gün ücretsiz dene',
+    detail: 'Ödeme gerekmez',
+    action: 'Ücretsiz denemeyi başlat',
+    terms: '{{date}} tarihine kadar ücretsiz. Kendiliğinden biter, ücret alınmaz.',
+  },
+  annual: {
+    name: 'Yıllık',
+    detail: 'Yılda {{price}}',
+    action: 'Yıllık abone ol',
+    terms: 'Bugün {{price}} ödersin. Mağaza hesabından iptal edene kadar her yıl yenilenir.',
+  },
+  monthly: {
+    name: 'Aylık',
+    detail: 'Ayda {{price}}',
+    action: 'Aylık abone ol',
+    terms: 'Bugün {{price}} ödersin. Mağaza hesabından iptal edene kadar her ay yenilenir.',
+  },
+  options: 'Pro seçenekleri',
+  saving: '{{percent}} tasarruf',
+  loadingOffers: 'Fiyatlar yükleniyor',
+  offersFailed: 'Fiyatlar yüklenemedi. Bağlantını kontrol et.',
+  noOffers:
+    'Abonelikler henüz açılmadı. Koşuların ve gelişimin ücretsiz kalır, planın da saklanır.',
+  storeIsSlow: 'Mağazadan yanıt bekleniyor. Burayı kapatabilirsin; onay gelince Pro açılır.',
+  results: {
+    trialStarted: 'Denemen başladı. Pro’nun tadını çıkar!',
+    purchased: 'Pro’ya hoş geldin!',
+    restored: 'Aboneliğin geri yüklendi.',
+    cancelled: 'Satın alma iptal edildi. Ücret alınmadı.',
+    notFound: 'Mağazada etkin bir aboneliğin görünmüyor.',
+  },
+  errors: {
+    unreachable: 'İnternete bağlanıp yeniden dene.',
+    trialUsed: 'Bu hesap ücretsiz denemesini kullanmış.',
+    alreadySubscribed: 'Bu hesapta Pro zaten açık.',
+    otherAccount: 'Bu abonelik başka bir Pacelight hesabına ait.',
+    invalidReceipt: 'Bu aboneliği mağazadan doğrulayamadık.',
+    server: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden dene.',
+    store: 'Mağaza işlemi tamamlayamadı. Birazdan yeniden dene.',
+  },
+};

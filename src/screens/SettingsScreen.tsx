@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderSettings } from '@/components/reminder/ReminderSettings';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { HealthSection } from '@/components/settings/HealthSection';
+import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { RaceSection } from '@/components/settings/RaceSection';
+import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
+import { Screen } from '@/components/shared/Screen';
+import { StackHeader } from '@/components/shared/StackHeader';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('common.settings')} />}>
+      <SubscriptionSection />
+      <RaceSection />
+      <PreferencesSection />
+      <ReminderSettings />
+      <HealthSection />
+      <AccountSection />
+    </Screen>
+  );
+}
