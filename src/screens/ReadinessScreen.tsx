@@ -6,6 +6,7 @@ import { MethodNote } from '@/components/readiness/MethodNote';
 import { NightCards } from '@/components/readiness/NightCards';
 import { PatternNote } from '@/components/readiness/PatternNote';
 import { ReadinessSummary } from '@/components/readiness/ReadinessSummary';
+import { Banner } from '@/components/shared/Banner';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { useDailySync } from '@/hooks/useDailySync';
@@ -16,11 +17,11 @@ export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync, isSyncing } = useDailySync();
   const { assessment, badgeState } = useReadiness(false);
-  const healthAccess = useHealthStatus().access;
+  const { access, lastError } = useHealthStatus();
   const { pattern, outOfRangeNightCount, restingHr, hrv } = assessment;
   const hasHeartData = restingHr.nightCount > 0 || hrv.nightCount > 0;
   // HealthKit reports a denied type as empty, so having no data also points to the access settings.
-  const needsAccess = healthAccess !== 'granted' || !hasHeartData;
+  const needsAccess = access !== 'granted' || !hasHeartData;
 
   return (
     <Screen
@@ -29,7 +30,14 @@ export function ReadinessScreen(): ReactElement {
       isRefreshing={isSyncing}
     >
       <ReadinessSummary state={badgeState} />
-      {needsAccess && <HealthAccessButton access={healthAccess} />}
+      {lastError && (
+        <Banner
+          tone="warning"
+          message={t('readiness.readFailed')}
+          action={{ label: t('common.retry'), onPress: sync }}
+        />
+      )}
+      {needsAccess && <HealthAccessButton access={access} />}
       {pattern && <PatternNote pattern={pattern} outOfRangeNightCount={outOfRangeNightCount} />}
       {hasHeartData && <NightCards assessment={assessment} />}
       <MethodNote />

@@ -3,6 +3,8 @@ import type * as HealthConnect from 'react-native-health-connect';
 import { findSleepWindows } from '@/domain/readiness/sleepPeriods';
 import type { MetricSample, NightSamples, TimeInterval } from '@/domain/readiness/types';
 
+import { readAllRecords } from './readAllRecords';
+
 export type HealthConnectNightLibrary = Pick<
   typeof HealthConnect,
   'getGrantedPermissions' | 'readRecords'
@@ -52,27 +54,6 @@ export async function readHealthConnectNights(
       method: 'rmssd',
     })),
   };
-}
-
-async function readAllRecords<Type extends HealthConnect.RecordType>(
-  healthConnect: HealthConnectNightLibrary,
-  type: Type,
-  { startMs, endMs }: TimeInterval,
-): Promise<HealthConnect.RecordResult<Type>[]> {
-  const startTime = new Date(startMs).toISOString();
-  const endTime = new Date(endMs).toISOString();
-  const records: HealthConnect.RecordResult<Type>[] = [];
-  let pageToken: string | undefined;
-  do {
-    const page = await healthConnect.readRecords(type, {
-      timeRangeFilter: { operator: 'between', startTime, endTime },
-      ...(pageToken ? { pageToken } : {}),
-    });
-    records.push(...page.records);
-    // Android 13 and earlier mark the last page with an empty string.
-    pageToken = page.pageToken;
-  } while (pageToken);
-  return records;
 }
 
 /** A session without classified stages counts as asleep throughout. */

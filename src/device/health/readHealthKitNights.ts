@@ -3,6 +3,8 @@ import type * as HealthKit from '@kingstinct/react-native-healthkit';
 import { findSleepWindows } from '@/domain/readiness/sleepPeriods';
 import type { MetricSample, NightSamples, TimeInterval } from '@/domain/readiness/types';
 
+import { NO_LIMIT } from './readHealthKitRun';
+
 export type HealthKitNightLibrary = Pick<
   typeof HealthKit,
   'queryCategorySamples' | 'queryQuantitySamples'
@@ -10,8 +12,6 @@ export type HealthKitNightLibrary = Pick<
 
 /** HKCategoryValueSleepAnalysis: unspecified, core, deep and REM; not in bed (0) or awake (2). */
 const ASLEEP_VALUES: ReadonlySet<number> = new Set([1, 3, 4, 5]);
-
-const NO_LIMIT = 0;
 
 /** HealthKit answers a query for a denied type with no samples, so partial grants need no check. */
 export async function readHealthKitNights(

@@ -1,7 +1,7 @@
 import { getInstantInZone } from '../calendar/timeZone';
 import type { Session } from '../plan/types';
 
-export const REMINDER_COUNT = 7;
+const REMINDER_COUNT = 7;
 
 export interface ReminderPreference {
   isEnabled: boolean;
@@ -25,13 +25,14 @@ interface ReminderTiming {
   timeZone: string;
 }
 
-/** Lists the next reminders for `sessions`, in date order, leaving out done and skipped ones. */
+/** Lists the next reminders for `sessions`, which start today, leaving out done and skipped ones. */
 export function listReminders(
   sessions: readonly Session[],
   { minuteOfDay, nowMs, timeZone }: ReminderTiming,
 ): Reminder[] {
   return sessions
     .filter(({ status }) => status === 'planned' || status === 'reshaped')
+    .slice(0, REMINDER_COUNT + 1)
     .map((session) => ({
       session,
       triggerAtMs: getInstantInZone(session.date, minuteOfDay, timeZone),

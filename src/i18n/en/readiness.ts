@@ -36,6 +36,7 @@ export const readiness = {
     notConnected:
       'Allow access to heart rate and sleep, and each morning we compare last night with your usual. It all stays on this phone.',
   },
+  readFailed: 'Your health data could not be read just now, so last night may be missing.',
   connect: 'Connect health data',
   checkAccess: 'Check health access',
   patterns: {

@@ -38,6 +38,7 @@ export const readiness: typeof en = {
     notConnected:
       'Nabız ve uyku verilerine izin ver, her sabah geceni normalinle karşılaştıralım. Hepsi bu telefonda kalır.',
   },
+  readFailed: 'Sağlık verilerin şu an okunamadı; dün gece eksik olabilir.',
   connect: 'Sağlık verilerini bağla',
   checkAccess: 'Sağlık izinlerini kontrol et',
   patterns: {

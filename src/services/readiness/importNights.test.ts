@@ -5,6 +5,7 @@ import { expect, it } from 'vitest';
 import { listDayChecks, upsertDayReport } from '@/db/dayCheckQueries';
 
 import { connectHealth } from '../runs/connectHealth';
+import { readHealthStatus } from '../runs/readHealthStatus';
 import { importNights } from './importNights';
 import { readReadiness } from './readReadiness';
 
@@ -81,15 +82,17 @@ it('keeps the stored nights after access is revoked', async () => {
   expect(readReadiness(services).restingHr.nightCount).toBe(15);
 });
 
-it('rejects and writes nothing when the health store fails', async () => {
+it('records the error and writes no night when the health store fails', async () => {
   const services = await createConnectedServices(generateFakeNights(TODAY, 15));
   services.health.setReadFailure(true);
-  await expect(importNights(services)).rejects.toThrow('Health store read failed');
+  await importNights(services);
+  expect(readHealthStatus(services).lastError).toBe('readFailed');
   expect(listDayChecks(services.db, '2027-01-01', TODAY)).toEqual([]);
 });
 
 it('does not query the health store before the permission prompt', async () => {
   const services = await createTestServices();
   services.health.setReadFailure(true);
-  await expect(importNights(services)).resolves.toBeUndefined();
+  await importNights(services);
+  expect(readHealthStatus(services).lastError).toBeNull();
 });

@@ -1,36 +1,34 @@
 import { listDayChecks, upsertNight, upsertReadiness } from '@/db/dayCheckQueries';
-import { readHealthImportState } from '@/db/healthImportQueries';
+import { readHealthImportState, updateHealthImportState } from '@/db/healthImportQueries';
+import type { LocalDate } from '@/domain/calendar/localDate';
 import { getBaselineStartDate } from '@/domain/readiness/assessMetric';
 import { buildNights, toNight } from '@/domain/readiness/buildNights';
 import { computeReadiness } from '@/domain/readiness/computeReadiness';
 import { listImportWindows } from '@/domain/readiness/importWindow';
 import type { Night } from '@/domain/readiness/types';
 
-import type { AccountServices } from '../appServices';
 import { getToday } from '../clock';
 import { applyPlanInput } from '../plan/applyPlanInput';
+import type { ImportServices } from '../runs/importRuns';
 
 /**
  * Imports the nights that today's readiness depends on, then stores that readiness and reshapes
  * the plan in one transaction. Earlier days keep the readiness that the runner was shown.
- * Runs after `importRuns`, which records the health access. Rejects, having written nothing,
- * when the health store fails.
+ * Runs after `importRuns`, which records the health access. A store failure sets `lastError`.
  */
-export async function importNights(services: AccountServices): Promise<void> {
-  const { db, clock, health } = services;
+export async function importNights(services: ImportServices): Promise<void> {
+  const { db, clock } = services;
   // `denied` refers to workouts, and Health Connect can still grant the night's types.
   const { access } = readHealthImportState(db);
   if (access === 'notAsked' || access === 'unavailable') return;
 
   const today = getToday(clock);
-  const timeZone = clock.getTimeZone();
   const startDate = getBaselineStartDate(today);
   const storedNights = listDayChecks(db, startDate, today);
-  const nights: Night[] = [];
-  for (const { dates, range } of listImportWindows(storedNights, today, timeZone)) {
-    const samples = await health.readNightSamples(range);
-    nights.push(...buildNights({ samples, dates, timeZone, storedNights }));
-  }
+  const nights = await readNights(services, storedNights, today).catch(() => {
+    updateHealthImportState(db, { lastError: 'readFailed' });
+    return [];
+  });
 
   const changedNights = nights.filter((night) => hasChanged(night, storedNights));
   if (changedNights.length === 0) return;
@@ -40,6 +38,20 @@ export async function importNights(services: AccountServices): Promise<void> {
     const { readiness } = computeReadiness(listDayChecks(tx, startDate, today), today);
     upsertReadiness(tx, today, readiness);
   });
+}
+
+async function readNights(
+  { clock, health }: ImportServices,
+  storedNights: readonly Night[],
+  today: LocalDate,
+): Promise<Night[]> {
+  const timeZone = clock.getTimeZone();
+  const nights: Night[] = [];
+  for (const { dates, range } of listImportWindows(storedNights, today, timeZone)) {
+    const samples = await health.readNightSamples(range);
+    nights.push(...buildNights({ samples, dates, timeZone, storedNights }));
+  }
+  return nights;
 }
 
 function hasChanged(night: Night, storedNights: readonly Night[]): boolean {

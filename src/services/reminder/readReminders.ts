@@ -1,7 +1,7 @@
-import { listSessions } from '@/db/planQueries';
+import { getPlan } from '@/db/planQueries';
+import { findCurrentRace } from '@/db/raceQueries';
 import { getReminderPreference } from '@/db/reminderQueries';
-import { addLocalDays } from '@/domain/calendar/localDate';
-import { listReminders, REMINDER_COUNT, type Reminder } from '@/domain/reminder/reminderSchedule';
+import { listReminders, type Reminder } from '@/domain/reminder/reminderSchedule';
 
 import type { AccountServices } from '../appServices';
 import { readIsPro } from '../billing/readIsPro';
@@ -10,10 +10,11 @@ import { getToday } from '../clock';
 /** Returns the reminders that should be pending: none when they are off or the plan is hidden. */
 export function readReminders({ db, clock }: Pick<AccountServices, 'db' | 'clock'>): Reminder[] {
   const { isEnabled, minuteOfDay } = getReminderPreference(db);
-  if (!isEnabled || !readIsPro({ db, clock })) return [];
+  const race = isEnabled && readIsPro({ db, clock }) ? findCurrentRace(db) : null;
+  if (!race) return [];
 
   const today = getToday(clock);
-  const sessions = listSessions(db, today, addLocalDays(today, REMINDER_COUNT));
+  const sessions = getPlan(db, race.id).sessions.filter(({ date }) => date >= today);
   return listReminders(sessions, {
     minuteOfDay,
     nowMs: clock.now(),
