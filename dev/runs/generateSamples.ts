@@ -20,7 +20,7 @@ const EFFORTS = {
   recovery: { paceRatio: 1.14, bpm: 141 },
   easy: { paceRatio: 1, bpm: 139 },
   threshold: { paceRatio: 0.83, bpm: 166 },
-  race: { paceRatio: 0.84, bpm: 169 },
+  tenKRace: { paceRatio: 0.82, bpm: 169 },
   repeat: { paceRatio: 0.76, bpm: 178 },
 } satisfies Record<string, Effort>;
 
@@ -29,6 +29,7 @@ const WARM_UP_SHARE = 0.22;
 const COOL_DOWN_SHARE = 0.16;
 const REPEAT_M = 800;
 const RECOVERY_M = 400;
+const RACE_PACE_EXPONENT = 0.06;
 const START_BPM = 102;
 const HEART_RATE_LAG_SEC = 40;
 const DRIFT_BPM_PER_HOUR = 6;
@@ -78,7 +79,10 @@ function listEfforts(kind: RunKind, totalM: number): Effort[] {
 }
 
 function getEffort(kind: RunKind, distanceM: number, totalM: number): Effort {
-  if (kind === 'race') return EFFORTS.race;
+  if (kind === 'race') {
+    const { paceRatio, bpm } = EFFORTS.tenKRace;
+    return { paceRatio: paceRatio * (totalM / 10_000) ** RACE_PACE_EXPONENT, bpm };
+  }
   const workM = distanceM - WARM_UP_SHARE * totalM;
   const isWork = workM >= 0 && distanceM < (1 - COOL_DOWN_SHARE) * totalM;
   if (!isWork || kind === 'easy' || kind === 'long') return EFFORTS.easy;
