@@ -8,10 +8,9 @@ import { WeightField } from '../settings/WeightField';
 import { Button } from '../shared/Button';
 import { FieldLabel } from '../shared/FieldLabel';
 import { Screen } from '../shared/Screen';
-import { StackHeader } from '../shared/StackHeader';
 import { TextLink } from '../shared/TextLink';
 import { StepIntro } from '../welcome/StepIntro';
-import { StepProgress } from './StepProgress';
+import { OnboardingHeader } from './OnboardingHeader';
 import { colors, spacing } from '@/constants/theme';
 import { useEditProfile } from '@/hooks/useEditProfile';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -34,21 +33,9 @@ export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
 
   return (
     <Screen
-      header={
-        <StackHeader
-          leading="none"
-          action={
-            <TextLink
-              label={t('settings.account.signOut')}
-              color={colors.secondary}
-              onPress={() => signOut.mutate()}
-            />
-          }
-        />
-      }
+      header={<OnboardingHeader step={1} />}
       footer={<Button label={t('common.continue')} onPress={handleSubmit} />}
     >
-      <StepProgress step={1} />
       <StepIntro
         title={t(isPrefilled ? 'onboarding.body.returningTitle' : 'onboarding.body.title')}
         text={t(isPrefilled ? 'onboarding.body.returningText' : 'onboarding.body.text')}
@@ -58,6 +45,13 @@ export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
         <FieldLabel>{t('settings.preferences.units')}</FieldLabel>
         <UnitPicker />
       </View>
+      <TextLink
+        label={t('onboarding.body.switchAccount')}
+        color={colors.muted}
+        align="center"
+        isSmall
+        onPress={() => signOut.mutate()}
+      />
     </Screen>
   );
 }

@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ImportProgress } from '../runs/ImportProgress';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
-import { StackHeader } from '../shared/StackHeader';
 import { StepIntro } from '../welcome/StepIntro';
 import { HealthReadList } from './HealthReadList';
 import { HealthResult } from './HealthResult';
-import { StepProgress } from './StepProgress';
+import { OnboardingHeader } from './OnboardingHeader';
 import { useHealthConnection } from '@/hooks/useHealthConnection';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 
@@ -45,11 +44,10 @@ export function HealthStep({ onBack, onNext }: HealthStepProps): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader onLeadingPress={onBack} />}
+      header={<OnboardingHeader step={2} onBack={onBack} />}
       footer={footer}
       contentStyle={styles.content}
     >
-      <StepProgress step={2} />
       {hasResult ? (
         <HealthResult store={store} />
       ) : (

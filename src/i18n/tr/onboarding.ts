@@ -5,6 +5,7 @@ export const onboarding: typeof en = {
   body: {
     title: 'Önce seni biraz tanıyalım',
     text: 'Uzun koşularda ve yarış günü ne kadar yiyip içeceğini kilona göre hesaplıyoruz.',
+    switchAccount: 'Başka bir hesap kullan',
     returningTitle: 'Tekrar hoş geldin',
     returningText: 'Bunları hesabından doldurduk. Güncel olmayan varsa değiştir.',
   },

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CheckoutFooter } from '@/components/paywall/CheckoutFooter';
+import { OptionList } from '@/components/paywall/OptionList';
+import { PaywallPitch } from '@/components/paywall/PaywallPitch';
+import { Button } from '@/components/shared/Button';
+import { Screen } from '@/components/shared/Screen';
+import { StackHeader } from '@/components/shared/StackHeader';
+import { LegalLinks } from '@/components/welcome/LegalLinks';
+import { colors } from '@/constants/theme';
+import { isUnlockResult, useCheckout, type CheckoutRequest } from '@/hooks/useCheckout';
+import { usePaywallOptions } from '@/hooks/usePaywallOptions';
+
+export function PaywallScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const paywallOptions = usePaywallOptions();
+  const checkout = useCheckout();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { options } = paywallOptions;
+  const selectedOption = options.find(({ id }) => id === selectedId) ?? options[0];
+  const isRestoring = checkout.isPending && checkout.variables === 'restore';
+
+  function startCheckout(request: CheckoutRequest): void {
+    if (checkout.isPending) return;
+    checkout.mutate(request, {
+      onSuccess: (result) => {
+        if (isUnlockResult(result)) navigation.goBack();
+      },
+    });
+  }
+
+  const restoreButton = (
+    <Button
+      label={t('paywall.restore')}
+      variant="ghost"
+      size="small"
+      isLoading={isRestoring}
+      onPress={() => startCheckout('restore')}
+    />
+  );
+
+  return (
+    <Screen
+      tint={colors.accent}
+      header={<StackHeader leading="close" action={restoreButton} />}
+      footer={
+        selectedOption && (
+          <CheckoutFooter
+            option={selectedOption}
+            isPending={checkout.isPending}
+            onCheckout={() => startCheckout(selectedOption)}
+          />
+        )
+      }
+    >
+      <PaywallPitch />
+      <OptionList {...paywallOptions} selectedId={selectedOption?.id} onSelect={setSelectedId} />
+      <LegalLinks />
+    </Screen>
+  );
+}
