@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from './formatter';
 import { estimateStepSec } from '@/domain/fitness/duration';
 import { getStepPaceRange } from '@/domain/fitness/paces';
-import type { PaceGuide } from '@/domain/fitness/types';
+import type { FinishRange, PaceGuide } from '@/domain/fitness/types';
 import { METERS_PER_KM } from '@/domain/workouts/blocks';
 import { LONG_RUN_WALK_CYCLE } from '@/domain/workouts/runWalkWorkouts';
 import type { PaceZone, StoredText, Workout, WorkoutStep } from '@/domain/workouts/types';
@@ -34,6 +34,8 @@ export interface BlockDescription {
 // Runners who count in miles still name track repeats in metres.
 const MAX_KM_IN_METERS = { km: 0.999, mi: 2 };
 const SECONDS_PER_MINUTE = 60;
+const SECONDS_PER_HOUR = 3600;
+const FINISH_INCREMENT_SEC = 10;
 
 export function describeWorkoutName({ name }: Pick<Workout, 'name'>, text: TextContext): string {
   return text.t(`workouts.name.${name.key}`, formatParams(name, text));
@@ -72,6 +74,18 @@ export function describeWorkoutSteps(
     repeatCount,
     steps: steps.map((step) => describeStep(step, paces, text)),
   }));
+}
+
+/** `3:52–4:06` in hours and minutes, or `23:40–24:30` for a race that can end within the hour. */
+export function describeFinishRange(
+  { fastSec, slowSec }: FinishRange,
+  formatter: Formatter,
+): string {
+  const format =
+    fastSec < SECONDS_PER_HOUR ? formatter.formatElapsedTime : formatter.formatHoursMinutes;
+  const roundSec = (seconds: number): number =>
+    Math.round(seconds / FINISH_INCREMENT_SEC) * FINISH_INCREMENT_SEC;
+  return `${format(roundSec(fastSec))}–${format(roundSec(slowSec))}`;
 }
 
 function describeStep(

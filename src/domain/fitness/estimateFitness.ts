@@ -29,7 +29,7 @@ const MIN_RUN_COUNT = 3;
 const MIN_EVIDENCE_KM = 1.5;
 /** The world records lie just under this VDOT. */
 const MAX_VDOT = 87;
-const SLOWEST_PACE_SEC_PER_KM = 720;
+export const SLOWEST_EVIDENCE_PACE_SEC_PER_KM = 720;
 /** Recreational runners train a little harder than Daniels' easy range of 62–70 %. */
 const HABITUAL_VDOT_FRACTION = 0.74;
 
@@ -60,14 +60,14 @@ export function estimateFitness({ runs, raceResults, today }: FitnessEvidence): 
 }
 
 /** False for an effort that is too short to judge, a walk, or faster than a world record. */
-export function isPlausibleEffort({
+function isPlausibleEffort({
   distanceKm,
   durationSec,
 }: Pick<RaceResult, 'distanceKm' | 'durationSec'>): boolean {
   return (
     distanceKm >= MIN_EVIDENCE_KM &&
     durationSec > 0 &&
-    durationSec / distanceKm <= SLOWEST_PACE_SEC_PER_KM &&
+    durationSec / distanceKm <= SLOWEST_EVIDENCE_PACE_SEC_PER_KM &&
     computeVdot(distanceKm, durationSec) <= MAX_VDOT
   );
 }

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { CardHeader } from '../shared/CardHeader';
+import { Chip } from '../shared/Chip';
+import { Divider } from '../shared/Divider';
+import { IconBadge } from '../shared/IconBadge';
+import { sessionIcons } from '../shared/icons';
+import { Stat } from '../shared/Stat';
+import { ProjectionChart } from './ProjectionChart';
+import { ProjectionStats } from './ProjectionStats';
+import { colors, sessionColors, spacing } from '@/constants/theme';
+import type { Session } from '@/domain/plan/types';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeFinishRange, describeWorkoutName } from '@/i18n/describeWorkout';
+import type { RacePreview } from '@/services/raceSetup/previewRaceSetup';
+
+export function PreviewCard({ preview }: { preview: RacePreview }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { projection, finishRange, firstRun } = preview;
+  const tint = projection.isUnderprepared ? colors.warning : colors.accent;
+  return (
+    <Card tint={tint}>
+      <CardHeader title={t('raceSetup.projection.title')}>
+        <Chip label={t('raceSetup.weekCount', { count: projection.weeks.length })} color={tint} />
+      </CardHeader>
+      <ProjectionChart projection={projection} />
+      <ProjectionStats projection={projection}>
+        {finishRange && (
+          <Stat
+            label={t('raceSetup.projection.likelyFinish')}
+            value={describeFinishRange(finishRange, formatter)}
+          />
+        )}
+      </ProjectionStats>
+      {firstRun && <FirstRun session={firstRun} />}
+    </Card>
+  );
+}
+
+function FirstRun({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <>
+      <Divider />
+      <View accessible style={styles.firstRun}>
+        <IconBadge icon={sessionIcons[session.type]} color={sessionColors[session.type]} />
+        <View style={styles.firstRunTexts}>
+          <AppText variant="caption">
+            {t('raceSetup.projection.firstWorkout', {
+              date: formatter.formatDate(session.date, 'weekdayDayMonth'),
+            })}
+          </AppText>
+          <AppText variant="strong">
+            {describeWorkoutName(session.workout, { t, formatter })}
+          </AppText>
+        </View>
+        <AppText variant="mono">{formatter.formatDistance(session.targetKm)}</AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstRun: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  firstRunTexts: { flex: 1 },
+});

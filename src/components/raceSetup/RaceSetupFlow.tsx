@@ -1,0 +1,150 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { AppText } from '../shared/AppText';
+import { Banner } from '../shared/Banner';
+import { Button } from '../shared/Button';
+import { DiscardSheet } from '../shared/DiscardSheet';
+import { Screen } from '../shared/Screen';
+import { StackHeader } from '../shared/StackHeader';
+import { EDITOR_NAMES, EDITORS, EditorSheet, type EditorName } from './EditorSheet';
+import { LevelPicker } from './LevelPicker';
+import { PreviewSection } from './PreviewSection';
+import { RaceEssentials } from './RaceEssentials';
+import { OptionalRows, TrainingRows } from './SetupRows';
+import { useRaceFields } from './useRaceFields';
+import type { RaceSetup } from '@/domain/plan/race';
+import type { RaceFormValues } from '@/domain/raceSetup/formValues';
+import { parseRaceForm } from '@/domain/raceSetup/parseRaceForm';
+import { playSuccessHaptic } from '@/hooks/haptics';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { useRaceForm } from '@/hooks/useRaceForm';
+import { useRacePreview } from '@/hooks/useRacePreview';
+import { useTraining } from '@/hooks/useTraining';
+import { editRace } from '@/services/plan/editRace';
+import { saveRace } from '@/services/plan/saveRace';
+
+interface RaceSetupFlowProps {
+  mode: 'create' | 'edit';
+  onSaved: () => void;
+  onBack: () => void;
+  onSkip?: () => void;
+  /** Replaces the default header, and its back button. */
+  header?: ReactNode;
+}
+
+export function RaceSetupFlow({
+  mode,
+  onSaved,
+  onBack,
+  onSkip,
+  header,
+}: RaceSetupFlowProps): ReactElement {
+  const { t } = useTranslation();
+  const currentTraining = useTraining();
+  const training = mode === 'edit' ? currentTraining : null;
+  const formState = useRaceForm(training?.race ?? null);
+  const { form, values, context } = formState;
+  const fields = useRaceFields(formState);
+  const scrollRef = useRef<ScrollView>(null);
+  const { sheetProps, allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  // The preview keeps the values from when an editor opened, so that typing never rebuilds a plan.
+  const [editor, setEditor] = useState<{ name: EditorName; initialValues: RaceFormValues } | null>(
+    null,
+  );
+  const preview = useRacePreview(
+    parseRaceForm(editor?.initialValues ?? values, context).setup,
+    training,
+  );
+  const openEditor = (name: EditorName): void => setEditor({ name, initialValues: values });
+  const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0 });
+
+  const save = useLocalMutation((services, setup: RaceSetup) => {
+    if (training) editRace(services, setup);
+    else saveRace(services, setup);
+  });
+
+  function handleValid(setup: RaceSetup): void {
+    save.mutate(setup, {
+      onSuccess: () => {
+        playSuccessHaptic();
+        allowLeave();
+        onSaved();
+      },
+    });
+  }
+
+  function handleInvalid(errors: FieldErrors<RaceFormValues>): void {
+    const editorName = EDITOR_NAMES.find((name) =>
+      EDITORS[name].fields.some((field) => errors[field]),
+    );
+    if (errors.distance || errors.date || !editorName) scrollToTop();
+    else openEditor(editorName);
+  }
+
+  function handleSkip(): void {
+    allowLeave();
+    onSkip?.();
+  }
+
+  const needsLevel = !context.base && !values.level;
+  const footer = (!needsLevel || onSkip) && (
+    <>
+      {!needsLevel && (
+        <Button
+          label={t(`raceSetup.save.${mode}`)}
+          isLoading={save.isPending}
+          onPress={() => void form.handleSubmit(handleValid, handleInvalid)()}
+        />
+      )}
+      {onSkip && (
+        <Button label={t('raceSetup.skip')} variant="ghost" size="small" onPress={handleSkip} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        header ?? <StackHeader title={t(`raceSetup.title.${mode}`)} onLeadingPress={onBack} />
+      }
+      footer={footer}
+    >
+      {mode === 'create' && (
+        <AppText variant="subtitle" role="heading">
+          {t(needsLevel ? 'raceSetup.level.heading' : 'raceSetup.heading')}
+        </AppText>
+      )}
+      {needsLevel ? (
+        <>
+          <AppText>{t('raceSetup.level.intro')}</AppText>
+          <LevelPicker fields={fields} />
+        </>
+      ) : (
+        <>
+          <RaceEssentials fields={fields} />
+          <PreviewSection fields={fields} preview={preview} onAlternativeApplied={scrollToTop} />
+          <TrainingRows fields={fields} onEdit={openEditor} />
+          <OptionalRows
+            fields={fields}
+            onEdit={openEditor}
+            isGoalSupported={preview?.isGoalSupported ?? true}
+          />
+          <Banner
+            icon={Stethoscope}
+            title={t('raceSetup.doctor.title')}
+            message={t('raceSetup.doctor.message')}
+          />
+        </>
+      )}
+      {editor && <EditorSheet name={editor.name} fields={fields} onClose={() => setEditor(null)} />}
+      <DiscardSheet {...sheetProps} />
+    </Screen>
+  );
+}

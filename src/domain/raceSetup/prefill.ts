@@ -1,0 +1,101 @@
+import {
+  addLocalDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  type LocalDate,
+  type Weekday,
+} from '../calendar/localDate';
+import { computeSum } from '../math/statistics';
+import type { RaceSetup, TrainingBase } from '../plan/race';
+import { getDefaultRunDays, recommendRunDayCount } from '../plan/runDays';
+import type { RunSummary } from '../runs/types';
+
+type BaseRun = Pick<RunSummary, 'date' | 'distanceKm'>;
+
+/** What race set-up starts from, before the runner changes anything. */
+export interface RacePrefill {
+  /** Null for a runner with no recent runs, who picks a level instead. */
+  base: TrainingBase | null;
+  longRunDay: Weekday;
+}
+
+export const RUNNER_LEVELS = ['new', 'occasional', 'regular', 'experienced'] as const;
+export type RunnerLevel = (typeof RUNNER_LEVELS)[number];
+
+export const LEVEL_BASES: Record<RunnerLevel, TrainingBase> = {
+  new: { source: 'selfReported', weeklyKm: 0, longestRunKm: 0 },
+  occasional: { source: 'selfReported', weeklyKm: 15, longestRunKm: 5 },
+  regular: { source: 'selfReported', weeklyKm: 30, longestRunKm: 10 },
+  experienced: { source: 'selfReported', weeklyKm: 50, longestRunKm: 16 },
+};
+
+export const PREFILL_WINDOW_DAYS = 30;
+const WEEKLY_MEAN_WINDOW_DAYS = 28;
+const DEFAULT_LONG_RUN_DAY: Weekday = 0;
+
+/** A weekday is the runner's long-run day when it holds three of the four longest runs. */
+const LONG_RUN_SAMPLE_COUNT = 4;
+const MIN_LONG_RUN_DAY_COUNT = 3;
+
+export function computeRacePrefill(runs: readonly BaseRun[], today: LocalDate): RacePrefill {
+  // Today is not over, so it joins the windows only once it has a run.
+  const endDate = runs.some((run) => run.date === today) ? today : addLocalDays(today, -1);
+  const longestRuns = listRunsInWindow(runs, endDate, PREFILL_WINDOW_DAYS).sort(
+    (first, second) => second.distanceKm - first.distanceKm,
+  );
+  const longestRunKm = longestRuns[0]?.distanceKm ?? 0;
+  if (longestRunKm === 0) return { base: null, longRunDay: DEFAULT_LONG_RUN_DAY };
+  return {
+    base: { source: 'imported', weeklyKm: computeMeanWeeklyKm(runs, endDate), longestRunKm },
+    longRunDay: findLongRunDay(longestRuns.slice(0, LONG_RUN_SAMPLE_COUNT)),
+  };
+}
+
+export function getRecommendedRunDays(weeklyKm: number, longRunDay: Weekday): Weekday[] {
+  return getDefaultRunDays(recommendRunDayCount(weeklyKm), longRunDay);
+}
+
+/** Returns the set-up of a runner who picks a distance and a date, and leaves the rest. */
+export function createDefaultSetup({
+  distance,
+  date,
+  base,
+  longRunDay = DEFAULT_LONG_RUN_DAY,
+}: Pick<RaceSetup, 'distance' | 'date' | 'base'> & { longRunDay?: Weekday }): RaceSetup {
+  return {
+    name: null,
+    distance,
+    date,
+    goalTimeSec: null,
+    base,
+    runDays: getRecommendedRunDays(base.weeklyKm, longRunDay),
+    longRunDay,
+    weeklyMaxKm: null,
+    recentResult: null,
+    isRunWalk: false,
+  };
+}
+
+function computeMeanWeeklyKm(runs: readonly BaseRun[], endDate: LocalDate): number {
+  const totalKm = computeSum(
+    listRunsInWindow(runs, endDate, WEEKLY_MEAN_WINDOW_DAYS).map((run) => run.distanceKm),
+  );
+  return (totalKm * DAYS_PER_WEEK) / WEEKLY_MEAN_WINDOW_DAYS;
+}
+
+function listRunsInWindow(
+  runs: readonly BaseRun[],
+  endDate: LocalDate,
+  dayCount: number,
+): BaseRun[] {
+  const excludedDate = addLocalDays(endDate, -dayCount);
+  return runs.filter((run) => run.date > excludedDate && run.date <= endDate);
+}
+
+function findLongRunDay(longestRuns: readonly BaseRun[]): Weekday {
+  const weekdays = longestRuns.map((run) => getWeekday(run.date));
+  const habitualWeekday = weekdays.find(
+    (weekday) => weekdays.filter((other) => other === weekday).length >= MIN_LONG_RUN_DAY_COUNT,
+  );
+  return habitualWeekday ?? DEFAULT_LONG_RUN_DAY;
+}

@@ -1,0 +1,151 @@
+import type { raceSetup as en } from '../en/raceSetup';
+
+export const raceSetup: typeof en = {
+  title: {
+    create: 'Yarışını belirle',
+    edit: 'Yarışı düzenle',
+  },
+  save: {
+    create: 'Yarışı kaydet',
+    edit: 'Değişiklikleri kaydet',
+  },
+  skip: 'Henüz yarışın yok mu? Şimdilik atla',
+  heading: 'Hangi yarışa hazırlanıyorsun?',
+  distance: 'Yarış mesafesi',
+  distances: {
+    '5k': '5K',
+    '10k': '10K',
+    half: 'Yarı maraton',
+    marathon: 'Maraton',
+  },
+  shortDistances: {
+    '5k': '5K',
+    '10k': '10K',
+    half: 'Yarı',
+    marathon: 'Maraton',
+  },
+  date: 'Yarış tarihi',
+  dateHint: '{{date}} ve sonrasında herhangi bir gün.',
+  weekCount_one: '{{count}} hafta',
+  weekCount_other: '{{count}} hafta',
+  level: {
+    heading: 'Şu an ne kadar koşuyorsun?',
+    intro:
+      'Yakın tarihli koşu bulamadık; sana en yakın olanı seç. Sayıları sonra değiştirebilirsin.',
+    title: 'Seviye',
+    names: {
+      new: 'Yeni başlıyorum',
+      occasional: 'Ara sıra',
+      regular: 'Düzenli',
+      experienced: 'Çoğu gün',
+    },
+    newDescription: 'Koşu ve yürüyüşü karıştırarak başla',
+    description: 'Haftada yaklaşık {{weekly}}, tek seferde {{longest}} kadar',
+  },
+  sections: {
+    training: 'Antrenmanın',
+    optional: 'İsteğe bağlı',
+  },
+  base: {
+    title: 'Şu anki koşuların',
+    value: 'Haftada {{distance}}',
+    longest: 'En uzun koşu {{distance}}',
+    longestImported: 'En uzun koşu {{distance}} · son koşularından',
+    intro: 'Planın buradan büyüyecek; umduğunu değil, gerçekten koştuğunu yaz.',
+    weekly: 'Sıradan bir haftadaki mesafe',
+    longestField: 'Son bir aydaki en uzun koşu',
+  },
+  runDays: {
+    title: 'Koşu günleri',
+    longRunDay: 'Uzun koşu günü',
+    summary: 'Uzun koşu: {{day}}',
+    recommended: 'Haftalık mesafen için {{dayCount}} gün öneriyoruz.',
+    threeDays: 'Üç günde koşuların birbirine yakın uzunlukta olur.',
+    beginner: 'Aralarında birer boş gün olan üç günle başlarsın.',
+  },
+  name: {
+    title: 'Yarışın adı',
+    placeholder: 'İstanbul Maratonu',
+  },
+  goal: {
+    title: 'Hedef süre',
+    hint: 'Örneğin {{example}}. Amacın bitirmekse boş bırak.',
+    pace: '{{time}}, yani {{pace}}',
+    ambitious:
+      'Bugünkü formunun gösterdiğinden hızlı. Antrenman tempoların formun geliştikçe hızlanacak.',
+  },
+  result: {
+    title: 'Son yarış sonucun',
+    intro:
+      'Son bir yıldaki bir yarış ya da tam eforlu koşu, tempolarını en doğru şekilde belirler.',
+    distance: 'O yarışın mesafesi',
+    time: 'Bitirme süresi',
+    hint: 'Örneğin {{example}}.',
+    date: 'O yarışın tarihi',
+    value: '{{distance}}, {{time}}',
+  },
+  weeklyMax: {
+    title: 'Haftalık üst sınır',
+    hint: 'Hiçbir hafta bunu aşmaz. Plana bırakmak için boş bırak.',
+  },
+  runWalk: {
+    title: 'Koş-yürü',
+    subtitle: 'Uzun koşularda ve yarışta 4 dakika koş, 1 dakika yürü',
+  },
+  doctor: {
+    title: 'Başlamadan önce',
+    message:
+      'Kalp, akciğer ya da böbrek hastalığın, diyabetin veya yüksek tansiyonun varsa ya da hamileysen önce doktora danış. Göğüs ağrısı, bayılma hissi veya olağandışı nefes darlığında dur ve yardım al.',
+  },
+  projection: {
+    title: 'Planın',
+    empty: 'Planını burada görmek için mesafe ve tarih seç.',
+    invalid: 'Planını görmek için işaretli alanı düzelt.',
+    caption: 'haftalık {{unit}}',
+    bar: '{{number}}. hafta · {{distance}}',
+    summary: '{{weeks}} boyunca haftalık mesafe; en yüksek hafta {{peak}}.',
+    peakWeek: 'En yoğun hafta',
+    longestRun: 'En uzun koşu',
+    likelyFinish: 'Olası bitiş',
+    firstWorkout: 'İlk koşu · {{date}}',
+  },
+  warning: {
+    title: 'En uzun koşun kısa kalıyor',
+    message:
+      'Güvenle artırınca yarıştan önce {{longest}} koşabiliyorsun. Bu mesafe en az {{sufficient}} ister; son bölümün zor geçmesini bekle.',
+    runWalkMessage:
+      'En uzun koşun {{longest}} oluyor; bu mesafe ise en az {{sufficient}} ister. Yürüyüş molaları yardım eder ama son bölümün zor geçmesini bekle.',
+  },
+  alternatives: {
+    title: 'Diğer seçeneklerin',
+    shorterDistance: 'Aynı gün {{distance}}',
+    laterDate: 'Yarış tarihi {{date}}',
+    runWalk: 'Aynı yarış, koş-yürü',
+    summary: '{{weeks}} · en yoğunu {{peak}}',
+    stillShort: 'En uzun koşu {{longest}}, yine kısa',
+    sufficient: 'En uzun koşu {{longest}}, yeterli',
+    applied: 'Plan güncellendi. Henüz kaydedilmedi.',
+  },
+  changes: {
+    title: 'Neler değişiyor',
+    footer: 'Geçmiş antrenmanların olduğu gibi kalır.',
+    length: 'Plan süresi',
+    label: '{{title}}: önce {{before}}, sonra {{after}}',
+  },
+  errors: {
+    distanceRequired: 'Bir yarış mesafesi seç.',
+    dateRequired: 'Yarış tarihini seç.',
+    tooSoon: 'Plan için en az 4 hafta gerekir. En erken yarış tarihi {{earliestDate}}.',
+    tooLate: 'Plan en fazla iki yılı kapsar. En geç yarış tarihi {{latestDate}}.',
+    notANumber: 'Bir sayı yaz, örneğin 12,5.',
+    outOfRange: '{{min}} ile {{max}} {{unit}} arasında bir mesafe yaz.',
+    tooFewRunDays: 'En az 3 koşu günü seç.',
+    tooManyRunDays: 'Haftada en az bir günü dinlenmeye ayır.',
+    longRunDayNotRunDay: 'Uzun koşu günün, koşu günlerinden biri olmalı.',
+    nameTooLong: 'En fazla {{maxLength}} karakter kullan.',
+    notATime: '52:30 ya da 3:45:00 gibi bir süre yaz.',
+    timeTooFast: 'Bu süre, bu mesafenin dünya rekorundan hızlı. Süreyi kontrol et.',
+    timeTooSlow: 'Bu süre, bu mesafe için yürüyüş temposu. Süreyi kontrol et.',
+    resultDateRequired: 'O yarışın tarihini seç.',
+  },
+};

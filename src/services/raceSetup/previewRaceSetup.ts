@@ -1,0 +1,82 @@
+import { getToday } from '../clock';
+import { previewRaceEdit } from '../plan/editRace';
+import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
+import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
+import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
+import type { FinishRange, Fitness } from '@/domain/fitness/types';
+import { buildPlan } from '@/domain/plan/build/buildPlan';
+import { rebuildPlan } from '@/domain/plan/build/rebuildPlan';
+import { planWeekVolumes } from '@/domain/plan/build/weekVolumes';
+import type { RaceSetup } from '@/domain/plan/race';
+import { countPlanWeeks } from '@/domain/plan/raceDate';
+import type { Session, SessionChange } from '@/domain/plan/types';
+import {
+  listAlternatives,
+  projectPlan,
+  type PlanAlternative,
+  type PlanProjection,
+} from '@/domain/raceSetup/projectPlan';
+
+/** What saving a set-up would give. */
+export interface RacePreview {
+  projection: PlanProjection;
+  /** Empty unless the projection is underprepared. */
+  alternatives: PlanAlternative[];
+  finishRange: FinishRange | null;
+  isGoalSupported: boolean;
+  /** Null for an edit. */
+  firstRun: Session | null;
+  /** Empty for a new race. */
+  sessionChanges: SessionChange[];
+}
+
+export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePreview {
+  const today = getToday(services.clock);
+  const fitness = readSetupFitness(services, setup);
+  const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
+  const race = { ...setup, id: 'preview', createdAt: services.clock.now(), startDate: today };
+  const plan = buildPlan({ race, easyPaceSecPerKm });
+  const projection = projectPlan(setup, plan.weeks);
+  return {
+    projection,
+    alternatives: projection.isUnderprepared
+      ? listAlternatives(setup, today, (candidate) =>
+          planWeekVolumes(candidate, countPlanWeeks(today, candidate.date), easyPaceSecPerKm),
+        )
+      : [],
+    finishRange: predictFinishRange(setup, fitness),
+    isGoalSupported: isGoalSupported(setup, fitness),
+    firstRun: plan.sessions.find((session) => session.type !== 'rest') ?? null,
+    sessionChanges: [],
+  };
+}
+
+export function previewEditedRace(
+  services: PlanServices,
+  training: Training,
+  setup: RaceSetup,
+): RacePreview {
+  const { today, race: previousRace, plan: previousPlan } = training;
+  const hasNewResult = setup.recentResult?.durationSec !== previousRace.recentResult?.durationSec;
+  const fitness = hasNewResult ? readSetupFitness(services, setup) : training.fitness;
+  const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
+  const { plan, diff } = previewRaceEdit(services, setup);
+  const projection = projectPlan(setup, plan.weeks);
+  return {
+    projection,
+    alternatives: projection.isUnderprepared
+      ? listAlternatives(setup, today, (candidate) => {
+          const race = { ...previousRace, ...candidate };
+          return rebuildPlan({ race, previousRace, previousPlan, today, easyPaceSecPerKm }).weeks;
+        })
+      : [],
+    finishRange: predictFinishRange(setup, fitness),
+    isGoalSupported: isGoalSupported(setup, fitness),
+    firstRun: null,
+    sessionChanges: diff.sessions,
+  };
+}
+
+function readSetupFitness(services: PlanServices, { recentResult }: RaceSetup): Fitness | null {
+  return readFitness(services, recentResult ? [recentResult] : []);
+}
