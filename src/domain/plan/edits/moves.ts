@@ -1,0 +1,102 @@
+import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/localDate';
+import type { SessionType } from '../../workouts/types';
+import { MIN_HARD_DAYS_TO_RACE } from '../guardrails';
+import {
+  findSession,
+  findWeek,
+  getPlannedType,
+  isHardType,
+  isOpenRun,
+  listWeekSessions,
+} from '../planQueries';
+import type { Race } from '../race';
+import { isRunWalkWeek } from '../runDays';
+import type { ChangeReason, MoveRefusal, MoveTarget, Plan, Session } from '../types';
+
+interface Move {
+  date: LocalDate;
+  toDate: LocalDate;
+}
+
+const NO_RUN_REASONS: readonly (ChangeReason | null)[] = ['soreRest', 'illnessRest', 'awayRest'];
+const EASY_ONLY_REASONS: readonly (ChangeReason | null)[] = [
+  'soreReturn',
+  'illnessReturn',
+  'awayEasy',
+  'beforeTuneUp',
+  'afterTuneUp',
+];
+
+/** Lists the other days of the session's week from today on, each with its refusal if any. */
+export function listMoveTargets(
+  race: Race,
+  plan: Plan,
+  date: LocalDate,
+  today: LocalDate,
+): MoveTarget[] {
+  const week = findWeek(plan, date);
+  if (!week) return [];
+  return listWeekSessions(plan, week)
+    .filter((session) => session.date >= today && session.date !== date && session.date < race.date)
+    .map((session) => ({
+      session,
+      refusal: validateMove(race, plan, { date, toDate: session.date }, today),
+    }));
+}
+
+export function validateMove(
+  race: Race,
+  plan: Plan,
+  { date, toDate }: Move,
+  today: LocalDate,
+): MoveRefusal | null {
+  const source = findSession(plan, date);
+  const target = findSession(plan, toDate);
+  if (!source || date < today || !isMovable(source)) return 'notMovable';
+  if (toDate < today) return 'pastDate';
+  if (!target || findWeek(plan, date) !== findWeek(plan, toDate)) return 'otherWeek';
+  if (toDate === date || (target.type !== 'rest' && !isMovable(target))) return 'dayUnavailable';
+
+  // Spacing is checked on planned types, because an eased session returns if its cause is undone.
+  const getTypeAfterMove = (other: LocalDate): SessionType => {
+    const session = other === date ? target : other === toDate ? source : findSession(plan, other);
+    return session ? getPlannedType(session) : 'rest';
+  };
+  return validateDay(race, target, getTypeAfterMove) ?? validateDay(race, source, getTypeAfterMove);
+}
+
+function isMovable(session: Session): boolean {
+  return isOpenRun(session) && getPlannedType(session) !== 'race';
+}
+
+/** Checks the session that the move puts on the date of `replaced`. */
+function validateDay(
+  race: Race,
+  replaced: Session,
+  getType: (date: LocalDate) => SessionType,
+): MoveRefusal | null {
+  const { date, changeReason } = replaced;
+  const type = getType(date);
+  if (type === 'rest') return null;
+  if (NO_RUN_REASONS.includes(changeReason) || type === 'race') return 'dayUnavailable';
+  if (type !== 'easy' && EASY_ONLY_REASONS.includes(changeReason)) return 'dayUnavailable';
+
+  const daysToRace = countDaysBetween(date, race.date);
+  if (daysToRace <= 1 || (type !== 'easy' && daysToRace < MIN_HARD_DAYS_TO_RACE)) {
+    return 'tooCloseToRace';
+  }
+
+  const neighbours = [getType(addLocalDays(date, -1)), getType(addLocalDays(date, 1))];
+  if (
+    isRunWalkWeek(race.base, replaced.weekNumber) &&
+    neighbours.some((other) => other !== 'rest')
+  ) {
+    return 'runWalkSpacing';
+  }
+  if (type === 'easy') return null;
+  if (neighbours.some((other) => isHardType(other) || other === 'race')) {
+    return type === 'long' ? 'hardNextToLong' : 'hardNextToHard';
+  }
+  if (!neighbours.includes('long')) return null;
+  return type === 'long' ? 'longNextToLong' : 'hardNextToLong';
+}

@@ -1,0 +1,51 @@
+import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/localDate';
+import type { RunSummary } from '../../runs/types';
+import { findSession } from '../planQueries';
+import type { LinkSuggestion, Plan, Session } from '../types';
+
+const MAX_RUN_AGE_DAYS = 2;
+const LINKABLE_DAY_OFFSETS = [0, -1, 1];
+
+/**
+ * Pairs each unmatched run of the last three days, newest first, with the unfinished session
+ * within one day of it that is closest in distance. A session is suggested once.
+ */
+export function listLinkSuggestions(
+  plan: Plan,
+  runs: readonly RunSummary[],
+  today: LocalDate,
+): LinkSuggestion[] {
+  const recentRuns = runs
+    .filter((run) => run.date <= today && countDaysBetween(run.date, today) <= MAX_RUN_AGE_DAYS)
+    .sort((first, second) => second.start - first.start);
+
+  const pairs = recentRuns.flatMap((run) => {
+    const sessions = LINKABLE_DAY_OFFSETS.flatMap(
+      (offset) => findSession(plan, addLocalDays(run.date, offset)) ?? [],
+    );
+    if (sessions.some((session) => session.runIds.includes(run.id))) return [];
+    return sessions
+      .filter((session) => isLinkable(session, run))
+      .map((session) => ({ run, session }));
+  });
+
+  const suggestions: LinkSuggestion[] = [];
+  for (const pair of pairs.sort((first, second) => computeError(first) - computeError(second))) {
+    const isTaken = suggestions.some(
+      ({ run, session }) => run === pair.run || session === pair.session,
+    );
+    if (!isTaken) suggestions.push(pair);
+  }
+  return suggestions.sort((first, second) => second.run.start - first.run.start);
+}
+
+/** A race takes place on its date, so a run of another date cannot be it. */
+function isLinkable(session: Session, run: RunSummary): boolean {
+  if (session.type === 'rest' || session.status === 'done') return false;
+  return session.type !== 'race' || session.date === run.date;
+}
+
+/** A run without a distance has the same error for every session, so its own date comes first. */
+function computeError({ run, session }: LinkSuggestion): number {
+  return Math.abs(run.distanceKm - session.targetKm) / session.targetKm;
+}

@@ -1,0 +1,47 @@
+import { countDaysBetween, type LocalDate } from '../calendar/localDate';
+import type { SessionType } from '../workouts/types';
+import { toKm, toMeters } from './meters';
+import type { Plan, Session, TrainingWeek } from './types';
+
+export function isHardType(type: SessionType): boolean {
+  return type === 'tempo' || type === 'intervals';
+}
+
+/** True for a run that is not yet done, missed or skipped. */
+export function isOpenRun(session: Session): boolean {
+  return session.type !== 'rest' && (session.status === 'planned' || session.status === 'reshaped');
+}
+
+/** A tune-up race always replaces another session, and the goal race never does. */
+export function isGoalRace(session: Session): boolean {
+  return session.type === 'race' && session.original === null;
+}
+
+export function findSession(plan: Plan, date: LocalDate): Session | undefined {
+  const [firstSession] = plan.sessions;
+  return firstSession && plan.sessions[countDaysBetween(firstSession.date, date)];
+}
+
+export function findWeek(plan: Plan, date: LocalDate): TrainingWeek | undefined {
+  return plan.weeks.find((week) => week.startDate <= date && date <= week.endDate);
+}
+
+export function listWeekSessions(plan: Plan, week: TrainingWeek): Session[] {
+  const firstIndex = countDaysBetween(plan.sessions[0]?.date ?? week.startDate, week.startDate);
+  return plan.sessions.slice(firstIndex, firstIndex + countWeekDays(week));
+}
+
+export function countWeekDays(week: TrainingWeek): number {
+  return countDaysBetween(week.startDate, week.endDate) + 1;
+}
+
+/** Adds up the targets of `sessions`, without the goal race. */
+export function sumSessionKm(sessions: readonly Session[]): number {
+  const trainingSessions = sessions.filter((session) => !isGoalRace(session));
+  return toKm(trainingSessions.reduce((total, { targetKm }) => total + toMeters(targetKm), 0));
+}
+
+/** Returns the type that `session` would have again if the event that eased it were undone. */
+export function getPlannedType({ type, original, changeReason }: Session): SessionType {
+  return original && changeReason !== 'moved' && type !== 'race' ? original.type : type;
+}
