@@ -1,6 +1,6 @@
 import { getEndMs } from '@/domain/runs/elapsedTime';
 import type { Clock } from '@/types/clock';
-import type { HealthAccess, HealthService, HealthStoreName } from '@/types/health';
+import type { HealthAccess, HealthService } from '@/types/health';
 
 import { createFakeNightReader, type FakeNight } from './nights-fake';
 import { toRunRecording, type FakeRun } from './runs/fakeRun';
@@ -22,6 +22,7 @@ export interface FakeHealthState {
 }
 
 export interface FakeHealthService extends HealthService {
+  state: FakeHealthState;
   /** A run with a known `externalId` replaces the earlier one. */
   addRuns(runs: FakeRun[]): void;
   deleteRun(externalId: string): void;
@@ -31,35 +32,24 @@ export interface FakeHealthService extends HealthService {
   /** Sets the runner's answer to the permission prompt. */
   setRequestOutcome(outcome: FakeHealthState['requestOutcome']): void;
   setReadFailure(hasReadFailure: boolean): void;
-  exportState(): FakeHealthState;
-  restoreState(state: FakeHealthState): void;
 }
 
-interface FakeHealthOptions {
-  clock: Clock;
-  storeName?: HealthStoreName;
-  state?: FakeHealthState;
-}
-
-const INITIAL_STATE: FakeHealthState = {
-  access: 'notAsked',
-  requestOutcome: 'granted',
-  hasReadFailure: false,
-  pendingRuns: [],
-  changes: [],
-  nights: [],
-};
-
-export function createFakeHealthService(options: FakeHealthOptions): FakeHealthService {
-  const { clock, storeName = 'appleHealth' } = options;
-  let state = options.state ?? INITIAL_STATE;
+export function createFakeHealthService({ clock }: { clock: Clock }): FakeHealthService {
+  const state: FakeHealthState = {
+    access: 'notAsked',
+    requestOutcome: 'granted',
+    hasReadFailure: false,
+    pendingRuns: [],
+    changes: [],
+    nights: [],
+  };
   const nightReader = createFakeNightReader(
     () => (state.access === 'granted' ? state.nights : []),
     () => clock.getTimeZone(),
   );
 
   function update(values: Partial<FakeHealthState>): void {
-    state = { ...state, ...values };
+    Object.assign(state, values);
   }
 
   function assertReadable(): void {
@@ -78,7 +68,8 @@ export function createFakeHealthService(options: FakeHealthOptions): FakeHealthS
   }
 
   return {
-    storeName,
+    state,
+    storeName: 'appleHealth',
     getAccess: async () => state.access,
     async requestAccess() {
       if (state.access === 'notAsked') update({ access: state.requestOutcome });
@@ -125,8 +116,6 @@ export function createFakeHealthService(options: FakeHealthOptions): FakeHealthS
     setAccess: (access) => update({ access }),
     setRequestOutcome: (requestOutcome) => update({ requestOutcome }),
     setReadFailure: (hasReadFailure) => update({ hasReadFailure }),
-    exportState: () => state,
-    restoreState: update,
   };
 }
 

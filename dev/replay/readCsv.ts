@@ -15,6 +15,7 @@ export interface CsvRow<Column extends string> {
 }
 
 const DELIMITERS = [',', ';', '\t'];
+const EXPONENT_PATTERN = /^\d+(\.\d+)?e[+-]?\d{1,2}$/i;
 const MISSING_VALUE_PATTERN = /^(n\/?a|nan|null|none|-+)?$/i;
 
 /** Reads the rows below the first line that names all `requiredColumns`, in any order and case. */
@@ -103,7 +104,7 @@ function createRow<Column extends string>(
     getNumber(column) {
       const text = row.getText(column);
       if (MISSING_VALUE_PATTERN.test(text)) return null;
-      const value = parseDecimal(text);
+      const value = EXPONENT_PATTERN.test(text) ? Number(text) : parseDecimal(text);
       if (value === null) throw row.createRefusal(column, 'a non-negative number');
       return value;
     },

@@ -19,7 +19,7 @@ function readText(text: string) {
 it.each([
   `${HEADER}\n2027-01-11T00:30:00+03:00,10.5,3000,150\n`,
   '\uFEFFStart;Distance KM;Duration Sec;Avg HR\r\n2027-01-11 00:30+0300; 10,5 ;3000;150\r\n;;;\r\n',
-  'My runs\n\navg_hr\tstart\tdistance_km\tduration_sec\n150\t"2027-01-11T00:30:00+03:00"\t10.5\t3000',
+  'My runs\n\navg_hr\tstart\tdistance_km\tduration_sec\n150\t"2027-01-11T00:30:00+03:00"\t1.05E+01\t3000',
 ])('reads %j', (text) => {
   expect(readText(text)).toEqual([
     {

@@ -109,7 +109,7 @@ describe('access', () => {
 
   it('deletes nothing after an empty read', async () => {
     await syncRuns(GARMIN_RUN);
-    services.health.restoreState({ ...services.health.exportState(), changes: [] });
+    services.health.state.changes = [];
     expect(await rereadStore()).toHaveLength(1);
   });
 });

@@ -4,6 +4,7 @@ import {
   updateHealthImportState,
   type HealthImportState,
 } from '@/db/healthImportQueries';
+import type { RunPage } from '@/types/health';
 
 import type { AccountServices } from '../appServices';
 import { applyPlanInput } from '../plan/applyPlanInput';
@@ -14,6 +15,9 @@ export type ImportServices = Pick<AccountServices, 'db' | 'clock' | 'health'>;
 
 /** Called after each stored page with the number of recordings read so far. */
 export type ImportProgressListener = (readCount: number) => void;
+
+/** Recordings stored between two yields, few enough that a tap is answered during an import. */
+const BATCH_SIZE = 5;
 
 const latestImports = new WeakMap<AppDatabase, Promise<HealthStatus>>();
 
@@ -37,9 +41,10 @@ export function importRuns(
 }
 
 async function importPages(
-  { db, clock, health }: ImportServices,
+  services: ImportServices,
   onProgress: ImportProgressListener | undefined,
 ): Promise<Partial<HealthImportState>> {
+  const { db, clock, health } = services;
   const state = readHealthImportState(db);
   const access = await health.getAccess().catch(() => null);
   if (access === null) return { lastError: 'readFailed' };
@@ -49,21 +54,32 @@ async function importPages(
   }
 
   let { cursor } = state;
-  let readCount = 0;
+  const readExternalIds = new Set<string>();
   while (true) {
     const page = await health.readRuns(cursor).catch(() => null);
     if (page === null) return { access, lastError: 'readFailed' };
-    db.transaction((tx) => {
-      for (const recording of page.recordings) storeRecording(tx, recording, clock.getTimeZone());
-      for (const externalId of page.deletedExternalIds) removeRecording(tx, externalId);
-      updateHealthImportState(tx, { access, cursor: page.cursor });
-    });
+    await storePage(services, page);
     cursor = page.cursor;
-    readCount += page.recordings.length;
-    onProgress?.(readCount);
+    for (const { externalId } of page.recordings) readExternalIds.add(externalId);
+    onProgress?.(readExternalIds.size);
     if (!page.hasMore) return { access, lastImportAt: clock.now(), lastError: null };
     await yieldToEventLoop();
   }
+}
+
+/** The cursor moves last, so an interrupted page is read again. */
+async function storePage({ db, clock }: ImportServices, page: RunPage): Promise<void> {
+  for (let startIndex = 0; startIndex < page.recordings.length; startIndex += BATCH_SIZE) {
+    if (startIndex > 0) await yieldToEventLoop();
+    const batch = page.recordings.slice(startIndex, startIndex + BATCH_SIZE);
+    db.transaction((tx) => {
+      for (const recording of batch) storeRecording(tx, recording, clock.getTimeZone());
+    });
+  }
+  db.transaction((tx) => {
+    for (const externalId of page.deletedExternalIds) removeRecording(tx, externalId);
+    updateHealthImportState(tx, { access: 'granted', cursor: page.cursor });
+  });
 }
 
 function yieldToEventLoop(): Promise<void> {
