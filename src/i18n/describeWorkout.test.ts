@@ -54,7 +54,7 @@ describe('describeWorkoutReason', () => {
       createWorkoutRequest({ type: 'long', phase: 'peak', targetKm: 17 }),
     );
     expect(describeWorkoutReason(workout, englishMiles)).toBe(
-      'The last 3.1 mi teach you to hold race pace on tired legs.',
+      'The last 2.5 mi teach you to hold race pace on tired legs.',
     );
   });
 });

@@ -59,7 +59,7 @@ export function PreviewSection({
       <ProjectionWarning projection={preview.projection} />
       <PreviewCard preview={preview} />
       <AlternativeList alternatives={preview.alternatives} onSelect={applyAlternative} />
-      {fields.context.savedRace && <EditChanges preview={preview} />}
+      {preview.diff && <EditChanges projection={preview.projection} diff={preview.diff} />}
     </>
   );
 }

@@ -11,17 +11,31 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 const PHASES = ['base', 'build', 'peak', 'taper'] as const;
 
-export function ProjectionChart({ projection }: { projection: PlanProjection }): ReactElement {
+interface ProjectionChartProps {
+  projection: PlanProjection;
+  /** For a plan under way: the week to highlight in place of the peak. Later weeks are grey. */
+  currentIndex?: number;
+}
+
+export function ProjectionChart({ projection, currentIndex }: ProjectionChartProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { weeks, peakWeekKm } = projection;
   const peakIndex = weeks.map((week) => week.plannedKm).lastIndexOf(peakWeekKm);
+  const highlightIndex = currentIndex ?? peakIndex;
+  const currentPhase = weeks[currentIndex ?? -1]?.phase;
 
   const axisLabels = PHASES.flatMap((phase): BarAxisLabel[] => {
     const firstIndex = weeks.findIndex((week) => week.phase === phase);
     const weekCount = weeks.filter((week) => week.phase === phase).length;
     if (weekCount === 0) return [];
-    return [{ index: firstIndex + (weekCount - 1) / 2, label: t(`plan.phases.${phase}`) }];
+    return [
+      {
+        index: firstIndex + (weekCount - 1) / 2,
+        label: t(`plan.phases.${phase}`),
+        color: phase === currentPhase ? colors.accent : undefined,
+      },
+    ];
   });
 
   return (
@@ -29,13 +43,16 @@ export function ProjectionChart({ projection }: { projection: PlanProjection }):
       height={84}
       bars={weeks.map((week, index) => ({
         value: convertFromKm(week.plannedKm, formatter.unit),
-        color: index === peakIndex ? colors.accent : getBarColor(week),
+        color:
+          index === highlightIndex
+            ? colors.accent
+            : getBarColor(week, index > (currentIndex ?? Infinity)),
         description: t('raceSetup.projection.bar', {
           number: week.number,
           distance: formatter.formatDistance(week.plannedKm, 0),
         }),
       }))}
-      highlightIndex={peakIndex}
+      highlightIndex={highlightIndex}
       caption={t('raceSetup.projection.caption', { unit: formatter.unitLabel })}
       summary={t('raceSetup.projection.summary', {
         weeks: t('raceSetup.weekCount', { count: weeks.length }),
@@ -47,6 +64,7 @@ export function ProjectionChart({ projection }: { projection: PlanProjection }):
   );
 }
 
-function getBarColor(week: WeekVolume): string {
+function getBarColor(week: WeekVolume, isAhead: boolean): string {
+  if (isAhead) return week.phase === 'taper' ? withAlpha(sessionColors.long, 0.4) : colors.bar;
   return week.phase === 'taper' ? sessionColors.long : withAlpha(colors.accent, 0.62);
 }

@@ -15,12 +15,12 @@ import { LevelPicker } from './LevelPicker';
 import { PreviewSection } from './PreviewSection';
 import { RaceEssentials } from './RaceEssentials';
 import { OptionalRows, TrainingRows } from './SetupRows';
+import { useBackGuard } from './useBackGuard';
 import { useRaceFields } from './useRaceFields';
 import type { RaceSetup } from '@/domain/plan/race';
 import type { RaceFormValues } from '@/domain/raceSetup/formValues';
 import { parseRaceForm } from '@/domain/raceSetup/parseRaceForm';
 import { playSuccessHaptic } from '@/hooks/haptics';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import { useRaceForm } from '@/hooks/useRaceForm';
 import { useRacePreview } from '@/hooks/useRacePreview';
@@ -33,8 +33,8 @@ interface RaceSetupFlowProps {
   onSaved: () => void;
   onBack: () => void;
   onSkip?: () => void;
-  /** Replaces the default header, and its back button. */
-  header?: ReactNode;
+  /** Replaces the default header. `requestBack` calls `onBack`, after asking where there are edits. */
+  renderHeader?: (requestBack: () => void) => ReactNode;
 }
 
 export function RaceSetupFlow({
@@ -42,7 +42,7 @@ export function RaceSetupFlow({
   onSaved,
   onBack,
   onSkip,
-  header,
+  renderHeader,
 }: RaceSetupFlowProps): ReactElement {
   const { t } = useTranslation();
   const currentTraining = useTraining();
@@ -51,7 +51,7 @@ export function RaceSetupFlow({
   const { form, values, context } = formState;
   const fields = useRaceFields(formState);
   const scrollRef = useRef<ScrollView>(null);
-  const { sheetProps, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { sheetProps, requestBack, allowLeave } = useBackGuard(form.formState.isDirty, onBack);
 
   // The preview keeps the values from when an editor opened, so that typing never rebuilds a plan.
   const [editor, setEditor] = useState<{ name: EditorName; initialValues: RaceFormValues } | null>(
@@ -112,7 +112,9 @@ export function RaceSetupFlow({
     <Screen
       scrollRef={scrollRef}
       header={
-        header ?? <StackHeader title={t(`raceSetup.title.${mode}`)} onLeadingPress={onBack} />
+        renderHeader?.(requestBack) ?? (
+          <StackHeader title={t(`raceSetup.title.${mode}`)} onLeadingPress={requestBack} />
+        )
       }
       footer={footer}
     >

@@ -61,24 +61,22 @@ export function TrainingRows(rowProps: RowsProps): ReactElement {
           value={t(`raceSetup.level.names.${values.level}`)}
         />
       )}
-      {!context.savedRace && (
-        <EditorRow
-          {...rowProps}
-          name="base"
-          icon={Footprints}
-          value={t('raceSetup.base.value', {
-            distance: `${values.weeklyDistance} ${formatter.unitLabel}`,
-          })}
-          subtitle={t(
-            isBaseImported(values, context)
-              ? 'raceSetup.base.longestImported'
-              : 'raceSetup.base.longest',
-            {
-              distance: `${values.longestRun} ${formatter.unitLabel}`,
-            },
-          )}
-        />
-      )}
+      <EditorRow
+        {...rowProps}
+        name="base"
+        icon={Footprints}
+        value={t('raceSetup.base.value', {
+          distance: `${values.weeklyDistance} ${formatter.unitLabel}`,
+        })}
+        subtitle={t(
+          isBaseImported(values, context)
+            ? 'raceSetup.base.longestImported'
+            : 'raceSetup.base.longest',
+          {
+            distance: `${values.longestRun} ${formatter.unitLabel}`,
+          },
+        )}
+      />
       <EditorRow
         {...rowProps}
         name="runDays"

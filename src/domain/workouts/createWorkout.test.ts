@@ -148,6 +148,24 @@ describe('createWorkout content', () => {
     ]);
   });
 
+  it('moves surplus easy distance out of the warm-up and the cool-down', () => {
+    const workout = createWorkout(createWorkoutRequest({ type: 'tempo', targetKm: 14 }));
+    expect(workout.blocks.map(({ steps }) => [steps[0]?.kind, steps[0]?.distanceKm])).toEqual([
+      ['warmUp', 2.5],
+      ['work', 1],
+      ['run', 5.2],
+      ['coolDown', 1.5],
+    ]);
+  });
+
+  it('separates the reason after last week’s tempo from the one after this week’s', () => {
+    const reasonKeys = [97, 93].map(
+      (daysToRace) =>
+        createWorkout(createWorkoutRequest({ daysToRace, previousType: 'tempo' })).reason.key,
+    );
+    expect(reasonKeys).toEqual(['easyAfterHard', 'easyAfterTempo']);
+  });
+
   it('lengthens tempo repeats through the base phase', () => {
     const repeatKm = [0, 1, 2].map(
       (phaseWeekIndex) =>
@@ -172,7 +190,7 @@ describe('createWorkout content', () => {
       createWorkoutRequest({ type: 'long', phase: 'peak', targetKm: 17.5 }),
     );
     expect(workout.blocks[1]?.steps).toEqual([
-      { kind: 'work', distanceKm: 5, zone: 3, isRacePace: true },
+      { kind: 'work', distanceKm: 4, zone: 3, isRacePace: true },
     ]);
   });
 

@@ -1,6 +1,7 @@
 import { createSingleBlock, getCyclicItem, subtractKm } from './blocks';
 import type { WorkoutNameKey, WorkoutReasonKey } from './textKeys';
 import type { PaceZone, Phase, SessionType, Workout, WorkoutRequest } from './types';
+import { followsLastWeeksHardSession } from './weekBoundary';
 import { getWorkShares } from './workShares';
 
 const STRIDE_KM = 0.1;
@@ -42,7 +43,9 @@ export function createEasyWorkout(request: WorkoutRequest): Workout {
   if (request.daysToRace === SHAKEOUT_DAYS_TO_RACE)
     return createPlainRun(request, 'shakeout', 2, 'shakeout');
 
-  const afterReasonKey = REASON_AFTER[previousType ?? 'rest'];
+  const afterReasonKey = followsLastWeeksHardSession(request)
+    ? 'easyAfterHard'
+    : REASON_AFTER[previousType ?? 'rest'];
   if (afterReasonKey) {
     return previousType === 'tempo'
       ? createPlainRun(request, 'easy', 2, afterReasonKey)

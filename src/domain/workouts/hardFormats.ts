@@ -64,7 +64,7 @@ const SHARPENER_REPEAT_METERS: Record<RaceDistance, number> = {
   marathon: 1000,
 };
 
-const FIRST_WEEK_WORK_RATIO: Record<Phase, number> = { base: 0.75, build: 0.9, peak: 1, taper: 1 };
+const FIRST_WEEK_WORK_RATIO: Record<Phase, number> = { base: 0.7, build: 0.9, peak: 1, taper: 1 };
 const WEEKLY_WORK_RATIO_INCREASE = 0.05;
 const STEP_BACK_WORK_RATIO = 0.75;
 

@@ -1,6 +1,7 @@
 import { getCyclicItem } from './blocks';
 import type { WorkoutReasonKey } from './textKeys';
 import type { SessionType, Workout, WorkoutRequest } from './types';
+import { followsLastWeeksHardSession } from './weekBoundary';
 
 const REASON_AFTER: Partial<Record<SessionType, WorkoutReasonKey>> = {
   race: 'restAfterRace',
@@ -37,6 +38,7 @@ export function createRestWorkout(request: WorkoutRequest): Workout {
 
 function selectReasonKey(request: WorkoutRequest): WorkoutReasonKey {
   if (request.daysToRace === 1) return 'restBeforeRace';
+  if (followsLastWeeksHardSession(request)) return 'restAfterHard';
   return (
     REASON_AFTER[request.previousType ?? 'rest'] ??
     REASON_BEFORE[request.nextType ?? 'rest'] ??

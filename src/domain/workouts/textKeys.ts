@@ -20,6 +20,7 @@ type RestReasonKey =
   | 'restBeforeRace'
   | 'restAfterRace'
   | 'restAfterLong'
+  | 'restAfterHard'
   | 'restAfterTempo'
   | 'restAfterIntervals'
   | 'restBeforeLong'
@@ -39,6 +40,7 @@ type RestReasonKey =
 type EasyReasonKey =
   | 'easyAfterRace'
   | 'easyAfterLong'
+  | 'easyAfterHard'
   | 'easyAfterTempo'
   | 'easyAfterIntervals'
   | 'easyBeforeLong'

@@ -44,7 +44,7 @@ export const raceSetup = {
     optional: 'Optional',
   },
   base: {
-    title: 'Current running',
+    title: 'Starting point',
     value: '{{distance}} a week',
     longest: 'Longest run {{distance}}',
     longestImported: 'Longest run {{distance}} · from your recent runs',
@@ -126,7 +126,6 @@ export const raceSetup = {
     title: 'What changes',
     footer: 'Your past sessions stay as they are.',
     length: 'Plan length',
-    label: '{{title}}: from {{before}} to {{after}}',
   },
   errors: {
     distanceRequired: 'Choose a race distance.',

@@ -47,7 +47,7 @@ export const raceSetup: typeof en = {
     optional: 'İsteğe bağlı',
   },
   base: {
-    title: 'Şu anki koşuların',
+    title: 'Başlangıç noktan',
     value: 'Haftada {{distance}}',
     longest: 'En uzun koşu {{distance}}',
     longestImported: 'En uzun koşu {{distance}} · son koşularından',
@@ -130,7 +130,6 @@ export const raceSetup: typeof en = {
     title: 'Neler değişiyor',
     footer: 'Geçmiş antrenmanların olduğu gibi kalır.',
     length: 'Plan süresi',
-    label: '{{title}}: önce {{before}}, sonra {{after}}',
   },
   errors: {
     distanceRequired: 'Bir yarış mesafesi seç.',

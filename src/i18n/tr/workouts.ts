@@ -57,6 +57,7 @@ export const workouts: typeof en = {
     restBeforeRace: 'Bugün ayaklarını uzat. Eşyanı hazırla, bildiğin yemeği ye, erken yat.',
     restAfterRace: 'Yarış, sandığından fazla yorar. Bugün tek işin toparlanmak.',
     restAfterLong: 'Uzun koşu, sen dinlenirken dayanıklılığa dönüşür.',
+    restAfterHard: 'Geçen hafta zorlu bitti; bu hafta dinlenerek başlıyor.',
     restAfterTempo: 'Tempo koşusu bacaklarını zorladı. Bugün toparlanma sırası onlarda.',
     restAfterIntervals: 'En çok onarımı hızlı koşu ister; bugün bunun için var.',
     restBeforeLong: 'Yarınki uzun koşuya dinç çık. Bugün iyi beslen, suyunu iç.',
@@ -74,6 +75,7 @@ export const workouts: typeof en = {
     restConsistency: 'Bugün verdiğin ara, yarışa kadar sağlıklı koşmanı sağlar.',
     easyAfterRace: 'Yarıştan sonra yalnızca bacaklarını gevşet. İstediğin an yürü.',
     easyAfterLong: 'Çok hafif bir koşu, uzun koşudan kalan sertliği açar.',
+    easyAfterHard: 'Geçen hafta zorlu bitti. Bu haftaya yavaş gir.',
     easyAfterTempo: 'Yavaş koş ki tempo koşusunun etkisi yerine otursun.',
     easyAfterIntervals:
       'Tekrarlardan sonra bacakların ağır olabilir. Bugün ne kadar yavaş, o kadar iyi.',

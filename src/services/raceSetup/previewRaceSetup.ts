@@ -9,7 +9,7 @@ import { rebuildPlan } from '@/domain/plan/build/rebuildPlan';
 import { planWeekVolumes } from '@/domain/plan/build/weekVolumes';
 import type { RaceSetup } from '@/domain/plan/race';
 import { countPlanWeeks } from '@/domain/plan/raceDate';
-import type { Session, SessionChange } from '@/domain/plan/types';
+import type { PlanDiff, Session } from '@/domain/plan/types';
 import {
   listAlternatives,
   projectPlan,
@@ -26,8 +26,8 @@ export interface RacePreview {
   isGoalSupported: boolean;
   /** Null for an edit. */
   firstRun: Session | null;
-  /** Empty for a new race. */
-  sessionChanges: SessionChange[];
+  /** Null for a new race. */
+  diff: PlanDiff | null;
 }
 
 export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePreview {
@@ -47,7 +47,7 @@ export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePr
     finishRange: predictFinishRange(setup, fitness),
     isGoalSupported: isGoalSupported(setup, fitness),
     firstRun: plan.sessions.find((session) => session.type !== 'rest') ?? null,
-    sessionChanges: [],
+    diff: null,
   };
 }
 
@@ -73,7 +73,7 @@ export function previewEditedRace(
     finishRange: predictFinishRange(setup, fitness),
     isGoalSupported: isGoalSupported(setup, fitness),
     firstRun: null,
-    sessionChanges: diff.sessions,
+    diff,
   };
 }
 
