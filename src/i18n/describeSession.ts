@@ -1,6 +1,7 @@
 import type { TextContext } from './describeWorkout';
-import { countDaysBetween, type LocalDate } from '@/domain/calendar/localDate';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '@/domain/calendar/localDate';
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
+import type { Race } from '@/domain/plan/race';
 import type { Prescription } from '@/domain/plan/types';
 import { isTimedWorkout } from '@/domain/today/workoutShape';
 
@@ -20,11 +21,17 @@ export function describePrescription(prescription: Prescription, text: TextConte
   return prescription.type === 'rest' ? type : `${type} ${describeAmount(prescription, text)}`;
 }
 
-/** `Today`, `Yesterday`, `Tomorrow` or the weekday, for a date within a week of `today`. */
+/** `Today`, `Yesterday`, `Tomorrow`, the weekday within a week of `today`, or else the date. */
 export function describeDay(date: LocalDate, today: LocalDate, text: TextContext): string {
   const dayOffset = countDaysBetween(today, date);
   if (dayOffset === 0) return text.t('common.today');
   if (dayOffset === 1) return text.t('common.tomorrow');
   if (dayOffset === -1) return text.t('common.yesterday');
-  return text.formatter.formatDate(date, 'longWeekday');
+  const style = Math.abs(dayOffset) < DAYS_PER_WEEK ? 'longWeekday' : 'weekdayDayMonth';
+  return text.formatter.formatDate(date, style);
+}
+
+/** The race's name, or its distance where it has none. */
+export function describeRace({ name, distance }: Race, { t }: TextContext): string {
+  return name ?? t(`raceSetup.distances.${distance}`);
 }

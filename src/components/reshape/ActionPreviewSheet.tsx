@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChangeList } from './ChangeList';
 import { IconNote } from '@/components/session/IconNote';
@@ -65,7 +65,7 @@ function ActionPreview({ action }: { action: PlanAction }): ReactElement {
   const { t } = useTranslation();
   const diff = usePlanPreview(action);
   return (
-    <View aria-live="polite" style={{ gap: spacing.sm }}>
+    <View aria-live="polite" style={styles.preview}>
       <AppText variant="label" role="heading">
         {t('today.changes.title')}
       </AppText>
@@ -77,3 +77,7 @@ function ActionPreview({ action }: { action: PlanAction }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm },
+});

@@ -23,12 +23,13 @@ export const today = {
     week: 'Week {{number}} of {{weekCount}} · {{phase}}',
     phases: { base: 'Base', build: 'Build', peak: 'Peak', taper: 'Taper' },
     stepBack: 'Lighter',
+    updating: 'Updating…',
     leadIn: 'Lead-in',
     original: 'Was {{session}}',
     didIt: 'I did it',
-    details: 'Session details',
+    details: '{{name}}, {{amount}}. Open details',
     seeChanges: 'See what changed',
-    keepOriginal: 'I feel fine: keep the original',
+    keepOriginal: 'Keep the original',
     keptOriginal: 'You kept the original. Ease off if the warm-up feels heavy.',
     gentleRun: 'Today is gentle already, so it stays. Go as slowly as you like.',
     gentleRest: 'Today is a rest day already, which is just what you need.',
@@ -45,6 +46,7 @@ export const today = {
     paceByFeel: 'Pace',
     byFeel: 'By feel',
     time: 'Time',
+    distance: 'Distance',
     about: 'About',
     zone: 'Zone',
     zoneValue: '{{zone}} of 5',
@@ -59,7 +61,6 @@ export const today = {
   },
   week: {
     title: 'This week',
-    progress: '{{done}} / {{total}}',
     day: '{{date}}, {{session}}, {{status}}',
   },
   actions: { sleptBadly: 'Slept badly', niggle: 'Log a niggle', skip: 'Skip today' },
@@ -103,6 +104,7 @@ export const today = {
   },
   skip: {
     title: 'Can’t run today?',
+    laterTitle: 'Can’t make this run?',
     move: 'Move to {{day}}',
     moveDescription: 'A free day, so you keep the whole run',
     skip: 'Skip it',
@@ -113,16 +115,13 @@ export const today = {
     moveReassurance: 'Your week stays the same length. Your race date stays.',
   },
   notices: {
-    showMore_one: 'Show {{count}} more note',
-    showMore_other: 'Show {{count}} more notes',
     sore: {
       title: 'How is the niggle today?',
       message: 'Run again only when you can walk without pain.',
       restTitle: 'Day {{dayCount}}: rest, and have it looked at',
       restMessage:
         'Pain that lasts this long needs a physio or a doctor. Go sooner if it swells or hurts when you walk.',
-      stillSore: 'Still sore',
-      painFree: 'Pain-free',
+      answers: { sore: 'Still sore', none: 'I walk pain-free' },
     },
     illness: {
       title: 'Feeling better?',
@@ -132,15 +131,18 @@ export const today = {
     gap: {
       title: 'Welcome back',
       message:
-        '{{dayCount}} days without a run, and nothing to make up. You restart at {{distance}} a week, with easy running first. Your race date stays.',
+        '{{dayCount}} days off, and nothing to make up. You restart gently at {{distance}} a week.',
+      action: 'See your way back',
     },
     missed: {
-      title: 'Your week has adjusted',
-      message: 'The run on {{day}} is dropped, so {{before}} on {{changedDay}} is now {{after}}.',
+      changed:
+        '{{day}}’s run is dropped, with nothing to make up. {{changedDay}} is now {{session}}.',
+      unchanged: '{{day}}’s run is dropped. Nothing to make up, and your week stays as it is.',
+      addRun: 'I did run it',
     },
     link: {
-      title: 'Count this run?',
-      message: 'Your {{distance}} on {{runDay}} can count as {{session}} on {{sessionDay}}.',
+      sameDay: 'Count {{runDay}}’s {{amount}} as that day’s {{session}}?',
+      otherDay: 'Count {{runDay}}’s {{amount}} as {{sessionDay}}’s {{session}}?',
       confirm: 'Count it',
     },
     missedWeekday: {
@@ -162,11 +164,13 @@ export const today = {
     noRunMessage:
       'No run came in for race day. Add it if you ran. If not, the training still counts.',
     addResult: 'Add my result',
-    distance: 'Distance',
     goalBeaten: 'That is {{time}} inside your goal.',
     recoveryTitle: 'Now recover',
-    recoveryRest_one: 'Take {{count}} more day off running. Walk, eat well and sleep.',
-    recoveryRest_other: 'Take {{count}} more days off running. Walk, eat well and sleep.',
+    recoveryIfRunTitle: 'If you raced, recover first',
+    recoveryRest_one:
+      'Take {{count}} day off running: walk, eat well and sleep. Then keep every run short and easy until {{date}}.',
+    recoveryRest_other:
+      'Take {{count}} days off running: walk, eat well and sleep. Then keep every run short and easy until {{date}}.',
     recoveryEasy: 'Keep every run short and easy until {{date}}.',
     recoveredTitle: 'Ready when you are',
     recovered: 'You have had time to recover. Your next plan starts from the running you do now.',
@@ -182,7 +186,6 @@ export const today = {
     emptyTitle: 'No runs yet',
     emptyMessage: 'Runs from your watch appear here. You can also add one by hand.',
     add: 'Add a run',
-    all: 'All runs',
   },
   upsell: {
     chip: 'Pacelight Pro',
@@ -197,6 +200,5 @@ export const today = {
     action: 'See Pro',
     renew: 'Renew Pro',
   },
-  raceDistances: { '5k': '5K', '10k': '10K', half: 'Half marathon', marathon: 'Marathon' },
-  updating: 'Bringing your plan up to date…',
+  beforePlan: 'Your plan starts on {{date}}. If that is today, check your phone’s date.',
 };

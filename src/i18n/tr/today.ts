@@ -25,12 +25,13 @@ export const today: typeof en = {
     week: 'Hafta {{number}}/{{weekCount}} · {{phase}}',
     phases: { base: 'Temel', build: 'Gelişim', peak: 'Zirve', taper: 'Azaltma' },
     stepBack: 'Hafif hafta',
+    updating: 'Güncelleniyor…',
     leadIn: 'Hazırlık',
     original: 'Önceki: {{session}}',
     didIt: 'Koştum',
-    details: 'Antrenman ayrıntıları',
+    details: '{{name}}, {{amount}}. Ayrıntıları aç',
     seeChanges: 'Neler değişti?',
-    keepOriginal: 'İyiyim, asıl antrenman kalsın',
+    keepOriginal: 'Asıl antrenmanı koru',
     keptOriginal: 'Asıl antrenmanı seçtin. Isınmada zorlanırsan tempoyu düşür.',
     gentleRun: 'Bugün zaten hafif, o yüzden değişmedi. Dilediğin kadar yavaş koş.',
     gentleRest: 'Bugün zaten dinlenme günü; tam da ihtiyacın olan şey.',
@@ -47,6 +48,7 @@ export const today: typeof en = {
     paceByFeel: 'Tempo',
     byFeel: 'Hissine göre',
     time: 'Süre',
+    distance: 'Mesafe',
     about: 'Yaklaşık',
     zone: 'Bölge',
     zoneValue: '{{zone}} / 5',
@@ -61,7 +63,6 @@ export const today: typeof en = {
   },
   week: {
     title: 'Bu hafta',
-    progress: '{{done}} / {{total}}',
     day: '{{date}}, {{session}}, {{status}}',
   },
   actions: { sleptBadly: 'Kötü uyudum', niggle: 'Ağrım var', skip: 'Bugünü atla' },
@@ -105,6 +106,7 @@ export const today: typeof en = {
   },
   skip: {
     title: 'Bugün koşamıyor musun?',
+    laterTitle: 'Bu koşuya çıkamıyor musun?',
     move: '{{day}} gününe taşı',
     moveDescription: 'O gün boş; koşun eksilmez',
     skip: 'Atla',
@@ -115,16 +117,13 @@ export const today: typeof en = {
     moveReassurance: 'Haftalık mesafen de yarış tarihin de değişmez.',
   },
   notices: {
-    showMore_one: '{{count}} not daha göster',
-    showMore_other: '{{count}} not daha göster',
     sore: {
       title: 'Ağrın bugün nasıl?',
       message: 'Ağrısız yürüyebilene kadar koşuya dönme.',
       restTitle: '{{dayCount}}. gün: dinlen ve bir uzmana görün',
       restMessage:
         'Bu kadar süren ağrıya fizyoterapist ya da doktor bakmalı. Şişlik ya da yürürken ağrı varsa bekleme.',
-      stillSore: 'Hâlâ ağrıyor',
-      painFree: 'Ağrım geçti',
+      answers: { sore: 'Hâlâ ağrıyor', none: 'Ağrısız yürüyorum' },
     },
     illness: {
       title: 'Daha iyi misin?',
@@ -134,16 +133,18 @@ export const today: typeof en = {
     gap: {
       title: 'Tekrar hoş geldin',
       message:
-        '{{dayCount}} gün ara verdin; telafi gerekmiyor. Haftada {{distance}} ile, önce hafif koşularla başlıyorsun. Yarış tarihin değişmiyor.',
+        '{{dayCount}} gün ara verdin; telafi gerekmiyor. Haftada {{distance}} ile hafiften başlıyorsun.',
+      action: 'Dönüş planını gör',
     },
     missed: {
-      title: 'Haftan yeniden dengelendi',
-      message: '{{day}} koşusu plandan çıktı. {{changedDay}} günü {{before}} yerine {{after}} var.',
+      changed: '{{day}} koşusu plandan çıktı, telafisi yok. {{changedDay}} artık {{session}}.',
+      unchanged: '{{day}} koşusu plandan çıktı. Telafisi yok, haftan aynen sürüyor.',
+      addRun: 'Aslında koştum',
     },
     link: {
-      title: 'Bu koşu plana sayılsın mı?',
-      message:
-        '{{runDay}} koştuğun {{distance}}, {{sessionDay}} günkü {{session}} yerine geçebilir.',
+      sameDay: '{{runDay}} koştuğun {{amount}}, o günkü {{session}} yerine sayılsın mı?',
+      otherDay:
+        '{{runDay}} koştuğun {{amount}}, {{sessionDay}} günkü {{session}} yerine sayılsın mı?',
       confirm: 'Plana say',
     },
     missedWeekday: {
@@ -165,11 +166,13 @@ export const today: typeof en = {
     noRunMessage:
       'Yarış gününe ait koşu gelmedi. Koştuysan ekle. Koşmadıysan da emeğin boşa gitmedi.',
     addResult: 'Sonucumu ekle',
-    distance: 'Mesafe',
     goalBeaten: 'Hedefinden {{time}} daha hızlı.',
     recoveryTitle: 'Şimdi toparlanma zamanı',
-    recoveryRest_one: '{{count}} gün daha koşma. Yürü, iyi beslen, uykunu al.',
-    recoveryRest_other: '{{count}} gün daha koşma. Yürü, iyi beslen, uykunu al.',
+    recoveryIfRunTitle: 'Yarıştıysan önce toparlan',
+    recoveryRest_one:
+      '{{count}} gün koşma: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
+    recoveryRest_other:
+      '{{count}} gün koşma: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
     recoveryEasy: '{{date}} tarihine kadar koşularını kısa ve hafif tut.',
     recoveredTitle: 'Sen hazır olunca',
     recovered: 'Toparlanacak vaktin oldu. Yeni planın şu anki koşularından başlar.',
@@ -185,7 +188,6 @@ export const today: typeof en = {
     emptyTitle: 'Henüz koşu yok',
     emptyMessage: 'Saatindeki koşular burada görünür. İstersen elle de ekleyebilirsin.',
     add: 'Koşu ekle',
-    all: 'Tüm koşular',
   },
   upsell: {
     chip: 'Pacelight Pro',
@@ -200,6 +202,5 @@ export const today: typeof en = {
     action: 'Pro’yu incele',
     renew: 'Pro’yu yenile',
   },
-  raceDistances: { '5k': '5K', '10k': '10K', half: 'Yarı maraton', marathon: 'Maraton' },
-  updating: 'Planın güncelleniyor…',
+  beforePlan: 'Planın {{date}} günü başlıyor. O gün bugünse telefonunun tarihini kontrol et.',
 };

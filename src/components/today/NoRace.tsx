@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReadinessBadge } from '@/components/readiness/ReadinessBadge';
+import { EmptyState } from '@/components/shared/EmptyState';
+
+export function NoRace(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ReadinessBadge isRecovering={false} />
+      <EmptyState
+        icon={Flag}
+        title={t('today.noRace.title')}
+        message={t('today.noRace.message')}
+        action={{
+          label: t('today.noRace.action'),
+          onPress: () => navigation.navigate('RaceSetup', { mode: 'create' }),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { DayActions } from './DayActions';
+import { DayCard } from './DayCard';
+import { NoticeCard } from './NoticeCard';
+import { WeekStrip } from './WeekStrip';
+import { ReadinessBadge } from '@/components/readiness/ReadinessBadge';
+import { rankNotices } from '@/domain/today/notices';
+import type { PlanDayState } from '@/domain/today/types';
+import type { Training } from '@/services/plan/readTraining';
+import { useDismissedNoticeStore } from '@/stores/dismissedNoticeStore';
+
+interface PlanDayProps {
+  day: PlanDayState;
+  training: Training;
+}
+
+export function PlanDay({ day, training }: PlanDayProps): ReactElement {
+  const { dismissedIds } = useDismissedNoticeStore();
+  const { primary, secondary } = rankNotices(training, day, dismissedIds);
+  return (
+    <>
+      <ReadinessBadge isRecovering={day.isRecovering} />
+      {primary && <NoticeCard notice={primary} />}
+      <DayCard day={day} training={training} />
+      <DayActions day={day} training={training} />
+      {secondary.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
+      <WeekStrip day={day} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+
+import { IconNote } from '@/components/session/IconNote';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Chip } from '@/components/shared/Chip';
+import { colors } from '@/constants/theme';
+import { useRace } from '@/hooks/useRace';
+import { useSubscription } from '@/hooks/useSubscription';
+import { useTextContext } from '@/hooks/useTextContext';
+import { useToday } from '@/hooks/useToday';
+import { describeRace } from '@/i18n/describeSession';
+
+const FEATURES = [
+  { key: 'plan', icon: CalendarDays },
+  { key: 'reshape', icon: ShieldCheck },
+  { key: 'readiness', icon: HeartPulse },
+] as const;
+
+export function UpsellCard(): ReactElement {
+  const text = useTextContext();
+  const { t, formatter } = text;
+  const navigation = useNavigation();
+  const today = useToday();
+  const race = useRace();
+  const isLapsed = useSubscription().status === 'lapsed';
+  const upcomingRace = race && race.date >= today ? race : null;
+  const planState = isLapsed ? 'lapsed' : 'ready';
+
+  return (
+    <Card tint={colors.accent} hasGlow={false}>
+      <Chip label={t('today.upsell.chip')} color={colors.accent} />
+      <AppText variant="subtitle" role="heading">
+        {t(upcomingRace ? `today.upsell.${planState}Title` : 'today.upsell.title')}
+      </AppText>
+      {upcomingRace ? (
+        <AppText>
+          {t(`today.upsell.${planState}Message`, {
+            race: describeRace(upcomingRace, text),
+            date: formatter.formatDate(upcomingRace.date, 'dayLongMonth'),
+          })}
+        </AppText>
+      ) : (
+        FEATURES.map(({ key, icon }) => (
+          <IconNote
+            key={key}
+            icon={icon}
+            color={colors.accent}
+            message={t(`today.upsell.${key}`)}
+          />
+        ))
+      )}
+      <Button
+        label={t(isLapsed ? 'today.upsell.renew' : 'today.upsell.action')}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
+  );
+}

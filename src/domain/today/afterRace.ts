@@ -1,0 +1,48 @@
+import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
+import { findSession } from '../plan/planQueries';
+import type { Race, RaceDistance } from '../plan/race';
+import { listRaceResults } from '../planHistory/raceResults';
+import type { RunSummary } from '../runs/types';
+import { sumRuns } from './sumRuns';
+import type { AfterRaceState, RecoveryAdvice, TodayInput } from './types';
+
+/** Coaching convention. Both counts start on the day after the race. */
+const RECOVERY_DAYS: Record<RaceDistance, { restDayCount: number; easyDayCount: number }> = {
+  '5k': { restDayCount: 1, easyDayCount: 4 },
+  '10k': { restDayCount: 2, easyDayCount: 7 },
+  half: { restDayCount: 4, easyDayCount: 14 },
+  marathon: { restDayCount: 7, easyDayCount: 21 },
+};
+
+function getRecoveryAdvice(race: Race, today: LocalDate): RecoveryAdvice {
+  const { restDayCount, easyDayCount } = RECOVERY_DAYS[race.distance];
+  const easyEndDate = addLocalDays(race.date, easyDayCount);
+  const elapsedDayCount = Math.max(0, countDaysBetween(race.date, today) - 1);
+  const remainingDayCount = restDayCount - elapsedDayCount;
+  if (remainingDayCount > 0) return { stage: 'rest', remainingDayCount, easyEndDate };
+  return today <= easyEndDate ? { stage: 'easy', easyEndDate } : { stage: 'recovered' };
+}
+
+/** A race not finished matches no session, so the longest run of the day stands in for it. */
+function listRaceRuns({ race, plan, runs }: TodayInput): RunSummary[] {
+  const runIds = findSession(plan, race.date)?.runIds ?? [];
+  if (runIds.length > 0) return runs.filter(({ id }) => runIds.includes(id));
+  return runs
+    .filter(({ date }) => date === race.date)
+    .sort((first, second) => second.distanceKm - first.distanceKm)
+    .slice(0, 1);
+}
+
+export function deriveAfterRaceState(input: TodayInput): AfterRaceState {
+  const { race, today } = input;
+  const raceRuns = listRaceRuns(input);
+  const [firstRun] = raceRuns;
+  const run = sumRuns(raceRuns);
+  const wholeRuns = firstRun ? [{ ...firstRun, ...run }] : [];
+  return {
+    kind: 'afterRace',
+    run,
+    isFinished: listRaceResults(race, [], wholeRuns).some(({ date }) => date === race.date),
+    recovery: getRecoveryAdvice(race, today),
+  };
+}

@@ -1,0 +1,107 @@
+import { addLocalDays } from '../calendar/localDate';
+import { listLinkSuggestions } from '../plan/matching/linkSuggestions';
+import { isOpenRun } from '../plan/planQueries';
+import { getGapSummary } from '../plan/status/gapSummary';
+import { getIllnessState, getSoreNiggleState } from '../plan/status/healthStatus';
+import { findRepeatedlyMissedWeekday } from '../plan/status/missedWeekday';
+import type { ChangeReason } from '../plan/types';
+import { projectPlan } from '../raceSetup/projectPlan';
+import type { Notice, PlanDayState, TodayInput } from './types';
+
+export interface RankedNotices {
+  /** The one notice that comes before the session. */
+  primary: Notice | null;
+  secondary: Notice[];
+}
+
+const MISSED_RUN_REASONS: (ChangeReason | null)[] = [
+  'longRunShare',
+  'longRunToEasy',
+  'singleRunCap',
+];
+
+/** These hold for weeks, so they never push the session down. */
+const LONG_LIVED_KINDS: Notice['kind'][] = ['missedWeekday', 'shortLongRun'];
+
+function listHealthNotices({ dayChecks, edits, today }: TodayInput): Notice[] {
+  const notices: Notice[] = [];
+  const sore = getSoreNiggleState(dayChecks, today);
+  if (sore && (sore.isFollowUpDue || sore.shouldPromptRest)) {
+    notices.push({ id: 'sore', kind: 'sore', sore });
+  }
+  const illness = getIllnessState(edits, today);
+  if (illness && illness.dayCount > 1) notices.push({ id: 'illness', kind: 'illness' });
+  return notices;
+}
+
+function listLinkNotices({ plan, runs, today }: TodayInput): Notice[] {
+  return listLinkSuggestions(plan, runs, today).map((suggestion) => ({
+    id: `link:${suggestion.run.id}`,
+    kind: 'link',
+    suggestion,
+  }));
+}
+
+/** A miss that changed the week is reported until the next run, and any other for one day. */
+function listMissedRunNotices({ plan, today }: TodayInput, day: PlanDayState): Notice[] {
+  const latestSession = plan.sessions
+    .filter((session) => session.date <= today && session.type !== 'rest' && !isOpenRun(session))
+    .at(-1);
+  if (latestSession?.status !== 'missed') return [];
+
+  const changedSession = day.weekSessions.find(
+    (session) => isOpenRun(session) && MISSED_RUN_REASONS.includes(session.changeReason),
+  );
+  if (!changedSession && latestSession.date !== addLocalDays(today, -1)) return [];
+  return [
+    {
+      id: `missed:${latestSession.id}`,
+      kind: 'missed',
+      missedSession: latestSession,
+      changedSession: changedSession ?? null,
+    },
+  ];
+}
+
+/** After a gap, its one summary replaces the notices about single missed runs. */
+function listAdherenceNotices(input: TodayInput, day: PlanDayState): Notice[] {
+  const { race, plan, runs, today } = input;
+  const gap = getGapSummary(race, plan, runs, today);
+  if (gap) {
+    // On race day there is no week left to restart.
+    return day.daysToRace > 0 ? [{ id: `gap:${race.id}:${gap.startDate}`, kind: 'gap', gap }] : [];
+  }
+
+  const notices = listMissedRunNotices(input, day);
+  const weekday = findRepeatedlyMissedWeekday(plan, today);
+  if (weekday !== null) {
+    notices.push({ id: `missedWeekday:${race.id}:${weekday}`, kind: 'missedWeekday', weekday });
+  }
+  return notices;
+}
+
+function listTaperNotices({ race, plan }: TodayInput, day: PlanDayState): Notice[] {
+  if (day.week.phase !== 'taper') return [];
+  const { isUnderprepared, longestRunKm } = projectPlan(race, plan.weeks);
+  return isUnderprepared ? [{ id: 'shortLongRun', kind: 'shortLongRun', longestRunKm }] : [];
+}
+
+/** Ranks health first, then what one tap can correct, then what the plan has already handled. */
+export function rankNotices(
+  input: TodayInput,
+  day: PlanDayState,
+  dismissedIds: string[],
+): RankedNotices {
+  if (day.isOutdated) return { primary: null, secondary: [] };
+  const isActive = ({ id }: Notice): boolean => !dismissedIds.includes(id);
+  const notices = [
+    ...listHealthNotices(input),
+    ...listLinkNotices(input).filter(isActive).slice(0, 1),
+    ...(day.isRecovering ? [] : listAdherenceNotices(input, day).filter(isActive)),
+    ...listTaperNotices(input, day),
+  ];
+  const [first] = notices;
+  return first && !LONG_LIVED_KINDS.includes(first.kind)
+    ? { primary: first, secondary: notices.slice(1) }
+    : { primary: null, secondary: notices };
+}

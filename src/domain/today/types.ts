@@ -1,0 +1,78 @@
+import type { LocalDate, Weekday } from '../calendar/localDate';
+import type { Race } from '../plan/race';
+import type {
+  GapSummary,
+  LinkSuggestion,
+  Plan,
+  PlanEdit,
+  Session,
+  SoreNiggleState,
+  TrainingWeek,
+} from '../plan/types';
+import type { DayCheck, Niggle } from '../readiness/types';
+import type { RunSummary } from '../runs/types';
+
+export interface TodayInput {
+  today: LocalDate;
+  race: Race;
+  plan: Plan;
+  edits: PlanEdit[];
+  runs: RunSummary[];
+  dayChecks: DayCheck[];
+}
+
+/** The totals of one run, or of the recordings that count as one. */
+export type RunTotals = Pick<RunSummary, 'distanceKm' | 'durationSec' | 'avgHr' | 'isEstimate'>;
+
+/** Why a session is unchanged on a morning that would ease a harder one. */
+export type UnchangedNote = 'keptOriginal' | 'gentleRun' | 'gentleRest' | 'raceCaution';
+
+export interface PlanDayState {
+  kind: 'run' | 'rest' | 'done' | 'skipped';
+  session: Session;
+  /** The stored plan was computed for an earlier date, and the daily sync has yet to reshape it. */
+  isOutdated: boolean;
+  daysToRace: number;
+  week: TrainingWeek;
+  weekCount: number;
+  weekSessions: Session[];
+  /** All running in `week`, linked to a session or not. */
+  weekRunKm: number;
+  /** The run that completed `session`. */
+  run: RunTotals | null;
+  nextSession: Session | null;
+  sleptBadly: boolean;
+  niggle: Niggle | null;
+  /** True during a sore niggle or an illness. */
+  isRecovering: boolean;
+  unchangedNote: UnchangedNote | null;
+}
+
+export type RecoveryAdvice =
+  | { stage: 'rest'; remainingDayCount: number; easyEndDate: LocalDate }
+  | { stage: 'easy'; easyEndDate: LocalDate }
+  | { stage: 'recovered' };
+
+export interface AfterRaceState {
+  kind: 'afterRace';
+  /** Null where no run was recorded on race day. */
+  run: RunTotals | null;
+  /** False where `run` is too short to be the whole race, or is an estimate. */
+  isFinished: boolean;
+  recovery: RecoveryAdvice;
+}
+
+/** `beforePlan` follows a change of clock or time zone to a date before `race.startDate`. */
+export type TodayState = PlanDayState | AfterRaceState | { kind: 'beforePlan' };
+
+export type NoticeDetails =
+  | { kind: 'sore'; sore: SoreNiggleState }
+  | { kind: 'illness' }
+  | { kind: 'link'; suggestion: LinkSuggestion }
+  | { kind: 'gap'; gap: GapSummary }
+  | { kind: 'missed'; missedSession: Session; changedSession: Session | null }
+  | { kind: 'missedWeekday'; weekday: Weekday }
+  | { kind: 'shortLongRun'; longestRunKm: number };
+
+/** `id` stays the same for as long as the notice is about the same thing. */
+export type Notice = NoticeDetails & { id: string };
