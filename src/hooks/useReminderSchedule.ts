@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readReminders } from '@/services/reminder/readReminders';
 import { scheduleReminders } from '@/services/reminder/scheduleReminders';
 
 import { showToast } from './showToast';
 import { useAppServices } from './useAppServices';
-import { useFormatter } from './useFormatter';
 import { useLocalQuery } from './useLocalQuery';
 import { useNotificationPermission } from './useNotificationPermission';
+import { useTextContext } from './useTextContext';
 
 /**
  * Keeps the pending notifications equal to the plan. It has no cleanup, because Android unmounts
@@ -16,8 +15,7 @@ import { useNotificationPermission } from './useNotificationPermission';
  */
 export function useReminderSchedule(): void {
   const services = useAppServices();
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { t, formatter } = useTextContext();
   const permission = useNotificationPermission();
   // React Query keeps the reference while the result is deeply equal.
   const reminders = useLocalQuery(['reminders'], readReminders);

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { colors, iconSizes, spacing } from '@/constants/theme';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useReadiness } from '@/hooks/useReadiness';
+import { useTextContext } from '@/hooks/useTextContext';
 import { describeBadgeState } from '@/i18n/describeBadgeState';
 
 import { badgeAppearances } from './badgeAppearance';
@@ -20,8 +19,7 @@ interface ReadinessBadgeProps {
 }
 
 export function ReadinessBadge({ isRecovering }: ReadinessBadgeProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   const { badgeState } = useReadiness(isRecovering);
   const { title, reason } = describeBadgeState(badgeState, { t, formatter });

@@ -24,7 +24,7 @@ export interface MetricPoint {
   date: LocalDate;
   /** Null for a night with no value in the current series. */
   value: number | null;
-  /** Relative to today's baseline, also for earlier nights. */
+  /** Against today's baseline or the nights before it, since a trend shifts today's baseline. */
   isOutOfRange: boolean;
 }
 
@@ -61,8 +61,11 @@ export function assessMetric(
     (night) => latest && getSeriesKey(night, metric) === getSeriesKey(latest, metric),
   );
   const valueByDate = new Map(series.map((night) => [night.date, night[metric]]));
-  const earlierValues = series.filter((night) => night.date < date).map((night) => night[metric]);
-  const baseline = computeBaseline(metric, earlierValues.filter(isMeasuredValue));
+  const computeBaselineBefore = (endDate: LocalDate): MetricBaseline | null => {
+    const values = series.filter((night) => night.date < endDate).map((night) => night[metric]);
+    return computeBaseline(metric, values.filter(isMeasuredValue));
+  };
+  const baseline = computeBaselineBefore(date);
   const lastNightValue = valueByDate.get(date) ?? null;
 
   return {
@@ -74,7 +77,10 @@ export function assessMetric(
     hasOtherSeries: series.length < measured.length,
     points: listDates(startDate, date).map((pointDate) => {
       const value = valueByDate.get(pointDate) ?? null;
-      return { date: pointDate, value, isOutOfRange: reachesThreshold(metric, value, baseline) };
+      const isOutOfRange =
+        reachesThreshold(metric, value, baseline) ||
+        reachesThreshold(metric, value, computeBaselineBefore(pointDate));
+      return { date: pointDate, value, isOutOfRange };
     }),
   };
 }

@@ -66,7 +66,7 @@ function combineMetrics(metrics: MetricAssessment[]): Readiness {
   return metrics.some(isMetricUsable) ? 'go' : 'unknown';
 }
 
-/** Also counts stored `easy` days, since a sustained change moves the baseline towards itself. */
+/** Also counts stored `easy` days, whose values a device may have replaced since. */
 function countOutOfRangeNights(
   dayChecks: readonly StoredDayCheck[],
   metrics: MetricAssessment[],

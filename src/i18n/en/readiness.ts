@@ -32,7 +32,7 @@ export const readiness = {
     noReading:
       'If you wore your watch, open its app to sync, then pull down here. Until then, go by feel.',
     notEnoughData:
-      'Wear your watch to bed. After {{minNightCount}} nights we know what is normal for you. Until then, go by feel.',
+      'Wear your watch to bed. We need {{minNightCount}} nights to learn your usual, so go by feel for now.',
     notConnected:
       'Allow access to heart rate and sleep, and each morning we compare last night with your usual. It all stays on this phone.',
   },
@@ -42,8 +42,7 @@ export const readiness = {
   patterns: {
     singleNight: {
       title: 'Just one night',
-      message:
-        'The nights before were normal. A late meal, a drink, a warm room or a hard run can all do this, and it usually passes in a day.',
+      message: 'A late meal, a drink or a hard run can do this. It usually passes in a day.',
     },
     repeated: {
       title: '{{nightCount}} of the last {{dayCount}} nights',
@@ -60,14 +59,14 @@ export const readiness = {
       title: 'Resting heart rate',
       value: '{{value}} bpm',
       outOfRange: '{{deviation}} above usual',
-      threshold: 'Easy from {{value}}',
+      threshold: 'Easy day from {{value}}',
       absent: 'Nothing has arrived from your watch in the last two weeks.',
     },
     hrv: {
       title: 'Heart-rate variability',
       value: '{{value}} ms',
       outOfRange: '{{deviation}} below usual',
-      threshold: 'Easy at {{value}} or less',
+      threshold: 'Easy day at {{value}} or less',
       absent: 'Many watches don’t share this. Resting heart rate is enough on its own.',
     },
   },
@@ -83,7 +82,7 @@ export const readiness = {
       '{{title}}, last {{dayCount}} nights. Lowest {{min}}, highest {{max}}. Last night: {{lastNight}}.',
     baselineSummary: '{{usual}}. {{threshold}}. Nights outside your range: {{nightCount}}.',
   },
-  sleep: { title: 'Sleep', hint: 'Rough night? Tap “Slept badly” on Today.' },
+  sleep: { title: 'Sleep', hint: 'For context only: sleep doesn’t change your readiness.' },
   method: {
     title: 'How this works',
     message:

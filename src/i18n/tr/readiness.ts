@@ -44,8 +44,7 @@ export const readiness: typeof en = {
   patterns: {
     singleNight: {
       title: 'Yalnızca bir gece',
-      message:
-        'Önceki geceler normaldi. Geç yemek, alkol, sıcak bir oda ya da sert bir koşu buna yol açabilir; genelde bir günde geçer.',
+      message: 'Geç yemek, alkol ya da sert bir koşu buna yol açabilir. Genelde bir günde geçer.',
     },
     repeated: {
       title: 'Son {{dayCount}} gecede {{nightCount}} kez',
@@ -85,7 +84,7 @@ export const readiness: typeof en = {
       '{{title}}, son {{dayCount}} gece. En düşük {{min}}, en yüksek {{max}}. Dün gece: {{lastNight}}.',
     baselineSummary: '{{usual}}. {{threshold}}. Aralık dışındaki gece sayısı: {{nightCount}}.',
   },
-  sleep: { title: 'Uyku', hint: 'Gece zor mu geçti? Bugün ekranında “Kötü uyudum”a dokun.' },
+  sleep: { title: 'Uyku', hint: 'Yalnızca bilgi için: uyku süresi sonucu değiştirmez.' },
   method: {
     title: 'Nasıl hesaplanıyor?',
     message:
