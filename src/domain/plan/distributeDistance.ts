@@ -13,7 +13,7 @@ interface Allocation extends RunRequest {
 }
 
 /** Runs are multiples of this where their caps allow. One run takes the remainder. */
-const PREFERRED_STEP_METERS = 500;
+export const PREFERRED_STEP_METERS = 500;
 
 /**
  * Splits `totalMeters` over `requests` by weight, within their caps, and returns each distance.

@@ -19,15 +19,9 @@ export function listLinkSuggestions(
     .filter((run) => run.date <= today && countDaysBetween(run.date, today) <= MAX_RUN_AGE_DAYS)
     .sort((first, second) => second.start - first.start);
 
-  const pairs = recentRuns.flatMap((run) => {
-    const sessions = LINKABLE_DAY_OFFSETS.flatMap(
-      (offset) => findSession(plan, addLocalDays(run.date, offset)) ?? [],
-    );
-    if (sessions.some((session) => session.runIds.includes(run.id))) return [];
-    return sessions
-      .filter((session) => isLinkable(session, run))
-      .map((session) => ({ run, session }));
-  });
+  const pairs = recentRuns.flatMap((run) =>
+    listLinkableSessions(plan, run).map((session) => ({ run, session })),
+  );
 
   const suggestions: LinkSuggestion[] = [];
   for (const pair of pairs.sort((first, second) => computeError(first) - computeError(second))) {
@@ -37,6 +31,28 @@ export function listLinkSuggestions(
     if (!isTaken) suggestions.push(pair);
   }
   return suggestions.sort((first, second) => second.run.start - first.run.start);
+}
+
+/** Lists the unmatched runs, of any age, that may be linked to `session`. */
+export function listLinkableRuns(
+  plan: Plan,
+  runs: readonly RunSummary[],
+  session: Session,
+): RunSummary[] {
+  const nearbyDates = LINKABLE_DAY_OFFSETS.map((offset) => addLocalDays(session.date, offset));
+  return runs.filter(
+    (run) =>
+      nearbyDates.includes(run.date) &&
+      listLinkableSessions(plan, run).some(({ date }) => date === session.date),
+  );
+}
+
+function listLinkableSessions(plan: Plan, run: RunSummary): Session[] {
+  const sessions = LINKABLE_DAY_OFFSETS.flatMap(
+    (offset) => findSession(plan, addLocalDays(run.date, offset)) ?? [],
+  );
+  const isMatched = sessions.some((session) => session.runIds.includes(run.id));
+  return isMatched ? [] : sessions.filter((session) => isLinkable(session, run));
 }
 
 /** A race takes place on its date, so a run of another date cannot be it. */

@@ -1,11 +1,11 @@
 import { MS_PER_MINUTE, type LocalDate } from '../../calendar/localDate';
+import { getEndMs } from '../../runs/elapsedTime';
 import type { RunSummary } from '../../runs/types';
 import { toMeters } from '../meters';
 import type { PlanEdit } from '../types';
 
 const MATCH_TOLERANCE_RATIO = 0.25;
 const MAX_SPLIT_PAUSE_MS = 30 * MS_PER_MINUTE;
-const MS_PER_SECOND = 1000;
 
 /** What was run on one date. */
 export interface RunTotals {
@@ -79,7 +79,7 @@ function listCandidates(sortedRuns: readonly RunSummary[]): RunSummary[][] {
     const continuedSequences = run.start - previousEnd < MAX_SPLIT_PAUSE_MS ? sequences : [];
     sequences = [...continuedSequences.map((sequence) => [...sequence, run]), [run]];
     candidates.push(...sequences);
-    previousEnd = run.start + run.elapsedSec * MS_PER_SECOND;
+    previousEnd = getEndMs(run);
   }
   return candidates;
 }

@@ -39,7 +39,7 @@ export function createContext(input: ReshapeInput): ReshapeContext {
 
   // An imported base whose runs are no longer stored is as good as a self-reported one.
   const hasHistory =
-    race.base.source === 'imported' && runs.some(({ date }) => date <= race.startDate);
+    race.base.source === 'imported' && runs.some(({ date }) => date < race.startDate);
   const ledger = new RunLedger(savedPlan.sessions.length, hasHistory ? null : race.base);
   const getDate = (day: number) =>
     savedPlan.sessions[day]?.date ?? addLocalDays(race.startDate, day);

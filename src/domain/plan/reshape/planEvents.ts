@@ -43,7 +43,7 @@ export interface PlanEvents {
   restrictions: Restriction[];
 }
 
-/** Collects the edits and day checks made up to `asOfDate`. */
+/** Collects the edits and day checks made up to `asOfDate`, for the days from then on. */
 export function listPlanEvents(input: ReshapeInput, asOfDate: LocalDate): PlanEvents {
   const edits = input.edits.filter((edit) => edit.madeOn <= asOfDate);
   const listEdits = <Kind extends PlanEdit['kind']>(kind: Kind) =>
@@ -52,10 +52,11 @@ export function listPlanEvents(input: ReshapeInput, asOfDate: LocalDate): PlanEv
   // A later race edit can bring the goal race too close to a tune-up that was accepted.
   const tuneUps = listEdits('tuneUp').filter((tuneUp) => !isTooCloseToRace(input.race, tuneUp));
   const keptDates = new Set(listEdits('keepOriginal').map((edit) => edit.date));
+  const expiredDate = addLocalDays(asOfDate, -(SORE_REST_DAYS + SORE_RETURN_DAYS));
   const restrictions = [
-    ...input.dayChecks.flatMap((check) =>
-      check.date <= asOfDate ? listCheckRestrictions(check, keptDates.has(check.date)) : [],
-    ),
+    ...input.dayChecks
+      .filter(({ date }) => date > expiredDate && date <= asOfDate)
+      .flatMap((check) => listCheckRestrictions(check, keptDates.has(check.date))),
     ...listEdits('away').map(toAwayRestriction),
     ...tuneUps.flatMap(listTuneUpRestrictions),
     ...listIllnessRestrictions(edits, asOfDate),
