@@ -1,6 +1,7 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { accountScenarios } from './accountScenarios';
 import { planScenarios } from './planScenarios';
+import { raceSetupScenarios } from './raceSetupScenarios';
 import { readinessScenarios } from './readinessScenarios';
 import { runsScenarios } from './runsScenarios';
 import type { ScenarioGroup } from './scenario';
@@ -10,6 +11,7 @@ export const SCENARIOS: ScenarioGroup = {
   ...planScenarios,
   ...todayScenarios,
   ...readinessScenarios,
+  ...raceSetupScenarios,
   ...runsScenarios,
   ...accountScenarios,
 };

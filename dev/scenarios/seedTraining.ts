@@ -63,7 +63,7 @@ export async function seedTraining(
   environment: DevEnvironment,
   seed: TrainingSeed = {},
 ): Promise<AccountServices> {
-  const { daysToRace = 67, leadDayCount = 16 * DAYS_PER_WEEK - 1, weeklyKm = 50 } = seed;
+  const { daysToRace = 67, leadDayCount = 16 * DAYS_PER_WEEK - 1, weeklyKm = 44 } = seed;
   const { clock, health } = environment;
   const services = await seedAccount(environment, seed.account);
   const today = getToday(clock);
@@ -88,8 +88,8 @@ export async function seedTraining(
       weeklyKm,
       longestRunKm: weeklyKm * LONGEST_RUN_SHARE,
     },
-    runDays: [2, 3, 4, 6, 0],
-    longRunDay: 0,
+    runDays: [1, 2, 3, 5, 6],
+    longRunDay: 6,
     weeklyMaxKm: null,
     recentResult: null,
     isRunWalk: false,

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { NavigationRoot } from './NavigationRoot';
+import { renderProLayout } from './renderProLayout';
 import { TabNavigator } from './TabNavigator';
 import { AccountProvider } from '@/components/app/AccountProvider';
 import { BackgroundSync } from '@/components/app/BackgroundSync';
@@ -44,9 +45,11 @@ function SignedInStack(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="RaceSetup" component={RaceSetupScreen} />
-      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
-      <Stack.Screen name="PlanChanges" component={PlanChangesScreen} />
-      <Stack.Screen name="Readiness" component={ReadinessScreen} />
+      <Stack.Group screenLayout={renderProLayout}>
+        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="PlanChanges" component={PlanChangesScreen} />
+        <Stack.Screen name="Readiness" component={ReadinessScreen} />
+      </Stack.Group>
       <Stack.Screen name="RunForm" component={RunFormScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />

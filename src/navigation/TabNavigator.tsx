@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderProLayout } from './renderProLayout';
 import { useIsPro } from '@/hooks/useIsPro';
 import { PlanScreen } from '@/screens/PlanScreen';
 import { RunsScreen } from '@/screens/RunsScreen';
@@ -18,18 +19,21 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   const isPro = useIsPro();
   const navigation = useNavigation();
-  const proTabListeners = {
-    tabPress: (event: { preventDefault: () => void }) => {
-      if (isPro) return;
-      event.preventDefault();
-      navigation.navigate('Paywall');
+  const proTabProps = {
+    layout: renderProLayout,
+    listeners: {
+      tabPress: (event: { preventDefault: () => void }) => {
+        if (isPro) return;
+        event.preventDefault();
+        navigation.navigate('Paywall');
+      },
     },
   };
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Plan" component={PlanScreen} listeners={proTabListeners} />
+      <Tab.Screen name="Plan" component={PlanScreen} {...proTabProps} />
       <Tab.Screen name="Runs" component={RunsScreen} />
     </Tab.Navigator>
   );

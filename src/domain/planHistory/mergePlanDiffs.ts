@@ -13,11 +13,7 @@ function mergeSessionChanges(earlier: SessionChange[], later: SessionChange[]): 
     changesByDate.set(change.date, { ...change, before });
   }
   return [...changesByDate.values()]
-    .filter(
-      ({ before, after, reason }) =>
-        // A skip changes a session's status and leaves its prescription.
-        reason === 'skipped' || before.type !== after.type || before.targetKm !== after.targetKm,
-    )
+    .filter(({ before, after }) => before.type !== after.type || before.targetKm !== after.targetKm)
     .sort((first, second) => first.date.localeCompare(second.date));
 }
 

@@ -11,4 +11,9 @@ export const app = {
         'Nothing has been deleted. If your phone is low on storage, free up some space and try again.',
     },
   },
+  locked: {
+    title: 'This is part of Pro',
+    message: 'Anything you have set up is kept, and comes back as soon as you have Pro.',
+    action: 'See Pro',
+  },
 };

@@ -12,4 +12,9 @@ export const app: typeof en = {
       message: 'Hiçbir şey silinmedi. Telefonunda yer azaldıysa biraz yer açıp tekrar dene.',
     },
   },
+  locked: {
+    title: 'Bu özellik Pro’ya dahil',
+    message: 'Kurduğun her şey saklanıyor; Pro’ya geçtiğin anda geri gelir.',
+    action: 'Pro’ya göz at',
+  },
 };

@@ -1,0 +1,88 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SessionRow } from './SessionRow';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { Touchable } from '@/components/shared/Touchable';
+import { colors, iconSizes, spacing } from '@/constants/theme';
+import { computeSum } from '@/domain/math/statistics';
+import { listWeekSessions, sumSessionKm } from '@/domain/plan/planQueries';
+import type { TrainingWeek } from '@/domain/plan/types';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Training } from '@/services/plan/readTraining';
+
+interface WeekCardProps {
+  week: TrainingWeek;
+  training: Training;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function WeekCard({ week, training, isExpanded, onToggle }: WeekCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { race, plan, runs, paces, today } = training;
+  const { number, startDate, endDate } = week;
+  const sessions = listWeekSessions(plan, week);
+  const listedSessions = sessions.filter(
+    ({ type, status, date }) => type !== 'rest' || status !== 'planned' || date === today,
+  );
+  const isCurrent = startDate <= today && today <= endDate;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  const plannedDistance = formatter.formatDistance(sumSessionKm(sessions), 0);
+  const runKm = computeSum(
+    runs
+      .filter(({ date }) => date >= startDate && date <= endDate && date !== race.date)
+      .map(({ distanceKm }) => distanceKm),
+  );
+  const details = [
+    formatter.formatDateRange(startDate, endDate),
+    number > 0 && (week.isStepBack ? t('plan.week.stepBack') : t(`plan.phases.${week.phase}`)),
+    week.changeReason && t('plan.week.adjusted'),
+  ];
+
+  return (
+    <Card tint={isCurrent ? colors.accent : undefined} hasGlow={false} style={styles.card}>
+      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
+        <View style={styles.titles}>
+          <AppText variant="strong" color={isCurrent ? colors.accent : colors.text}>
+            {number > 0 ? t('plan.week.numbered', { number }) : t('plan.week.leadIn')}
+          </AppText>
+          <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+        </View>
+        <AppText variant="mono">
+          {startDate <= today
+            ? `${formatter.formatDistanceValue(runKm, 0)} / ${plannedDistance}`
+            : plannedDistance}
+        </AppText>
+        <Chevron color={colors.muted} size={iconSizes.sm} />
+      </Touchable>
+      {isExpanded && week.changeReason && (
+        <AppText variant="caption" style={styles.reason}>
+          {t(`changes.reasons.${week.changeReason}`)}
+        </AppText>
+      )}
+      {isExpanded &&
+        listedSessions.map((session) => (
+          <SessionRow
+            key={session.id}
+            session={session}
+            paces={paces}
+            isToday={session.date === today}
+          />
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xxs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  titles: { flex: 1 },
+  reason: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AwaySheet } from '@/components/plan/AwaySheet';
+import { PlanMenuSheet } from '@/components/plan/PlanMenuSheet';
+import { WeekList } from '@/components/plan/WeekList';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Screen } from '@/components/shared/Screen';
+import { TabHeader } from '@/components/shared/TabHeader';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTraining } from '@/hooks/useTraining';
+
+export function PlanScreen(): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const training = useTraining();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'away' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  if (!training) {
+    return (
+      <Screen header={<TabHeader title={t('plan.title')} />}>
+        <EmptyState
+          icon={Flag}
+          title={t('plan.empty.title')}
+          message={t('plan.empty.message')}
+          action={{
+            label: t('plan.empty.action'),
+            onPress: () => navigation.navigate('RaceSetup', { mode: 'create' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const { race } = training;
+  const raceName = race.name ?? t(`raceSetup.distances.${race.distance}`);
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          eyebrow={`${raceName} · ${formatter.formatDate(race.date, 'weekdayDayMonth')}`}
+          title={t('plan.title')}
+          action={{
+            icon: SlidersHorizontal,
+            label: t('plan.menu.title'),
+            onPress: () => setOpenSheet('menu'),
+          }}
+        />
+      }
+    >
+      <WeekList training={training} />
+      <PlanMenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        onSelectAway={() => setOpenSheet('away')}
+        training={training}
+      />
+      {openSheet === 'away' && <AwaySheet onClose={closeSheet} training={training} />}
+    </Screen>
+  );
+}
