@@ -1,0 +1,66 @@
+import { describe, expect, it } from 'vitest';
+
+import { readTraining } from './readTraining';
+import { deleteRace, saveRace } from './saveRace';
+import { getPlan } from '@/db/planQueries';
+import { listRunSummaries } from '@/db/runQueries';
+import { keptRestDays, sessions } from '@/db/schema/plan';
+import { createDefaultSetup, LEVEL_BASES } from '@/domain/raceSetup/prefill';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestTraining } from '@dev/testing/createTestTraining';
+
+const createSetup = (date: string) =>
+  createDefaultSetup({ distance: 'marathon', date, base: LEVEL_BASES.regular });
+
+describe('saveRace', () => {
+  it('stores a session for each of the 113 dates up to a race 112 days away', async () => {
+    const services = await createTestServices();
+    const race = saveRace(services, createSetup('2027-06-09'));
+    expect(getPlan(services.db, race.id).sessions).toHaveLength(113);
+  });
+
+  it('stores the longest plan, of 728 days', async () => {
+    const services = await createTestServices();
+    const race = saveRace(services, createSetup('2029-02-14'));
+    expect(getPlan(services.db, race.id).sessions).toHaveLength(729);
+  });
+
+  it('rejects a raceDate 27 days after today', async () => {
+    const services = await createTestServices();
+    expect(() => saveRace(services, createSetup('2027-03-16'))).toThrow(
+      'raceDate must be 2027-03-17 to 2029-02-14, received 2027-03-16',
+    );
+  });
+
+  it('makes the next race the current one', async () => {
+    const { services } = await createTestTraining({ daysToRace: -1, leadDayCount: 34 });
+    saveRace(services, createSetup('2027-06-09'));
+    expect(readTraining(services).race.date).toBe('2027-06-09');
+  });
+
+  it('keeps the sessions of the race before', async () => {
+    const { services, readPlan } = await createTestTraining({ daysToRace: -1, leadDayCount: 34 });
+    saveRace(services, createSetup('2027-06-09'));
+    expect(readPlan().sessions).toHaveLength(35);
+  });
+});
+
+describe('deleteRace', () => {
+  it('removes its sessions', async () => {
+    const { services } = await createTestTraining();
+    deleteRace(services);
+    expect(services.db.select().from(sessions).all()).toEqual([]);
+  });
+
+  it('keeps the runs', async () => {
+    const { services } = await createTestTraining();
+    deleteRace(services);
+    expect(listRunSummaries(services.db, '2027-02-15', '2027-02-16')).toHaveLength(2);
+  });
+
+  it('keeps the past rest days', async () => {
+    const { services } = await createTestTraining();
+    deleteRace(services);
+    expect(services.db.select().from(keptRestDays).all().at(-1)).toEqual({ date: '2027-02-14' });
+  });
+});
