@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { importNights } from '@/services/readiness/importNights';
 import { connectHealth } from '@/services/runs/connectHealth';
 
 import { showToast } from './showToast';
@@ -21,7 +22,10 @@ export function useHealthConnection(): HealthConnection {
   const { t } = useTranslation();
   const { health } = useAppServices();
   const [readCount, setReadCount] = useState(0);
-  const connection = useLocalMutation((services) => connectHealth(services, setReadCount));
+  const connection = useLocalMutation(async (services) => {
+    await connectHealth(services, setReadCount);
+    await importNights(services);
+  });
   const settingsLaunch = useMutation({
     mutationFn: () => health.openSettings(),
     onError: () => showToast({ message: t('runs.health.settingsFailed'), tone: 'error' }),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sessionColors } from '@/constants/theme';
+import { colors, sessionColors, withAlpha } from '@/constants/theme';
 import { addLocalDays, DAYS_PER_WEEK, listDates } from '@/domain/calendar/localDate';
 import { computeSum } from '@/domain/math/statistics';
 import type { RunWeek } from '@/domain/runs/groupRunsByWeek';
@@ -14,6 +14,8 @@ interface DailyDistanceBarsProps {
 
 const MAX_BAR_HEIGHT = 28;
 const BAR_WIDTH = 5;
+const MIN_SCALE_KM = 15;
+const UNPLANNED_RUN_COLOR = withAlpha(colors.accent, 0.6);
 
 /** Decorative: the rows below it carry the same figures. */
 export function DailyDistanceBars({ week, sessionsByRunId }: DailyDistanceBarsProps): ReactElement {
@@ -21,14 +23,14 @@ export function DailyDistanceBars({ week, sessionsByRunId }: DailyDistanceBarsPr
   const days = dates.map((date) => {
     const runs = week.runs.filter((run) => run.date === date);
     const session = runs.map((run) => sessionsByRunId.get(run.id)).find(Boolean);
-    const runColor = session ? sessionColors[session.type] : colors.secondary;
+    const runColor = session ? sessionColors[session.type] : UNPLANNED_RUN_COLOR;
     return {
       date,
       distanceKm: computeSum(runs.map((run) => run.distanceKm)),
       color: runs.length > 0 ? runColor : colors.bar,
     };
   });
-  const maxKm = Math.max(1, ...days.map((day) => day.distanceKm));
+  const maxKm = Math.max(MIN_SCALE_KM, ...days.map((day) => day.distanceKm));
 
   return (
     <View aria-hidden style={styles.bars}>

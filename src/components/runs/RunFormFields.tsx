@@ -61,14 +61,14 @@ export function RunFormFields({ control, focusField }: RunFormFieldsProps): Reac
           control={control}
           name="startTime"
           label={t('runs.form.startTime')}
-          placeholder={t('common.optional')}
+          hint={t('common.optional')}
           keyboardType={TIME_KEYBOARD}
         />
         <RunTextField
           control={control}
           name="avgHr"
           label={t('runs.form.avgHr')}
-          placeholder={t('common.optional')}
+          hint={t('common.optional')}
           suffix={t('runs.form.bpm')}
           keyboardType="number-pad"
         />
@@ -112,5 +112,5 @@ function RunTextField({
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, marginTop: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
-  cell: { flexGrow: 1, flexBasis: 150 },
+  cell: { flexGrow: 1, flexBasis: 136 },
 });

@@ -61,7 +61,7 @@ export function RunRow({ run, session }: RunRowProps): ReactElement {
           {hasDistance && (
             <AppText variant="figure">
               {formatter.formatDistanceValue(distanceKm, 1, 1)}
-              <AppText variant="caption" style={styles.unit}>{` ${formatter.unitLabel}`}</AppText>
+              <AppText variant="caption">{` ${formatter.unitLabel}`}</AppText>
             </AppText>
           )}
         </View>
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   title: { flex: 1 },
-  unit: { letterSpacing: 0 },
+
   metrics: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   heartRate: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -36,6 +36,7 @@ interface BarChartProps {
 }
 
 const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_RADIUS = 5;
 
 export function BarChart({
   bars,
@@ -134,15 +135,17 @@ interface BarProps {
 }
 
 function Bar({ color, height, slotWidth, hasGlow }: BarProps): ReactElement {
+  const borderRadius = Math.min(MAX_BAR_RADIUS, slotWidth / 4);
   return (
     <View style={styles.slot}>
-      <View
-        style={[
-          styles.bar,
-          { height, backgroundColor: color, borderRadius: Math.min(5, slotWidth / 4) },
-          hasGlow && { boxShadow: createGlow(color, 14, 0.55) },
-        ]}
-      />
+      <View style={[styles.backing, { borderRadius }]}>
+        <View
+          style={[
+            { height, borderRadius, backgroundColor: color },
+            hasGlow && { boxShadow: createGlow(color, 14, 0.55) },
+          ]}
+        />
+      </View>
     </View>
   );
 }
@@ -161,5 +164,6 @@ const styles = StyleSheet.create({
   gridLine: { flex: 1, height: 1, backgroundColor: withAlpha(colors.border, 0.7) },
   plot: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-only' },
   slot: { flex: 1, alignItems: 'center' },
-  bar: { width: '78%', maxWidth: 40 },
+  // Opaque, so that grid lines do not show through a translucent bar.
+  backing: { width: '78%', maxWidth: 40, backgroundColor: colors.surface },
 });

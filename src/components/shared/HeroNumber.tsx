@@ -31,5 +31,5 @@ export function HeroNumber({ value, unit, color, size = 'large' }: HeroNumberPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   mediumValue: { fontSize: 44, lineHeight: 52, letterSpacing: -1.5 },
-  unit: { fontFamily: fontFamilies.medium, fontSize: 20, letterSpacing: 0 },
+  unit: { fontFamily: fontFamilies.medium, fontSize: 20 },
 });

@@ -19,7 +19,7 @@ import {
   getMonthStart,
   listMonthRows,
   MONTHS_PER_YEAR,
-  WEEK_ROW_COUNT,
+  MAX_WEEK_ROW_COUNT,
 } from './calendarGrid';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
@@ -112,17 +112,17 @@ function DayGrid({ monthStart, value, today, onChange, ...bounds }: GridProps): 
             variant="label"
             align="center"
             maxFontSizeMultiplier={1.2}
-            style={styles.column}
+            style={styles.cell}
           >
             {formatter.formatWeekday(weekday, 'abbreviated')}
           </AppText>
         ))}
       </View>
       {listMonthRows(monthStart).map((dates, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, styles.cell]}>
           {dates.map((date, columnIndex) =>
             date === null ? (
-              <View key={columnIndex} style={styles.column} />
+              <View key={columnIndex} style={styles.cell} />
             ) : (
               <CalendarCell
                 key={columnIndex}
@@ -168,7 +168,7 @@ function MonthGrid({ monthStart, today, onChange, ...bounds }: GridProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  column: { flex: 1 },
+  cell: { flex: 1 },
   title: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -179,7 +179,8 @@ const styles = StyleSheet.create({
   },
   titleText: { flexShrink: 1 },
   flipped: { transform: [{ rotate: '180deg' }] },
-  grid: { height: WEEKDAY_ROW_HEIGHT + WEEK_ROW_COUNT * MIN_TOUCH_SIZE },
+  // A constant height keeps the arrows under the finger from month to month.
+  grid: { height: WEEKDAY_ROW_HEIGHT + MAX_WEEK_ROW_COUNT * MIN_TOUCH_SIZE },
   weekdays: { height: WEEKDAY_ROW_HEIGHT },
   months: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-evenly' },
   month: { width: '33.3%', flexDirection: 'row' },

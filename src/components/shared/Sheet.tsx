@@ -4,8 +4,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
 import {
-  createContext,
   type PropsWithChildren,
   type ReactElement,
   useEffect,
@@ -15,7 +15,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import X from 'lucide-react-native/icons/x';
+import Toast from 'react-native-toast-message';
 
 import { colors, MOTION_DURATION_MS, radii, spacing } from '@/constants/theme';
 
@@ -26,8 +26,6 @@ interface OpenSheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
 }
-
-export const IsInSheetContext = createContext(false);
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -53,7 +51,9 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
 
   useEffect(() => {
     isMountedRef.current = true;
+    // The keyboard or a toast would cover the sheet.
     Keyboard.dismiss();
+    Toast.hide();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
@@ -71,7 +71,7 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      accessibilityRole="none"
+      accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
@@ -98,7 +98,7 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
             </AppText>
             <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
           </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -17,7 +17,7 @@ export function TabHeader({ eyebrow, title, action, children }: TabHeaderProps):
     <View style={styles.header}>
       <View style={styles.titles}>
         {eyebrow !== undefined && (
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {eyebrow}
           </AppText>
         )}

@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type Ref, use, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -17,7 +16,7 @@ import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { fieldStyles } from './fieldStyles';
-import { IsInSheetContext } from './Sheet';
+import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMessageProps {
   label: string;
@@ -39,10 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const { setTarget, clearTarget } = useSheetKeyboardTarget();
 
   return (
     <View style={[fieldStyles.field, containerStyle]}>
@@ -54,7 +50,7 @@ export function TextField({
           Boolean(error) && fieldStyles.invalidBox,
         ]}
       >
-        <Input
+        <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
           keyboardAppearance="dark"
@@ -63,10 +59,12 @@ export function TextField({
           selectionColor={colors.accent}
           onFocus={(event) => {
             setIsFocused(true);
+            setTarget(event);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            clearTarget(event);
             onBlur?.(event);
           }}
           style={[styles.input, inputStyle]}

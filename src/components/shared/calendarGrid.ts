@@ -16,8 +16,7 @@ export interface DateBounds {
 }
 
 export const MONTHS_PER_YEAR = 12;
-/** The most rows that a month needs. Always drawing them keeps the calendar's height constant. */
-export const WEEK_ROW_COUNT = 6;
+export const MAX_WEEK_ROW_COUNT = 6;
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
@@ -43,9 +42,9 @@ export function clampMonth(date: LocalDate, bounds: DateBounds): LocalDate {
 /** Lists Monday-first rows, with null for a date outside the month. */
 export function listMonthRows(monthStart: LocalDate): (LocalDate | null)[][] {
   const firstMonday = getMondayOfWeek(monthStart);
-  return Array.from({ length: WEEK_ROW_COUNT }, (_, rowIndex) => {
+  return Array.from({ length: MAX_WEEK_ROW_COUNT }, (_, rowIndex) => {
     const monday = addLocalDays(firstMonday, rowIndex * DAYS_PER_WEEK);
     const dates = listDates(monday, addLocalDays(monday, DAYS_PER_WEEK - 1));
     return dates.map((date) => (getMonthStart(date) === monthStart ? date : null));
-  });
+  }).filter((row) => row.some(Boolean));
 }

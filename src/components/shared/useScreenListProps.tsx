@@ -12,7 +12,11 @@ export interface RefreshProps {
 
 type ScreenListProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl' | 'keyboardShouldPersistTaps' | 'indicatorStyle'
+  | 'contentContainerStyle'
+  | 'refreshControl'
+  | 'keyboardShouldPersistTaps'
+  | 'indicatorStyle'
+  | 'tabIndex'
 >;
 
 /** Returns the height that the tab bar or the home indicator covers at the foot of the screen. */
@@ -37,6 +41,8 @@ export function useScreenListProps({
     },
     keyboardShouldPersistTaps: 'handled',
     indicatorStyle: 'white',
+    // Lets a hardware keyboard scroll content that has no controls.
+    tabIndex: 0,
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}

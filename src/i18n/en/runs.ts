@@ -62,7 +62,7 @@ export const runs = {
     startTime: 'Start time',
     distance: 'Distance',
     duration: 'Duration',
-    durationHint: 'Like 45, 45:30 or 1:05:30',
+    durationHint: 'Like 45 min or 1:05:30',
     avgHr: 'Average heart rate',
     bpm: 'bpm',
     pace: 'Average pace',

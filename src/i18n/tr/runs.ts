@@ -64,7 +64,7 @@ export const runs: typeof en = {
     startTime: 'Başlangıç saati',
     distance: 'Mesafe',
     duration: 'Süre',
-    durationHint: '45, 45:30, 1:05:30 gibi',
+    durationHint: '45 dk ya da 1:05:30 gibi',
     avgHr: 'Ortalama nabız',
     bpm: 'atım/dk',
     pace: 'Ortalama tempo',
