@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChangeList } from '../reshape/ChangeList';
-import { ChangeRow } from '../reshape/ChangeRow';
 import { ListSection } from '../shared/ListSection';
+import { Stat } from '../shared/Stat';
+import { StatRow } from '../shared/StatRow';
 import { spacing } from '@/constants/theme';
 import type { PlanDiff } from '@/domain/plan/types';
 import type { PlanProjection } from '@/domain/raceSetup/projectPlan';
@@ -35,9 +36,16 @@ export function EditChanges({ projection, diff }: EditChangesProps): ReactElemen
       footer={text.t('raceSetup.changes.footer')}
     >
       <View style={styles.changes}>
-        {changes.map((change) => (
-          <ChangeRow key={change.label} {...change} />
-        ))}
+        <StatRow>
+          {changes.map(({ label, before, after }) => (
+            <Stat
+              key={label}
+              label={label}
+              value={after}
+              caption={text.t('raceSetup.changes.was', { before })}
+            />
+          ))}
+        </StatRow>
         <ChangeList diff={diff} />
       </View>
     </ListSection>
@@ -71,5 +79,5 @@ function compareProjections(
 }
 
 const styles = StyleSheet.create({
-  changes: { paddingTop: spacing.sm },
+  changes: { gap: spacing.md, paddingTop: spacing.md },
 });

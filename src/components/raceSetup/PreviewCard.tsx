@@ -23,10 +23,16 @@ export function PreviewCard({ preview }: { preview: RacePreview }): ReactElement
   const formatter = useFormatter();
   const { projection, finishRange, firstRun } = preview;
   const tint = projection.isUnderprepared ? colors.warning : colors.accent;
+  const weekCount = t('raceSetup.weekCount', { count: projection.weeks.length });
   return (
     <Card tint={tint}>
       <CardHeader title={t('raceSetup.projection.title')}>
-        <Chip label={t('raceSetup.weekCount', { count: projection.weeks.length })} color={tint} />
+        <Chip
+          label={
+            projection.isRunWalk ? `${weekCount} · ${t('raceSetup.runWalk.title')}` : weekCount
+          }
+          color={tint}
+        />
       </CardHeader>
       <ProjectionChart projection={projection} />
       <ProjectionStats projection={projection}>

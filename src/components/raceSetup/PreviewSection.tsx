@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextLink } from '../shared/TextLink';
 import { AlternativeList } from './AlternativeList';
 import { EditChanges } from './EditChanges';
 import { PreviewCard } from './PreviewCard';
@@ -10,8 +12,11 @@ import type { RaceFields } from './useRaceFields';
 import type { RaceFormValues } from '@/domain/raceSetup/formValues';
 import type { PlanAlternative } from '@/domain/raceSetup/projectPlan';
 import { playSelectionHaptic } from '@/hooks/haptics';
-import { showToast } from '@/hooks/showToast';
 import type { RacePreview } from '@/services/raceSetup/previewRaceSetup';
+
+/** The fields that an alternative replaces. */
+const CHOICE_FIELDS = ['distance', 'date', 'isRunWalk', 'goalTime'] as const;
+type RaceChoice = Pick<RaceFormValues, (typeof CHOICE_FIELDS)[number]>;
 
 interface PreviewSectionProps {
   fields: RaceFields;
@@ -26,23 +31,21 @@ export function PreviewSection({
 }: PreviewSectionProps): ReactElement {
   const { t } = useTranslation();
   const { values, setValue } = fields;
+  const [replacement, setReplacement] = useState<{ before: RaceChoice; after: RaceChoice } | null>(
+    null,
+  );
+  const canUndo =
+    replacement && CHOICE_FIELDS.every((field) => values[field] === replacement.after[field]);
 
-  function setRace(
-    race: Pick<RaceFormValues, 'distance' | 'date' | 'isRunWalk' | 'goalTime'>,
-  ): void {
-    setValue('distance', race.distance);
-    setValue('date', race.date);
-    setValue('isRunWalk', race.isRunWalk);
-    setValue('goalTime', race.goalTime);
+  function setChoice(choice: RaceChoice): void {
+    for (const field of CHOICE_FIELDS) setValue(field, choice[field]);
   }
 
   function applyAlternative({ setup }: PlanAlternative): void {
+    const choice = { ...setup, goalTime: setup.goalTimeSec === null ? '' : values.goalTime };
     playSelectionHaptic();
-    setRace({ ...setup, goalTime: setup.goalTimeSec === null ? '' : values.goalTime });
-    showToast({
-      message: t('raceSetup.alternatives.applied'),
-      action: { label: t('common.undo'), onPress: () => setRace(values) },
-    });
+    setChoice(choice);
+    setReplacement({ before: values, after: choice });
     onAlternativeApplied();
   }
 
@@ -56,6 +59,14 @@ export function PreviewSection({
   }
   return (
     <>
+      {canUndo && (
+        <TextLink
+          label={t('raceSetup.alternatives.undo')}
+          icon={Undo2}
+          isSmall
+          onPress={() => setChoice(replacement.before)}
+        />
+      )}
       <ProjectionWarning projection={preview.projection} />
       <PreviewCard preview={preview} />
       <AlternativeList alternatives={preview.alternatives} onSelect={applyAlternative} />

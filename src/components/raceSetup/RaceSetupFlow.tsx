@@ -138,13 +138,13 @@ export function RaceSetupFlow({
             onEdit={openEditor}
             isGoalSupported={preview?.isGoalSupported ?? true}
           />
-          <Banner
-            icon={Stethoscope}
-            title={t('raceSetup.doctor.title')}
-            message={t('raceSetup.doctor.message')}
-          />
         </>
       )}
+      <Banner
+        icon={Stethoscope}
+        title={t('raceSetup.doctor.title')}
+        message={t('raceSetup.doctor.message')}
+      />
       {editor && <EditorSheet name={editor.name} fields={fields} onClose={() => setEditor(null)} />}
       <DiscardSheet {...sheetProps} />
     </Screen>

@@ -49,6 +49,7 @@ export function RunDaysEditor({ fields }: { fields: RaceFields }): ReactElement 
             <Touchable
               key={weekday}
               role="checkbox"
+              hitSlop={spacing.xxs}
               aria-checked={isRunDay}
               aria-label={formatter.formatWeekday(weekday, 'wide')}
               onPress={() => toggleRunDay(weekday)}

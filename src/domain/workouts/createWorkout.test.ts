@@ -148,13 +148,12 @@ describe('createWorkout content', () => {
     ]);
   });
 
-  it('moves surplus easy distance out of the warm-up and the cool-down', () => {
+  it('limits the warm-up to 3 km and ends with the surplus as an easy run', () => {
     const workout = createWorkout(createWorkoutRequest({ type: 'tempo', targetKm: 14 }));
     expect(workout.blocks.map(({ steps }) => [steps[0]?.kind, steps[0]?.distanceKm])).toEqual([
-      ['warmUp', 2.5],
+      ['warmUp', 3],
       ['work', 1],
-      ['run', 5.2],
-      ['coolDown', 1.5],
+      ['run', 6.2],
     ]);
   });
 

@@ -26,10 +26,9 @@ const MAX_SHORT_REPEAT_METERS = 400;
 /** The main set leaves at least 30 % of the session for the warm-up and the cool-down. */
 const MAX_MAIN_SET_SHARE = 0.7;
 const WARM_UP_SHARE = 0.6;
-/** Easy distance beyond this is a step of its own, after a warm-up and before a cool-down of set length. */
-const MAX_WARM_UP_AND_COOL_DOWN_KM = 5.5;
-const FULL_WARM_UP_KM = 2.5;
-const FULL_COOL_DOWN_KM = 1.5;
+const MAX_WARM_UP_KM = 3;
+/** A longer last step is an easy run, not a cool-down. */
+const MAX_COOL_DOWN_KM = 3;
 
 /** Returns null when the session or its week is too short to hold any work. */
 export function createHardWorkout(
@@ -109,20 +108,16 @@ function createBlocks(
     targetKm,
     (repeatCount * (workMeters + recoveryMeters)) / METERS_PER_KM,
   );
-  if (easyKm > MAX_WARM_UP_AND_COOL_DOWN_KM) {
-    return [
-      createSingleBlock('warmUp', FULL_WARM_UP_KM, 2),
-      { repeatCount, steps },
-      createSingleBlock('run', subtractKm(easyKm, FULL_WARM_UP_KM + FULL_COOL_DOWN_KM), 2),
-      createSingleBlock('coolDown', FULL_COOL_DOWN_KM, 2),
-    ];
-  }
   const roundedWarmUpKm = floorMeters(easyKm * WARM_UP_SHARE * METERS_PER_KM) / METERS_PER_KM;
-  const warmUpKm = roundedWarmUpKm > 0 ? roundedWarmUpKm : easyKm * WARM_UP_SHARE;
+  const warmUpKm = Math.min(
+    MAX_WARM_UP_KM,
+    roundedWarmUpKm > 0 ? roundedWarmUpKm : easyKm * WARM_UP_SHARE,
+  );
+  const lastStepKm = subtractKm(easyKm, warmUpKm);
   return [
     createSingleBlock('warmUp', warmUpKm, 2),
     { repeatCount, steps },
-    createSingleBlock('coolDown', subtractKm(easyKm, warmUpKm), 2),
+    createSingleBlock(lastStepKm > MAX_COOL_DOWN_KM ? 'run' : 'coolDown', lastStepKm, 2),
   ];
 }
 

@@ -37,7 +37,7 @@ export const raceSetup = {
       experienced: 'Most days',
     },
     newDescription: 'Start with a mix of running and walking',
-    description: 'About {{weekly}} a week, up to {{longest}} at a time',
+    description: '{{weekly}} a week, runs up to {{longest}}',
   },
   sections: {
     training: 'Your training',
@@ -120,12 +120,13 @@ export const raceSetup = {
     summary: '{{weeks}} · peak week {{peak}}',
     stillShort: 'Longest run {{longest}}, still short',
     sufficient: 'Longest run {{longest}}, enough',
-    applied: 'Plan updated. Nothing is saved yet.',
+    undo: 'Return to my earlier choice',
   },
   changes: {
     title: 'What changes',
     footer: 'Your past sessions stay as they are.',
     length: 'Plan length',
+    was: 'was {{before}}',
   },
   errors: {
     distanceRequired: 'Choose a race distance.',

@@ -40,7 +40,7 @@ export const raceSetup: typeof en = {
       experienced: 'Çoğu gün',
     },
     newDescription: 'Koşu ve yürüyüşü karıştırarak başla',
-    description: 'Haftada yaklaşık {{weekly}}, tek seferde {{longest}} kadar',
+    description: 'Haftada {{weekly}}, en uzunu {{longest}}',
   },
   sections: {
     training: 'Antrenmanın',
@@ -118,18 +118,19 @@ export const raceSetup: typeof en = {
   },
   alternatives: {
     title: 'Diğer seçeneklerin',
-    shorterDistance: 'Aynı gün {{distance}}',
+    shorterDistance: '{{distance}}, aynı gün',
     laterDate: 'Yarış tarihi {{date}}',
     runWalk: 'Aynı yarış, koş-yürü',
     summary: '{{weeks}} · en yoğunu {{peak}}',
     stillShort: 'En uzun koşu {{longest}}, yine kısa',
     sufficient: 'En uzun koşu {{longest}}, yeterli',
-    applied: 'Plan güncellendi. Henüz kaydedilmedi.',
+    undo: 'Önceki seçimime dön',
   },
   changes: {
     title: 'Neler değişiyor',
     footer: 'Geçmiş antrenmanların olduğu gibi kalır.',
     length: 'Plan süresi',
+    was: 'önceki {{before}}',
   },
   errors: {
     distanceRequired: 'Bir yarış mesafesi seç.',

@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@dev/testing/renderApp';
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openSetup(scenario: string) {
+  await renderApp({ scenario });
+  await press('Set a race');
+}
+
+/** The calendar opens on March 2027, the month of the earliest race date. */
+async function chooseRace(distance: string, monthOffset: number, dateLabel: string) {
+  await press(distance, 'radio');
+  await press(/^Race date/);
+  for (let month = 0; month < monthOffset; month += 1) await press('Next month');
+  await press(dateLabel);
+}
+
+describe('RaceSetupScreen', () => {
+  it('saves a race from only a distance and a date', async () => {
+    await openSetup('setup-history');
+    await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
+    expect(await screen.findByText('16 weeks')).toBeOnTheScreen();
+    await press('Save race');
+    expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+    expect(screen.queryByText('Set a race to get a plan.')).toBeNull();
+  });
+
+  it('names the earliest date for a race that is too soon, and keeps the choices', async () => {
+    await openSetup('setup-history');
+    await chooseRace('10K', 0, 'Wednesday 10 March 2027');
+    await press('Save race');
+    expect(await screen.findByText(/The earliest race date is 17 Mar 2027/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '10K' })).toBeChecked();
+  });
+
+  it('asks a runner with no history for a level first', async () => {
+    await openSetup('setup-no-history');
+    await press(/^Regularly/, 'radio');
+    expect(await screen.findByText('30 km a week')).toBeOnTheScreen();
+  });
+
+  it('applies the shorter distance with one tap', async () => {
+    await openSetup('setup-low-base');
+    await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
+    await press(/^Half marathon, same day/);
+    expect(await screen.findByRole('radio', { name: 'Half marathon' })).toBeChecked();
+    expect(screen.queryByText('Your longest run would be short')).toBeNull();
+  });
+
+  it('restores the choice that an alternative replaced', async () => {
+    await openSetup('setup-low-base');
+    await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
+    await press(/^Race on/);
+    fireEvent.press(await screen.findByText('Return to my earlier choice'));
+    expect(await screen.findByText('Sunday 13 June 2027')).toBeOnTheScreen();
+  });
+
+  it('keeps an invalid goal time beside its error', async () => {
+    await openSetup('setup-history');
+    await press('Marathon', 'radio');
+    await press(/^Goal time/);
+    fireEvent.changeText(await screen.findByLabelText('Finish time'), '1:30:00');
+    await press('Done');
+    expect((await screen.findAllByText(/beats the world record/))[0]).toBeOnTheScreen();
+    expect(screen.getByLabelText('Finish time')).toHaveDisplayValue('1:30:00');
+  });
+
+  it('asks before discarding edits', async () => {
+    await openSetup('setup-history');
+    await press('5K', 'radio');
+    await press('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import { readTraining } from '../plan/readTraining';
+import { saveRace } from '../plan/saveRace';
+import { previewEditedRace, previewNewRace } from './previewRaceSetup';
+import { createDefaultSetup } from '@/domain/raceSetup/prefill';
+import { projectPlan } from '@/domain/raceSetup/projectPlan';
+import { createTestServices } from '@dev/testing/createTestServices';
+
+const setup = createDefaultSetup({
+  distance: 'marathon',
+  date: '2027-06-13',
+  base: { source: 'selfReported', weeklyKm: 40, longestRunKm: 13 },
+});
+
+async function createSavedRace() {
+  const services = await createTestServices();
+  saveRace(services, setup);
+  const training = readTraining(services);
+  if (!training) throw new Error('saveRace stored no race');
+  return { services, training };
+}
+
+describe('previewNewRace', () => {
+  it('projects the plan that saving stores', async () => {
+    const { services, training } = await createSavedRace();
+    expect(previewNewRace(services, setup).projection).toEqual(
+      projectPlan(setup, training.plan.weeks),
+    );
+  });
+
+  it('predicts no finish without runs or a result', async () => {
+    expect(previewNewRace(await createTestServices(), setup).finishRange).toBeNull();
+  });
+
+  it('judges the goal by the typed race result', async () => {
+    const recentResult = { date: '2027-02-01', distanceKm: 10, durationSec: 3600 };
+    const preview = previewNewRace(await createTestServices(), {
+      ...setup,
+      recentResult,
+      goalTimeSec: 12_600,
+    });
+    expect(preview.isGoalSupported).toBe(false);
+  });
+
+  it('gives each alternative the longest run that choosing it gives', async () => {
+    const services = await createTestServices();
+    const { alternatives } = previewNewRace(services, setup);
+    expect(alternatives).toHaveLength(3);
+    for (const { setup: candidate, projection } of alternatives) {
+      expect(previewNewRace(services, candidate).projection.longestRunKm).toBe(
+        projection.longestRunKm,
+      );
+    }
+  });
+});
+
+describe('previewEditedRace', () => {
+  it('stores nothing', async () => {
+    const { services, training } = await createSavedRace();
+    previewEditedRace(services, training, { ...setup, distance: 'half', date: '2027-07-03' });
+    expect(readTraining(services)).toEqual(training);
+  });
+});
