@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -51,6 +52,15 @@ describe('RunFormScreen', () => {
     await openForm({});
     await pressButton(/^Date,/);
     expect(await screen.findByRole('button', { name: 'Thursday 18 February 2027' })).toBeDisabled();
+  });
+
+  it('closes only the calendar on a hardware back press', async () => {
+    await openForm({});
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton(/^Date,/);
+    const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
+    act(() => expect(handleBackPress()).toBe(true));
+    expect(screen.queryByText('February 2027')).toBeNull();
   });
 
   it.each([

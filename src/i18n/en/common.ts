@@ -9,8 +9,6 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   continue: 'Continue',
-  skip: 'Skip',
-  edit: 'Edit',
   notNow: 'Not now',
   dismiss: 'Dismiss',
   loading: 'Loading…',

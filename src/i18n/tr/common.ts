@@ -11,8 +11,6 @@ export const common: typeof en = {
   delete: 'Sil',
   done: 'Tamam',
   continue: 'Devam et',
-  skip: 'Atla',
-  edit: 'Düzenle',
   notNow: 'Şimdi değil',
   dismiss: 'Gizle',
   loading: 'Yükleniyor…',
@@ -25,7 +23,13 @@ export const common: typeof en = {
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
   saveFailed: 'Kaydedilemedi. Telefonunda boş yer olduğundan emin olup tekrar dene.',
-  tabs: { today: 'Bugün', plan: 'Plan', runs: 'Koşular', fueling: 'Beslenme', progress: 'Gelişim' },
+  tabs: {
+    today: 'Bugün',
+    plan: 'Plan',
+    runs: 'Koşular',
+    fueling: 'Beslenme',
+    progress: 'İlerleme',
+  },
   discard: {
     title: 'Değişiklikler silinsin mi?',
     message: 'Buraya girdiklerin henüz kaydedilmedi.',
