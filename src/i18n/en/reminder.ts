@@ -5,8 +5,9 @@ export const reminder = {
   time: 'Reminder time',
   hour: 'Hour',
   minute: 'Minute',
-  denied: 'Notifications are off for Pacelight. Allow them in Settings to get your reminder.',
+  denied:
+    'Notifications are off for Pacelight. Allow them in your phone’s settings to get your reminder.',
   scheduleFailed: 'Your morning reminder could not be set. Turn it off and on in Settings.',
-  runTitle: 'Today: {{name}} · {{amount}}',
+  runTitle: 'Today: {{name}} · {{amount}} in total',
   restTitle: 'Today: {{name}}',
 };

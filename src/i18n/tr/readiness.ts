@@ -20,7 +20,7 @@ export const readiness: typeof en = {
     revised: 'Önceki ölçüm aralığının dışındaydı',
     recovering: 'Sayılara değil, bedenine kulak ver',
     noReading: 'Bugün hissine göre koş',
-    notEnoughData: '{{minNightCount}} gecenin {{nightCount}} tanesi kaydedildi',
+    notEnoughData: '{{nightCount}}/{{minNightCount}} gece kaydedildi',
     notConnected: 'Ne kadar dinlendiğini her sabah gör',
   },
   explanations: {

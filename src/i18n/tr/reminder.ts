@@ -7,8 +7,8 @@ export const reminder: typeof en = {
   time: 'Hatırlatma saati',
   hour: 'Saat',
   minute: 'Dakika',
-  denied: 'Pacelight bildirimleri kapalı. Hatırlatma almak için Ayarlar’dan izin ver.',
+  denied: 'Pacelight bildirimleri kapalı. Hatırlatma almak için telefonunun ayarlarından izin ver.',
   scheduleFailed: 'Sabah hatırlatman kurulamadı. Ayarlar’dan kapatıp yeniden aç.',
-  runTitle: 'Bugün: {{name}} · {{amount}}',
+  runTitle: 'Bugün: {{name}} · toplam {{amount}}',
   restTitle: 'Bugün: {{name}}',
 };

@@ -52,7 +52,7 @@ it('keeps the local time across a daylight saving change', async () => {
 
 it('writes the title in the language and unit of the runner', async () => {
   const { listScheduled } = await createFixture();
-  expect((await listScheduled('tr', 'mi'))[0]?.title).toMatch(/^Bugün: .+ · \d+(,\d)? mil$/);
+  expect((await listScheduled('tr', 'mi'))[0]?.title).toMatch(/^Bugün: .+ · toplam \d+(,\d)? mil$/);
 });
 
 it('gives the reason for a change as the body', async () => {
