@@ -1,5 +1,5 @@
 import type { DevEnvironment } from '../devEnvironment';
-import { generateFakeNights } from '../nights-fake';
+import { generateFakeNights, type FakeNight } from '../nights-fake';
 import { generateRun, type RunOptions } from '../runs/generateRun';
 import type { Scenario, ScenarioGroup } from './scenario';
 import { seedAccount } from './seedAccount';
@@ -8,7 +8,6 @@ import { followPlan, seedTraining, type TrainingSeed } from './seedTraining';
 import { getWeekday } from '@/domain/calendar/localDate';
 import type { Session } from '@/domain/plan/types';
 import type { SessionType } from '@/domain/workouts/types';
-import type { AccountServices } from '@/services/appServices';
 import { getToday } from '@/services/clock';
 import { applyPlanAction, type PlanAction } from '@/services/plan/planActions';
 import { readTraining } from '@/services/plan/readTraining';
@@ -24,6 +23,7 @@ interface TodaySeed extends TrainingSeed {
   run?: Pick<RunOptions, 'kind'> & { distanceKm?: number };
   /** The days that then pass without a run. */
   idleDayCount?: number;
+  lastNight?: Partial<FakeNight>;
 }
 
 const NIGHT_COUNT = 15;
@@ -39,11 +39,6 @@ const BEGINNER: TrainingSeed = {
 
 function hasType(type: SessionType): (session: Session) => boolean {
   return (session) => session.type === type;
-}
-
-async function syncMorning(environment: DevEnvironment, services: AccountServices): Promise<void> {
-  environment.health.addNights(generateFakeNights(getToday(environment.clock), NIGHT_COUNT));
-  await syncDay(services);
 }
 
 async function seedToday(environment: DevEnvironment, seed: TodaySeed): Promise<void> {
@@ -64,7 +59,9 @@ async function seedToday(environment: DevEnvironment, seed: TodaySeed): Promise<
     clock.setDate(date, AFTERNOON_MINUTE_OF_DAY);
   }
   if (idleDayCount > 0) clock.addDays(idleDayCount);
-  await syncMorning(environment, services);
+  health.addNights(generateFakeNights(getToday(clock), NIGHT_COUNT));
+  health.addNights(generateFakeNights(getToday(clock), 1, seed.lastNight));
+  await syncDay(services);
 }
 
 function createScenario(description: string, seed: TodaySeed): Scenario {
@@ -72,6 +69,12 @@ function createScenario(description: string, seed: TodaySeed): Scenario {
 }
 
 const TEMPO_DAY: TodaySeed = { isTargetSession: hasType('tempo') };
+const RACE_DAY: TodaySeed = {
+  daysToRace: 4,
+  leadDayCount: 34,
+  setup: { name: 'Spring Half', distance: 'half', goalTimeSec: 115 * 60 },
+  isTargetSession: hasType('race'),
+};
 const SORE_NIGGLE: PlanAction = { kind: 'niggle', niggle: 'sore' };
 
 export const todayScenarios: ScenarioGroup = {
@@ -84,7 +87,6 @@ export const todayScenarios: ScenarioGroup = {
     isTargetSession: hasType('intervals'),
   }),
   'today-strides': createScenario('An easy run with strides', {
-    weeklyKm: 35,
     isTargetSession: ({ workout }) => workout.name.key === 'easyStrides',
   }),
   'today-long': createScenario('A long run with its fueling note', {
@@ -98,6 +100,10 @@ export const todayScenarios: ScenarioGroup = {
   'today-slept-badly': createScenario('A tempo session eased after a bad night', {
     ...TEMPO_DAY,
     action: { kind: 'sleptBadly' },
+  }),
+  'today-readiness-easy': createScenario('A tempo session eased by readiness', {
+    ...TEMPO_DAY,
+    lastNight: { restingHr: 57 },
   }),
   'today-skipped': {
     description: 'A skipped run',
@@ -137,7 +143,10 @@ export const todayScenarios: ScenarioGroup = {
   'today-no-paces': createScenario('A self-reported base and no recorded run', {
     weeklyKm: 0,
     daysToRace: 111,
-    setup: { base: { source: 'selfReported', weeklyKm: 35, longestRunKm: 12 } },
+    setup: {
+      base: { source: 'selfReported', weeklyKm: 35, longestRunKm: 12 },
+      runDays: [2, 4, 6, 0],
+    },
     isCompleted: () => false,
     isTargetSession: hasType('tempo'),
   }),
@@ -145,19 +154,14 @@ export const todayScenarios: ScenarioGroup = {
     weeklyKm: 30,
     daysToRace: 18,
   }),
-  'today-race-day': createScenario('Race morning', {
-    daysToRace: 4,
-    isTargetSession: hasType('race'),
-  }),
-  'today-after-race': createScenario('Two days after a finished marathon', {
-    daysToRace: 4,
-    isTargetSession: hasType('race'),
+  'today-race-day': createScenario('Race morning', RACE_DAY),
+  'today-after-race': createScenario('Two days after a finished race', {
+    ...RACE_DAY,
     run: { kind: 'race' },
     idleDayCount: 2,
   }),
   'today-after-race-no-run': createScenario('The day after a race with no recorded run', {
-    daysToRace: 4,
-    isTargetSession: hasType('race'),
+    ...RACE_DAY,
     idleDayCount: 1,
   }),
   'today-no-race': {

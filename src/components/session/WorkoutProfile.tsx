@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeProfileBlocks, isWorkStep } from './describeProfileBlocks';
+import { describeProfileBlocks } from './describeProfileBlocks';
 import { AppText } from '@/components/shared/AppText';
 import { colors, createGlow, sessionColors, spacing, withAlpha } from '@/constants/theme';
 import { estimateStepSec } from '@/domain/fitness/duration';
 import type { PaceGuide } from '@/domain/fitness/types';
-import { hasMultipleBlocks } from '@/domain/today/workoutShape';
+import { isWorkStep, mergeEasyBlocks } from '@/domain/today/workoutShape';
 import type { PaceZone, Workout, WorkoutStep } from '@/domain/workouts/types';
 import { useTextContext } from '@/hooks/useTextContext';
 
@@ -29,12 +29,13 @@ export function WorkoutProfile({
   color = sessionColors.tempo,
 }: WorkoutProfileProps): ReactElement | null {
   const text = useTextContext();
-  if (!hasMultipleBlocks(workout)) return null;
+  const outline = mergeEasyBlocks(workout);
+  if (outline.blocks.length < 2) return null;
 
-  const steps = workout.blocks.flatMap((block) =>
+  const steps = outline.blocks.flatMap((block) =>
     Array.from({ length: block.repeatCount }, () => block.steps).flat(),
   );
-  const blocks = describeProfileBlocks(workout, paces, text);
+  const blocks = describeProfileBlocks(outline, paces, text);
 
   return (
     <View style={styles.profile}>

@@ -1,6 +1,7 @@
 import { getStepPaceRange } from '@/domain/fitness/paces';
 import type { PaceGuide } from '@/domain/fitness/types';
-import type { Workout, WorkoutStep } from '@/domain/workouts/types';
+import { isWorkStep } from '@/domain/today/workoutShape';
+import type { Workout } from '@/domain/workouts/types';
 import {
   describeWorkoutSteps,
   type StepDescription,
@@ -13,11 +14,6 @@ interface ProfileBlockText {
   /** The pace and the recovery, where the block has them: `4:30–4:40 · 400 m jog` */
   detail: string;
   isWork: boolean;
-}
-
-/** True for the steps that a profile highlights. A timed run is the work of a run-walk session. */
-export function isWorkStep({ kind, durationSec }: WorkoutStep): boolean {
-  return kind === 'work' || kind === 'stride' || (kind === 'run' && durationSec !== undefined);
 }
 
 function describeStep(step: StepDescription, isWork: boolean, text: TextContext): string {

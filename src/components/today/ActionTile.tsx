@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -22,10 +23,11 @@ export function ActionTile({
   isSelected = false,
   isDisabled = false,
 }: ActionTileProps): ReactElement {
+  const { t } = useTranslation();
   const color = isSelected ? colors.warning : colors.secondary;
   return (
     <Touchable
-      aria-selected={isSelected}
+      aria-label={isSelected ? t('today.actions.reported', { label }) : label}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected, isDisabled && styles.disabled]}

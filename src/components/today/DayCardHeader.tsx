@@ -23,10 +23,12 @@ export function DayCardHeader({ day }: { day: PlanDayState }): ReactElement {
   const originalText = status === 'reshaped' && original && describePrescription(original, text);
   return (
     <View style={styles.header}>
-      <View style={styles.chips}>
-        {type !== 'rest' && <TypeChip type={type} />}
-        {status !== 'planned' && <StatusChip status={status} />}
-      </View>
+      {(type !== 'rest' || status !== 'planned') && (
+        <View style={styles.chips}>
+          {type !== 'rest' && <TypeChip type={type} />}
+          {status !== 'planned' && <StatusChip status={status} />}
+        </View>
+      )}
       {originalText ? (
         <AppText
           variant="mono"

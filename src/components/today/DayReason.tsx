@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Feather from 'lucide-react-native/icons/feather';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconNote } from '@/components/session/IconNote';
@@ -15,13 +15,15 @@ import { useTextContext } from '@/hooks/useTextContext';
 import { describeWorkoutReason } from '@/i18n/describeWorkout';
 
 /** Says why today's session is what it is, and for a reshaped one what the runner can do. */
-export function DayReason({ day }: { day: PlanDayState }): ReactElement {
+export function DayReason({
+  day,
+  children,
+}: PropsWithChildren<{ day: PlanDayState }>): ReactElement {
   const text = useTextContext();
   const { t } = text;
   const navigation = useNavigation();
   const { apply } = usePlanAction();
-  const { session, unchangedNote } = day;
-  const changeReason = session.status === 'reshaped' ? session.changeReason : null;
+  const { session, changeReason, unchangedNote } = day;
 
   return (
     <>
@@ -37,7 +39,8 @@ export function DayReason({ day }: { day: PlanDayState }): ReactElement {
           message={t(`today.card.${unchangedNote}`)}
         />
       )}
-      {changeReason && (
+      {children}
+      {session.status === 'reshaped' && (
         <View style={styles.links}>
           <TextLink
             label={t('today.card.seeChanges')}

@@ -24,7 +24,7 @@ export function SoreNotice({ sore }: { sore: SoreNiggleState }): ReactElement {
     <PromptCard
       icon={Stethoscope}
       color={colors.danger}
-      title={t('today.notices.sore.restTitle', { dayCount })}
+      title={t(`today.notices.sore.${isFollowUpDue ? 'restQuestion' : 'restTitle'}`, { dayCount })}
       message={t('today.notices.sore.restMessage')}
       answers={answers}
     />

@@ -10,7 +10,7 @@ import { Banner } from '@/components/shared/Banner';
 import type { Notice } from '@/domain/today/types';
 import { usePlanAction } from '@/hooks/usePlanAction';
 import { useTextContext } from '@/hooks/useTextContext';
-import { describePrescription } from '@/i18n/describeSession';
+import { describeAmount, describePrescription } from '@/i18n/describeSession';
 import { dismissNotice } from '@/stores/dismissedNoticeStore';
 
 interface NoticeProps<Kind extends Notice['kind']> {
@@ -95,7 +95,7 @@ function MissedNotice({ notice }: NoticeProps<'missed'>): ReactElement {
         message: t('today.notices.missed.changed', {
           day,
           changedDay: formatter.formatDate(changedSession.date, 'longWeekday'),
-          session: describePrescription(changedSession, text),
+          amount: describeAmount(changedSession, text),
         }),
         action: {
           label: t('today.card.seeChanges'),

@@ -15,8 +15,9 @@ import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
 import { Touchable } from '@/components/shared/Touchable';
-import { radii, sessionColors, spacing } from '@/constants/theme';
+import { colors, radii, sessionColors, spacing } from '@/constants/theme';
 import type { PlanDayState } from '@/domain/today/types';
+import type { WorkoutNameKey } from '@/domain/workouts/textKeys';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeAmount, describeRace } from '@/i18n/describeSession';
 import { describeWorkoutName } from '@/i18n/describeWorkout';
@@ -26,6 +27,9 @@ interface RunDayCardProps {
   day: PlanDayState;
   training: Training;
 }
+
+/** The type chip or the profile already says these names. */
+const IMPLIED_NAME_KEYS: WorkoutNameKey[] = ['easy', 'long', 'tempo'];
 
 export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
   const text = useTextContext();
@@ -46,7 +50,15 @@ export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
           onPress={() => navigation.navigate('SessionDetail', { date: session.date })}
           style={styles.titles}
         >
-          <AppText variant="strong">{name}</AppText>
+          {day.isRecovering && !isGoalRace ? (
+            <AppText variant="strong" color={colors.warning}>
+              {t('today.card.onlyPainFree')}
+            </AppText>
+          ) : (
+            !IMPLIED_NAME_KEYS.includes(session.workout.name.key) && (
+              <AppText variant="strong">{name}</AppText>
+            )
+          )}
           <SessionHero session={session} />
         </Touchable>
         <Button
@@ -62,8 +74,9 @@ export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
       <SessionStats session={session} paces={paces} />
       {isGoalRace && <RaceTimes training={training} />}
       <Divider />
-      <DayReason day={day} />
-      <FuelingNote session={session} />
+      <DayReason day={day}>
+        <FuelingNote session={session} />
+      </DayReason>
     </Card>
   );
 }
@@ -74,7 +87,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: -spacing.sm,
   },
   titles: { flex: 1 },
   didIt: { maxWidth: '45%', borderRadius: radii.full, paddingHorizontal: spacing.md },

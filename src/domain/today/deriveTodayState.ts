@@ -1,8 +1,8 @@
 import { countDaysBetween } from '../calendar/localDate';
 import { computeSum } from '../math/statistics';
 import { findSession, findWeek, isOpenRun, listWeekSessions } from '../plan/planQueries';
-import { getIllnessState, getSoreNiggleState } from '../plan/status/healthStatus';
-import type { Session } from '../plan/types';
+import type { ChangeReason, Session } from '../plan/types';
+import { isRunnerRecovering } from '../readiness/isRunnerRecovering';
 import type { DayCheck } from '../readiness/types';
 import { deriveAfterRaceState } from './afterRace';
 import { sumRuns } from './sumRuns';
@@ -11,6 +11,11 @@ import type { PlanDayState, TodayInput, TodayState, UnchangedNote } from './type
 function getDayKind({ type, status }: Session): PlanDayState['kind'] {
   if (type === 'rest') return 'rest';
   return status === 'done' || status === 'skipped' ? status : 'run';
+}
+
+/** A moved run still has its own purpose, which says more than that it was moved. */
+function getDayChangeReason({ type, changeReason }: Session): ChangeReason | null {
+  return changeReason === 'moved' && type !== 'rest' ? null : changeReason;
 }
 
 function getUnchangedNote(
@@ -33,7 +38,7 @@ function getUnchangedNote(
 
 /** Derives what a runner with a race sees today. */
 export function deriveTodayState(input: TodayInput): TodayState {
-  const { today, race, plan, runs, dayChecks, edits } = input;
+  const { today, race, plan, runs, dayChecks } = input;
   const session = findSession(plan, today);
   const week = findWeek(plan, today);
   const isRaceOver = today > race.date || (today === race.date && session?.status === 'done');
@@ -55,8 +60,8 @@ export function deriveTodayState(input: TodayInput): TodayState {
     nextSession: plan.sessions.find((later) => later.date > today && isOpenRun(later)) ?? null,
     sleptBadly: dayCheck?.sleptBadly ?? false,
     niggle: dayCheck?.niggle ?? null,
-    isRecovering:
-      getSoreNiggleState(dayChecks, today) !== null || getIllnessState(edits, today) !== null,
+    isRecovering: isRunnerRecovering(input),
+    changeReason: getDayChangeReason(session),
     unchangedNote: getUnchangedNote(session, dayCheck, input),
   };
 }

@@ -20,9 +20,6 @@ const MISSED_RUN_REASONS: (ChangeReason | null)[] = [
   'singleRunCap',
 ];
 
-/** These hold for weeks, so they never push the session down. */
-const LONG_LIVED_KINDS: Notice['kind'][] = ['missedWeekday', 'shortLongRun'];
-
 function listHealthNotices({ dayChecks, edits, today }: TodayInput): Notice[] {
   const notices: Notice[] = [];
   const sore = getSoreNiggleState(dayChecks, today);
@@ -74,10 +71,11 @@ function listAdherenceNotices(input: TodayInput, day: PlanDayState): Notice[] {
 
   const notices = listMissedRunNotices(input, day);
   const weekday = findRepeatedlyMissedWeekday(plan, today);
-  if (weekday !== null) {
-    notices.push({ id: `missedWeekday:${race.id}:${weekday}`, kind: 'missedWeekday', weekday });
-  }
-  return notices;
+  if (weekday === null) return notices;
+  return [
+    ...notices,
+    { id: `missedWeekday:${race.id}:${weekday}`, kind: 'missedWeekday', weekday },
+  ];
 }
 
 function listTaperNotices({ race, plan }: TodayInput, day: PlanDayState): Notice[] {
@@ -101,7 +99,8 @@ export function rankNotices(
     ...listTaperNotices(input, day),
   ];
   const [first] = notices;
-  return first && !LONG_LIVED_KINDS.includes(first.kind)
+  // The taper warning stays for weeks and cannot be dismissed, so it never pushes the session down.
+  return first && first.kind !== 'shortLongRun'
     ? { primary: first, secondary: notices.slice(1) }
     : { primary: null, secondary: notices };
 }

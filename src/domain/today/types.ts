@@ -1,6 +1,7 @@
 import type { LocalDate, Weekday } from '../calendar/localDate';
 import type { Race } from '../plan/race';
 import type {
+  ChangeReason,
   GapSummary,
   LinkSuggestion,
   Plan,
@@ -45,6 +46,8 @@ export interface PlanDayState {
   niggle: Niggle | null;
   /** True during a sore niggle or an illness. */
   isRecovering: boolean;
+  /** Explains the day in place of the workout's own reason. */
+  changeReason: ChangeReason | null;
   unchangedNote: UnchangedNote | null;
 }
 

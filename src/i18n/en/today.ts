@@ -26,6 +26,7 @@ export const today = {
     updating: 'Updating…',
     leadIn: 'Lead-in',
     original: 'Was {{session}}',
+    onlyPainFree: 'Only if you feel no pain',
     didIt: 'I did it',
     details: '{{name}}, {{amount}}. Open details',
     seeChanges: 'See what changed',
@@ -63,7 +64,12 @@ export const today = {
     title: 'This week',
     day: '{{date}}, {{session}}, {{status}}',
   },
-  actions: { sleptBadly: 'Slept badly', niggle: 'Log a niggle', skip: 'Skip today' },
+  actions: {
+    sleptBadly: 'Slept badly',
+    niggle: 'Log a niggle',
+    skip: 'Skip today',
+    reported: '{{label}}, noted today',
+  },
   undone: 'Undone. Your plan is back as it was.',
   applied: {
     sleptBadly: 'Bad night noted. Go gently today.',
@@ -89,7 +95,7 @@ export const today = {
     week: 'Week {{number}}',
     otherWeeks_one: 'One more week adjusts with it.',
     otherWeeks_other: '{{count}} more weeks adjust with it.',
-    reassurance: 'Nothing is added to later days. Your race date stays.',
+    reassurance: 'Nothing piles up. Your race date stays.',
     confirm: 'Update my plan',
   },
   niggle: {
@@ -108,7 +114,7 @@ export const today = {
     move: 'Move to {{day}}',
     moveDescription: 'A free day, so you keep the whole run',
     skip: 'Skip it',
-    skipDescription: 'The run is dropped, with nothing to make up',
+    skipDescription: 'Dropped, with nothing to make up',
     noFreeDay: 'No free day left this week has room for this run.',
     confirmMove: 'Move my run',
     confirmSkip: 'Skip this run',
@@ -118,6 +124,7 @@ export const today = {
     sore: {
       title: 'How is the niggle today?',
       message: 'Run again only when you can walk without pain.',
+      restQuestion: 'Day {{dayCount}}: still sore? Then rest',
       restTitle: 'Day {{dayCount}}: rest, and have it looked at',
       restMessage:
         'Pain that lasts this long needs a physio or a doctor. Go sooner if it swells or hurts when you walk.',
@@ -131,23 +138,24 @@ export const today = {
     gap: {
       title: 'Welcome back',
       message:
-        '{{dayCount}} days off, and nothing to make up. You restart gently at {{distance}} a week.',
+        '{{dayCount}} days off, and nothing to make up. You restart gently, at about {{distance}} a week.',
       action: 'See your way back',
     },
     missed: {
       changed:
-        '{{day}}’s run is dropped, with nothing to make up. {{changedDay}} is now {{session}}.',
+        '{{day}}’s run is dropped, with nothing to make up. {{changedDay}}’s run is now {{amount}}.',
       unchanged: '{{day}}’s run is dropped. Nothing to make up, and your week stays as it is.',
       addRun: 'I did run it',
     },
     link: {
-      sameDay: 'Count {{runDay}}’s {{amount}} as that day’s {{session}}?',
-      otherDay: 'Count {{runDay}}’s {{amount}} as {{sessionDay}}’s {{session}}?',
+      sameDay: 'You ran {{amount}} on {{runDay}}. Count it as that day’s session ({{session}})?',
+      otherDay:
+        'You ran {{amount}} on {{runDay}}. Count it as {{sessionDay}}’s session ({{session}})?',
       confirm: 'Count it',
     },
     missedWeekday: {
       title: '{{weekday}} doesn’t seem to suit you',
-      message: 'That run hasn’t happened for three weeks. Another day may fit your life better.',
+      message: 'That run hasn’t happened for three weeks.',
       action: 'Change run days',
     },
     shortLongRun: {
@@ -189,13 +197,13 @@ export const today = {
   },
   upsell: {
     chip: 'Pacelight Pro',
-    title: 'Know what to run today, and why',
+    title: 'Know what to run today',
     readyTitle: 'Your plan is ready',
     readyMessage: '{{race}}, {{date}}. Unlock Pro to see today’s run.',
     lapsedTitle: 'Your plan is kept',
-    lapsedMessage: '{{race}}, {{date}}. Renew Pro and it picks up from the running you have done.',
+    lapsedMessage: '{{race}}, {{date}}. Renew Pro to pick up from where you are now.',
     plan: 'A daily plan, built back from your race',
-    reshape: 'Reshapes after a missed run or a bad night',
+    reshape: 'Adapts to missed runs and bad nights',
     readiness: 'Morning readiness from your watch',
     action: 'See Pro',
     renew: 'Renew Pro',

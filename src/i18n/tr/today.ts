@@ -28,6 +28,7 @@ export const today: typeof en = {
     updating: 'Güncelleniyor…',
     leadIn: 'Hazırlık',
     original: 'Önceki: {{session}}',
+    onlyPainFree: 'Yalnızca ağrın yoksa',
     didIt: 'Koştum',
     details: '{{name}}, {{amount}}. Ayrıntıları aç',
     seeChanges: 'Neler değişti?',
@@ -65,7 +66,12 @@ export const today: typeof en = {
     title: 'Bu hafta',
     day: '{{date}}, {{session}}, {{status}}',
   },
-  actions: { sleptBadly: 'Kötü uyudum', niggle: 'Ağrım var', skip: 'Bugünü atla' },
+  actions: {
+    sleptBadly: 'Kötü uyudum',
+    niggle: 'Ağrım var',
+    skip: 'Bugünü atla',
+    reported: '{{label}}, bugün bildirildi',
+  },
   undone: 'Geri alındı. Planın eski hâlinde.',
   applied: {
     sleptBadly: 'Not aldım. Bugün kendini zorlama.',
@@ -120,6 +126,7 @@ export const today: typeof en = {
     sore: {
       title: 'Ağrın bugün nasıl?',
       message: 'Ağrısız yürüyebilene kadar koşuya dönme.',
+      restQuestion: '{{dayCount}}. gün: hâlâ ağrıyorsa dinlen',
       restTitle: '{{dayCount}}. gün: dinlen ve bir uzmana görün',
       restMessage:
         'Bu kadar süren ağrıya fizyoterapist ya da doktor bakmalı. Şişlik ya da yürürken ağrı varsa bekleme.',
@@ -133,11 +140,11 @@ export const today: typeof en = {
     gap: {
       title: 'Tekrar hoş geldin',
       message:
-        '{{dayCount}} gün ara verdin; telafi gerekmiyor. Haftada {{distance}} ile hafiften başlıyorsun.',
+        '{{dayCount}} gün ara verdin; telafi gerekmiyor. Haftada yaklaşık {{distance}} ile hafiften başlıyorsun.',
       action: 'Dönüş planını gör',
     },
     missed: {
-      changed: '{{day}} koşusu plandan çıktı, telafisi yok. {{changedDay}} artık {{session}}.',
+      changed: '{{day}} koşusu plandan çıktı, telafisi yok. {{changedDay}} koşun artık {{amount}}.',
       unchanged: '{{day}} koşusu plandan çıktı. Telafisi yok, haftan aynen sürüyor.',
       addRun: 'Aslında koştum',
     },
@@ -149,7 +156,7 @@ export const today: typeof en = {
     },
     missedWeekday: {
       title: '{{weekday}} sana uymuyor gibi',
-      message: 'O günün koşusu üç haftadır olmuyor. Başka bir gün düzenine daha iyi uyabilir.',
+      message: 'O günün koşusu üç haftadır olmuyor.',
       action: 'Koşu günlerini değiştir',
     },
     shortLongRun: {

@@ -1,0 +1,95 @@
+import { renderApp } from '@dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getToday } from '@/services/clock';
+
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await findButton(name));
+}
+
+it.each([
+  ['today-long', 'Practise fueling: 60 g of carbs an hour'],
+  ['today-run-walk', '8 × 90 s run'],
+  ['today-no-paces', 'By feel'],
+  ['today-lead-in', 'LEAD-IN'],
+  ['today-gap', 'Welcome back'],
+  ['today-missed-weekday', 'Wednesday doesn’t seem to suit you'],
+  ['today-race-day', 'Likely finish'],
+  ['today-after-race', 'You did it'],
+  ['today-after-race-no-run', 'Add my result'],
+  ['today-no-race', 'Set a race to get a plan.'],
+  ['today-free', 'Last run'],
+])('shows %s', async (scenario, expectedText) => {
+  await renderApp({ scenario });
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('hides the session from a lapsed runner, and says that the plan is kept', async () => {
+  await renderApp({ scenario: 'today-lapsed' });
+  expect(screen.getByText('Your plan is kept')).toBeOnTheScreen();
+  expect(screen.queryByText('This week')).toBeNull();
+});
+
+it('undoes "Slept badly" on a second press', async () => {
+  await renderApp({ scenario: 'today-slept-badly' });
+  expect(screen.getByText('Reshaped')).toBeOnTheScreen();
+  await pressButton('Slept badly, noted today');
+  expect(await findButton(/Tempo .* km, Planned$/)).toBeOnTheScreen();
+});
+
+it('restores the session when the runner keeps the original', async () => {
+  await renderApp({ scenario: 'today-readiness-easy' });
+  await pressButton('Keep the original');
+  expect(await screen.findByText(/^You kept the original/)).toBeOnTheScreen();
+});
+
+it('offers a free day first when skipping, and moves the run there', async () => {
+  await renderApp({ scenario: 'today-tempo' });
+  await pressButton('Skip today');
+  expect(screen.getByRole('radio', { name: /^Move to/, checked: true })).toBeOnTheScreen();
+  await pressButton('Move my run');
+  expect(await findButton(/Tempo .* km, Reshaped$/)).toBeOnTheScreen();
+});
+
+it('counts a suggested run with one press', async () => {
+  await renderApp({ scenario: 'today-link' });
+  await pressButton('Count it');
+  expect(await findButton(/Tempo .* km, Done$/)).toBeOnTheScreen();
+});
+
+it('ends an illness from its follow-up', async () => {
+  await renderApp({ scenario: 'today-ill' });
+  await pressButton('I’m better, no fever');
+  expect(await screen.findByText('Good to go')).toBeOnTheScreen();
+});
+
+it('disables the actions until the plan has been brought up to today', async () => {
+  await renderApp({
+    scenario: 'today-tempo',
+    prepare: ({ clock, health }) => {
+      clock.addDays(1);
+      health.getAccess = () => new Promise(() => undefined);
+    },
+  });
+  expect(screen.getByText('UPDATING…')).toBeOnTheScreen();
+  expect(await findButton('Slept badly')).toBeDisabled();
+});
+
+it('marks the session missed at midnight while the app is open', async () => {
+  const { clock } = await renderApp({
+    scenario: 'today-tempo',
+    // The fake clock is stopped, so the midnight timer repeats at this interval until it moves.
+    prepare: ({ clock }) => {
+      clock.setDate(getToday(clock), 24 * 60 - 1);
+      clock.setNow(clock.now() + 59_800);
+    },
+  });
+  expect(await findButton(/Tempo .* km, Planned$/)).toBeOnTheScreen();
+
+  clock.addMinutes(1);
+
+  expect(await findButton(/Tempo .* km, Missed$/)).toBeOnTheScreen();
+  expect(screen.getByText(/run is dropped, with nothing to make up/)).toBeOnTheScreen();
+});
