@@ -165,6 +165,19 @@ describe('createWorkout content', () => {
     expect(reasonKeys).toEqual(['easyAfterHard', 'easyAfterTempo']);
   });
 
+  it('rounds a continuous tempo down to 500 m', () => {
+    const request = createWorkoutRequest({
+      type: 'tempo',
+      phase: 'build',
+      phaseWeekIndex: 4,
+      weekKm: 48,
+    });
+    expect(createWorkout(request).name).toEqual({
+      key: 'tempo',
+      params: { repeatCount: 1, distanceKm: 5.5 },
+    });
+  });
+
   it('lengthens tempo repeats through the base phase', () => {
     const repeatKm = [0, 1, 2].map(
       (phaseWeekIndex) =>

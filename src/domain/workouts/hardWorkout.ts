@@ -21,6 +21,8 @@ const REPEAT_LENGTHS_METERS = [3000, 2000, 1600, 1200, 1000, 800, 600, 400, 300,
 const MAX_REPEAT_COUNT = 10;
 const MIN_RECOVERY_METERS = 200;
 const METERS_INCREMENT = 100;
+const ROUND_EFFORT_INCREMENT_METERS = 500;
+const MIN_ROUND_EFFORT_METERS = 1500;
 const MAX_SHORT_REPEAT_METERS = 400;
 
 /** The main set leaves at least 30 % of the session for the warm-up and the cool-down. */
@@ -84,9 +86,13 @@ function fitMainSet(
         return { repeatCount, workMeters, recoveryMeters };
     }
   }
+  const maxMeters = Math.min(maxWorkMeters, maxSetMeters);
   return {
     repeatCount: 1,
-    workMeters: floorMeters(Math.min(maxWorkMeters, maxSetMeters)),
+    workMeters: floorMeters(
+      maxMeters,
+      maxMeters >= MIN_ROUND_EFFORT_METERS ? ROUND_EFFORT_INCREMENT_METERS : METERS_INCREMENT,
+    ),
     recoveryMeters: 0,
   };
 }
@@ -121,8 +127,8 @@ function createBlocks(
   ];
 }
 
-function floorMeters(meters: number): number {
-  return Math.floor(meters / METERS_INCREMENT) * METERS_INCREMENT;
+function floorMeters(meters: number, incrementMeters = METERS_INCREMENT): number {
+  return Math.floor(meters / incrementMeters) * incrementMeters;
 }
 
 function selectNameKey(
