@@ -1,7 +1,8 @@
 import { MS_PER_MINUTE, type LocalDate } from '../../calendar/localDate';
 import { getEndMs } from '../../runs/elapsedTime';
 import type { RunSummary } from '../../runs/types';
-import { toMeters } from '../meters';
+import { METERS_PER_KM } from '../../workouts/blocks';
+import { floorMeters } from '../meters';
 import type { PlanEdit } from '../types';
 
 const MATCH_TOLERANCE_RATIO = 0.25;
@@ -66,8 +67,9 @@ function appendRun(runsByDate: Map<LocalDate, RunSummary[]>, date: LocalDate, ru
   runsByDate.set(date, [...(runsByDate.get(date) ?? []), run]);
 }
 
+/** Rounds down, so that a cap derived from a run holds on its stored distance. */
 function sumRunMeters(runs: readonly RunSummary[]): number {
-  return runs.reduce((total, run) => total + toMeters(run.distanceKm), 0);
+  return runs.reduce((total, run) => total + floorMeters(run.distanceKm * METERS_PER_KM, 1), 0);
 }
 
 /** Lists each run alone, and each sequence of recordings that are under 30 minutes apart. */

@@ -38,13 +38,13 @@ export function createContext(input: ReshapeInput): ReshapeContext {
   const runIndex = createRunIndex(runs, edits);
 
   // An imported base whose runs are no longer stored is as good as a self-reported one.
-  const hasHistory =
-    race.base.source === 'imported' && runs.some(({ date }) => date < race.startDate);
+  const earlierRuns = runs.filter(({ date }) => date < race.startDate);
+  const hasHistory = race.base.source === 'imported' && earlierRuns.length > 0;
   const ledger = new RunLedger(savedPlan.sessions.length, hasHistory ? null : race.base);
-  const getDate = (day: number) =>
-    savedPlan.sessions[day]?.date ?? addLocalDays(race.startDate, day);
-  for (let day = -LOOKBACK_DAYS; day < 0; day++)
-    ledger.record(day, runIndex.getTotals(getDate(day)));
+  for (const { date } of earlierRuns) {
+    const day = countDaysBetween(race.startDate, date);
+    if (day >= -LOOKBACK_DAYS) ledger.record(day, runIndex.getTotals(date));
+  }
 
   const currentEvents = listPlanEvents(input, today);
   return {
@@ -54,7 +54,7 @@ export function createContext(input: ReshapeInput): ReshapeContext {
     ledger,
     pastWeeks: [],
     days: [],
-    getDate,
+    getDate: (day) => savedPlan.sessions[day]?.date ?? addLocalDays(race.startDate, day),
     getEvents: (date) => (date === today ? currentEvents : listPlanEvents(input, date)),
   };
 }

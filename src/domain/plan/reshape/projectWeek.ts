@@ -43,7 +43,7 @@ export function projectWeek(
   for (const { reason, weekMeters } of listAdherenceLimits(context, week)) {
     if (weekMeters >= volume.weekMeters) continue;
     volume = limitVolume(volume, { weekMeters });
-    changeReason = reason;
+    changeReason = isReturn ? 'gap' : reason;
   }
   return resizeWeek(context, { ...saved, week: { ...week, isStepBack } }, volume, changeReason);
 }

@@ -68,14 +68,20 @@ export class RunLedger {
 
   /** Returns `meters` within the single-run cap of `day`. */
   applySingleRunCap(day: number, meters: number): number {
-    const capMeters = Math.max(MIN_LONG_RUN_METERS, growRunMeters(this.findLongestRunBefore(day)));
+    const longestMeters = this.findLongestRunBefore(day, meters);
+    const capMeters = Math.max(MIN_LONG_RUN_METERS, growRunMeters(longestMeters));
     if (meters <= capMeters) return meters;
     return Math.min(meters, Math.max(capMeters, this.computeCapFloorAfterGap(day)));
   }
 
-  private findLongestRunBefore(day: number): number {
-    const reportedKm = day < LOOKBACK_DAYS ? (this.reportedBase?.longestRunKm ?? 0) : 0;
-    return Math.max(toMeters(reportedKm), ...this.longestMeters.subarray(day, day + LOOKBACK_DAYS));
+  /** Searches the 30 days before `day`, newest first, and stops at a run of `sufficientMeters`. */
+  private findLongestRunBefore(day: number, sufficientMeters = Infinity): number {
+    let longest = day < LOOKBACK_DAYS ? toMeters(this.reportedBase?.longestRunKm ?? 0) : 0;
+    for (let index = day + LOOKBACK_DAYS - 1; index >= day && longest < sufficientMeters; index--) {
+      const meters = this.longestMeters[index] ?? 0;
+      if (meters > longest) longest = meters;
+    }
+    return longest;
   }
 
   private computeCapFloorAfterGap(day: number): number {
