@@ -31,7 +31,7 @@ export function DevApp(props: DevAppProps): ReactElement {
 
   return (
     <View style={styles.window}>
-      <View style={styles.phone}>
+      <View id="phone" style={styles.phone}>
         {environment && <App key={launchCount} services={environment.services} />}
         {failure && <Text style={styles.failure}>{failure.stack}</Text>}
       </View>
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
   phone: {
     flex: 1,
     maxWidth: PHONE_MAX_WIDTH,
-    overflow: 'hidden',
     backgroundColor: colors.background,
   },
   failure: { color: colors.danger, padding: 24 },

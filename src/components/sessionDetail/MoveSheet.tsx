@@ -30,6 +30,7 @@ export function MoveSheet({ session, training, onClose }: MoveSheetProps): React
       isOpen
       onClose={onClose}
       title={t('session.move.title')}
+      reassurance={t('session.move.reassurance')}
       action={target && !target.refusal ? { kind: 'move', date: session.date, toDate } : null}
     >
       <SegmentedControl

@@ -19,6 +19,7 @@ export const session = {
   move: {
     title: 'Move or swap',
     days: 'Day',
+    reassurance: 'Hard days stay apart, and your race date stays.',
     freeDay: 'Free day',
     swapWith: 'Swap with {{session}}',
   },

@@ -21,6 +21,7 @@ export const session: typeof en = {
   move: {
     title: 'Taşı ya da yer değiştir',
     days: 'Gün',
+    reassurance: 'Zor günler yan yana gelmez, yarış tarihin değişmez.',
     freeDay: 'Boş gün',
     swapWith: '{{session}} ile yer değiştir',
   },
