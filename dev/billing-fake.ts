@@ -16,6 +16,8 @@ export interface FakeBillingState {
 
 export interface FakeBillingService extends BillingService {
   state: FakeBillingState;
+  /** Lets the calls that the `hang` outcome holds succeed. */
+  resumePendingCalls(): void;
 }
 
 const OFFERS: Offer[] = [
@@ -43,9 +45,12 @@ export function createFakeBillingService(
     purchase: null,
   },
 ): FakeBillingService {
+  const resumeCallbacks: (() => void)[] = [];
+
   async function simulateStoreCall(): Promise<void> {
     if (state.outcome === 'fail') throw new Error('The fake store call failed: outcome is "fail"');
-    if (state.outcome === 'hang') await new Promise(() => undefined);
+    if (state.outcome === 'hang')
+      await new Promise<void>((resolve) => resumeCallbacks.push(resolve));
   }
 
   function findActivePurchase(): Purchase | null {
@@ -54,6 +59,7 @@ export function createFakeBillingService(
 
   return {
     state,
+    resumePendingCalls: () => resumeCallbacks.splice(0).forEach((resume) => resume()),
     getOffers: async () => ({
       offers: state.hasOffers ? OFFERS : [],
       isTrialEligible: state.isTrialEligible,

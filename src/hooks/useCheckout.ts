@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { playSuccessHaptic } from './haptics';
@@ -42,6 +43,8 @@ export function useCheckout(): UseMutationResult<CheckoutResult, Error, Checkout
   const { t } = useTranslation();
 
   return useMutation({
+    // React Query polls an unobserved pending mutation at this interval, so 0 would spin.
+    gcTime: millisecondsInSecond,
     mutationFn: async (request: CheckoutRequest): Promise<CheckoutResult> => {
       if (request === 'restore') return restorePurchase(services, token);
       if (request.period !== 'trial') return purchaseOffer(services, request.id);

@@ -37,6 +37,5 @@ export function useVerifyEmailCode(email: string): UseMutationResult<void, Error
       usePreferencesStore.setState({ unit: result.unit });
       useAuthSessionStore.setState({ authSession: result.authSession });
     },
-    gcTime: 0,
   });
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { BodyStep } from '@/components/onboarding/BodyStep';
 import { HealthStep } from '@/components/onboarding/HealthStep';
@@ -19,16 +18,6 @@ export function OnboardingScreen(): ReactElement {
   const [isPrefilled] = useState(weightKg !== null);
   const [step, setStep] = useState<OnboardingStep>(1);
 
-  const handleBackPress = useEffectEvent(() => {
-    if (step === 1) return false;
-    setStep(step === 3 ? 2 : 1);
-    return true;
-  });
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => listener.remove();
-  }, []);
-
   function finishOnboarding(showsPaywall: boolean): void {
     const names = showsPaywall ? (['Tabs', 'Paywall'] as const) : (['Tabs'] as const);
     const routes = names.map((name) => ({ name }));
@@ -42,7 +31,7 @@ export function OnboardingScreen(): ReactElement {
   return (
     <RaceSetupFlow
       mode="create"
-      header={<OnboardingHeader step={3} onBack={() => setStep(2)} />}
+      renderHeader={(requestBack) => <OnboardingHeader step={3} onBack={requestBack} />}
       onBack={() => setStep(2)}
       onSaved={() => finishOnboarding(!isPro)}
       onSkip={() => finishOnboarding(false)}

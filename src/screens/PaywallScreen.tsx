@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CheckoutFooter } from '@/components/paywall/CheckoutFooter';
 import { OptionList } from '@/components/paywall/OptionList';
@@ -9,7 +10,7 @@ import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { LegalLinks } from '@/components/welcome/LegalLinks';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { isUnlockResult, useCheckout, type CheckoutRequest } from '@/hooks/useCheckout';
 import { usePaywallOptions } from '@/hooks/usePaywallOptions';
 
@@ -38,6 +39,7 @@ export function PaywallScreen(): ReactElement {
       variant="ghost"
       size="small"
       isLoading={isRestoring}
+      style={styles.restore}
       onPress={() => startCheckout('restore')}
     />
   );
@@ -62,3 +64,7 @@ export function PaywallScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  restore: { marginRight: -spacing.lg },
+});

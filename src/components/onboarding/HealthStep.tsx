@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 
 import { ImportProgress } from '../runs/ImportProgress';
 import { Button } from '../shared/Button';
@@ -23,6 +23,14 @@ export function HealthStep({ onBack, onNext }: HealthStepProps): ReactElement {
   const { connect, isConnecting, readCount } = useHealthConnection();
   const store = t(`runs.health.stores.${storeName}`);
   const hasResult = access !== 'notAsked' && !isConnecting;
+
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
 
   const footer = hasResult ? (
     <Button label={t('common.continue')} onPress={onNext} />

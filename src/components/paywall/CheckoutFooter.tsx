@@ -25,7 +25,12 @@ export function CheckoutFooter({
     <>
       {isPending && <SlowStoreNotice />}
       <Button label={getOptionText(option, 'action')} isLoading={isPending} onPress={onCheckout} />
-      <AppText variant="price" color={colors.muted} align="center" style={styles.terms}>
+      <AppText
+        variant={option.period === 'trial' ? 'caption' : 'price'}
+        color={colors.muted}
+        align="center"
+        style={styles.terms}
+      >
         {getOptionText(option, 'terms')}
       </AppText>
     </>

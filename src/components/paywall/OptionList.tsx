@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../shared/AppText';
 import { Banner } from '../shared/Banner';
-import { Chip } from '../shared/Chip';
 import { LoadingState } from '../shared/LoadingState';
-import { OptionCard } from '../shared/OptionCard';
-import { OptionGroup } from '../shared/OptionGroup';
-import { useOptionText } from './useOptionText';
-import { colors, spacing } from '@/constants/theme';
+import { PaywallOptionCard } from './PaywallOptionCard';
+import { spacing } from '@/constants/theme';
 import { computeAnnualSavingPercent } from '@/domain/entitlement/offerSaving';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { PaywallOptions } from '@/hooks/usePaywallOptions';
 
 interface OptionListProps extends PaywallOptions {
@@ -28,33 +23,20 @@ export function OptionList({
   onSelect,
 }: OptionListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const getOptionText = useOptionText();
-  const savingPercent = computeAnnualSavingPercent(offers);
-  const savingChip = savingPercent !== null && (
-    <Chip
-      label={t('paywall.saving', { percent: formatPercent(savingPercent) })}
-      color={colors.accent}
-    />
-  );
-
   return (
     <>
       {options.length > 0 && (
-        <OptionGroup label={t('paywall.options')}>
+        <View role="radiogroup" aria-label={t('paywall.options')} style={styles.options}>
           {options.map((option) => (
-            <OptionCard
+            <PaywallOptionCard
               key={option.id}
-              title={getOptionText(option, 'name')}
+              option={option}
+              savingPercent={option.period === 'annual' ? computeAnnualSavingPercent(offers) : null}
               isSelected={option.id === selectedId}
-              trailing={option.period === 'annual' && savingChip}
-              style={styles.option}
               onPress={() => onSelect(option.id)}
-            >
-              <AppText variant="price">{getOptionText(option, 'detail')}</AppText>
-            </OptionCard>
+            />
           ))}
-        </OptionGroup>
+        </View>
       )}
       {offersStatus === 'pending' && <LoadingState label={t('paywall.loadingOffers')} />}
       {offersStatus === 'error' && (
@@ -72,5 +54,11 @@ export function OptionList({
 }
 
 const styles = StyleSheet.create({
-  option: { paddingVertical: spacing.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.lg,
+    marginTop: spacing.xs,
+  },
 });

@@ -41,7 +41,6 @@ export function RaceSection(): ReactElement {
             iconColor={colors.accent}
             title={race.name ?? t(`raceSetup.distances.${race.distance}`)}
             subtitle={formatDate(race.date, 'full')}
-            value={isUpcoming ? t('common.edit') : undefined}
             onPress={
               isUpcoming ? () => navigation.navigate('RaceSetup', { mode: 'edit' }) : undefined
             }

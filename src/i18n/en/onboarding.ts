@@ -13,7 +13,7 @@ export const onboarding = {
     reads: {
       runs: {
         title: 'Workouts and distance',
-        text: 'To start from your real fitness and tick off sessions',
+        text: 'To fit your plan and tick off sessions',
       },
       heart: { title: 'Heart rate', text: 'To see how hard each run was' },
       nights: {

@@ -1,6 +1,7 @@
 export const paywall = {
   restore: 'Restore',
   generalTitle: 'A coach for every day to race day.',
+  generalText: 'Pick a race, and Pro builds your plan from the running you already do.',
   lapsedTitle: 'Your plan is waiting where you left it.',
   planTitles: {
     '5k': 'Your {{weekCount}} weeks to the 5K are ready.',
@@ -18,19 +19,19 @@ export const paywall = {
     name: '{{dayCount}}-day free trial',
     detail: 'No payment needed',
     action: 'Start {{dayCount}}-day free trial',
-    terms: 'Free until {{date}}. It ends by itself, and nothing is charged.',
+    terms: 'Ends by itself on {{date}}. Nothing is charged.',
   },
   annual: {
     name: 'Annual',
     detail: '{{price}} a year',
     action: 'Subscribe for a year',
-    terms: '{{price}} today, then every year until you cancel in your store account.',
+    terms: '{{price}} today, then every year until you cancel in the store.',
   },
   monthly: {
     name: 'Monthly',
     detail: '{{price}} a month',
     action: 'Subscribe monthly',
-    terms: '{{price}} today, then every month until you cancel in your store account.',
+    terms: '{{price}} today, then every month until you cancel in the store.',
   },
   options: 'Ways to get Pro',
   saving: 'Save {{percent}}',

@@ -3,6 +3,7 @@ import type { paywall as en } from '../en/paywall';
 export const paywall: typeof en = {
   restore: 'Geri yükle',
   generalTitle: 'Yarışa kadar her gün yanında bir koç.',
+  generalText: 'Yarışını seç; Pro, planını şu anki koşularına göre kursun.',
   lapsedTitle: 'Planın bıraktığın yerde seni bekliyor.',
   planTitles: {
     '5k': '{{weekCount}} haftalık 5K planın hazır.',

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { seedAccount } from '@dev/scenarios/seedAccount';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
+
+async function openPaywall(options = { prepare: (env) => seedAccount(env, { tier: 'free' }) }) {
+  const env = await renderApp(options);
+  await pressButton('Settings');
+  await pressButton('Get Pro');
+  return env;
+}
+
+async function subscribeMonthly() {
+  fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  await pressButton('Subscribe monthly');
+}
+
+describe('PaywallScreen', () => {
+  it('starts the trial without a store purchase', async () => {
+    const env = await openPaywall();
+    await pressButton('Start 7-day free trial');
+    expect(
+      await screen.findByText('Free until 24 Feb 2027. Nothing is charged.'),
+    ).toBeOnTheScreen();
+    expect(env.billing.state.purchase).toBeNull();
+  });
+
+  it('shows the saved plan’s projection', async () => {
+    await openPaywall({ scenario: 'trial-eligible' });
+    expect(await screen.findByText('Your 16 weeks to the marathon are ready.')).toBeOnTheScreen();
+  });
+
+  it('offers no second trial', async () => {
+    await openPaywall({ prepare: (env) => seedAccount(env, { tier: 'lapsed' }) });
+    expect(await screen.findByRole('radio', { name: /Annual/ })).toBeChecked();
+    expect(screen.queryByText(/free trial/)).toBeNull();
+  });
+
+  it('unlocks Pro on a purchase while the server is unreachable', async () => {
+    const env = await openPaywall();
+    env.fakeApi.state.network = 'offline';
+    await subscribeMonthly();
+    expect(await screen.findByText('Pro, monthly')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancel', 'Purchase cancelled. Nothing was charged.'],
+    ['fail', 'The store couldn’t finish that. Try again in a moment.'],
+  ])('stays open with a toast on outcome %s', async (outcome, message) => {
+    const env = await openPaywall();
+    env.billing.state.outcome = outcome;
+    await subscribeMonthly();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Subscribe monthly', busy: false }),
+    ).toBeEnabled();
+  });
+
+  it('unlocks Pro when a hanging purchase completes after the paywall was closed', async () => {
+    const env = await openPaywall();
+    env.billing.state.outcome = 'hang';
+    await subscribeMonthly();
+    await screen.findByRole('button', { name: 'Subscribe monthly', busy: true });
+    await pressButton('Close');
+    await screen.findByRole('button', { name: 'Get Pro' });
+    env.billing.resumePendingCalls();
+    expect(await screen.findByText('Pro, monthly')).toBeOnTheScreen();
+  });
+
+  it('offers only the trial when the store has no offers', async () => {
+    await openPaywall({ scenario: 'no-subscriptions' });
+    expect(await screen.findByText(/^Subscriptions aren’t available yet/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start 7-day free trial' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { seedAccount } from '@dev/scenarios/seedAccount';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
+
+async function openSettings(options = { prepare: (env) => seedAccount(env) }) {
+  const env = await renderApp(options);
+  await pressButton('Settings');
+  return env;
+}
+
+describe('SettingsScreen', () => {
+  it('switches the language and sends it to the server', async () => {
+    const env = await openSettings();
+    fireEvent.press(await screen.findByRole('radio', { name: 'Türkçe' }));
+    expect(await screen.findByText('Pro, yıllık')).toBeOnTheScreen();
+    await waitFor(() => expect(env.fakeApi.requests.at(-1).body).toEqual({ locale: 'tr' }));
+  });
+
+  it('saves a weight while the server is unreachable', async () => {
+    const env = await openSettings();
+    env.fakeApi.state.network = 'offline';
+    await pressButton(/Body weight/);
+    fireEvent.changeText(await screen.findByDisplayValue('70'), '68,4');
+    await pressButton('Save');
+    expect(await screen.findByText('68.4 kg')).toBeOnTheScreen();
+  });
+
+  it('deletes the race only after a confirmation', async () => {
+    await openSettings({ scenario: 'trial-eligible' });
+    await pressButton('Delete race');
+    await screen.findByText('Delete this race?');
+    expect(screen.getByRole('button', { name: /Spring Marathon/ })).toBeOnTheScreen();
+    await pressButton('Delete race');
+    expect(await screen.findByRole('button', { name: /Set a race/ })).toBeOnTheScreen();
+  });
+
+  it('opens the store’s subscription page', async () => {
+    const env = await openSettings();
+    await pressButton('Manage subscription');
+    expect(env.links.openedUrls).toEqual(['https://store.example/subscriptions']);
+  });
+
+  it('signs out to Welcome', async () => {
+    const env = await openSettings();
+    await pressButton(/Sign out/);
+    await screen.findByText('Sign out?');
+    await pressButton('Sign out');
+    await screen.findByText('A race plan that bends with your life.');
+    expect(env.secureStorage.state.items).toEqual({});
+  });
+});
