@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '../calendar/localDate';
 import type { SessionType } from '../workouts/types';
 import { toKm, toMeters } from './meters';
-import type { Plan, Session, TrainingWeek } from './types';
+import type { Plan, Prescription, Session, TrainingWeek } from './types';
 
 export function isHardType(type: SessionType): boolean {
   return type === 'tempo' || type === 'intervals';
@@ -41,7 +41,12 @@ export function sumSessionKm(sessions: readonly Session[]): number {
   return toKm(trainingSessions.reduce((total, { targetKm }) => total + toMeters(targetKm), 0));
 }
 
-/** Returns the type that `session` would have again if the event that eased it were undone. */
-export function getPlannedType({ type, original, changeReason }: Session): SessionType {
-  return original && changeReason !== 'moved' && type !== 'race' ? original.type : type;
+/** Returns what `session` would be again if the event that eased it were undone. */
+export function getPlannedPrescription(session: Session): Prescription {
+  const isChosen = session.changeReason === 'moved' || session.type === 'race';
+  return isChosen ? session : (session.original ?? session);
+}
+
+export function getPlannedType(session: Session): SessionType {
+  return getPlannedPrescription(session).type;
 }

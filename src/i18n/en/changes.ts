@@ -14,8 +14,8 @@ export const changes = {
     afterTuneUp: 'Recovery from your tune-up race: one easy day for every 3 km (2 miles) raced.',
     tuneUpWeek: 'Trimmed so that your tune-up race does not make the week longer.',
     gap: 'After a break you restart lower, with no hard running for the first week.',
-    moved: 'You moved this session. The week’s distance is the same.',
-    skipped: 'You skipped this run. It is dropped, not added to another day.',
+    moved: 'Moved within the week, so the week’s distance is the same.',
+    skipped: 'Dropped from the plan, not added to another day.',
     longRunShare:
       'The week is shorter than planned, so the long run shrinks to stay in proportion.',
     longRunToEasy: 'Too little of the week is left to support a long run, so this one is easy.',

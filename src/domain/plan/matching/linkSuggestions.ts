@@ -48,6 +48,7 @@ export function listLinkableRuns(
 }
 
 function listLinkableSessions(plan: Plan, run: RunSummary): Session[] {
+  if (!findSession(plan, run.date)) return [];
   const sessions = LINKABLE_DAY_OFFSETS.flatMap(
     (offset) => findSession(plan, addLocalDays(run.date, offset)) ?? [],
   );

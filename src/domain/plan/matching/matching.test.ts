@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { followTestPlan, type PlanDriver } from '@dev/plan/PlanDriver';
+import { createTestRace } from '@dev/plan/createTestRace';
+import { followTestPlan, PlanDriver } from '@dev/plan/PlanDriver';
 
 import { listLinkableRuns, listLinkSuggestions } from './linkSuggestions';
 
@@ -82,6 +83,12 @@ describe('links', () => {
     const driver = followTestPlan(SATURDAY);
     driver.addRun(0);
     expect(listSuggestedDates(driver)).toEqual([SATURDAY]);
+  });
+
+  it('suggests nothing for a run from before the plan', () => {
+    const driver = new PlanDriver(createTestRace({ startDate: TUESDAY }));
+    driver.addRun(9, '2027-01-11');
+    expect(listSuggestedDates(driver)).toEqual([]);
   });
 
   it('suggests nothing for matched runs', () => {

@@ -1,7 +1,9 @@
 import type { LocalDate } from '../../calendar/localDate';
+import type { RunSummary } from '../../runs/types';
 import { toMeters } from '../meters';
+import { RACE_DISTANCE_KM } from '../race';
 import { createSessionFactory } from '../sessionFactory';
-import { GOAL_RACE_SLOT } from '../slots';
+import { GOAL_RACE_SLOT, REST_SLOT, type Slot } from '../slots';
 import type { ChangeReason, Session, SessionStatus, TrainingWeek } from '../types';
 import type { ReshapeContext } from './context';
 import { findCompletingRuns, getOriginalSlot, type DayState } from './dayState';
@@ -17,38 +19,59 @@ const CROSS_WEEK_REASONS: readonly (ChangeReason | null)[] = [
 
 /** Turns the finished `context.days` into sessions with their matches and statuses. */
 export function createSessions(context: ReshapeContext, weeks: TrainingWeek[]): Session[] {
-  const { race, today, easyPaceSecPerKm } = context.input;
-  const { days, runIndex } = context;
-  const createFactory = (key: 'current' | 'planned') =>
-    createSessionFactory(
-      race,
-      weeks,
-      days.map((state) => state[key]),
-      easyPaceSecPerKm,
-    );
-  const { createSession } = createFactory('current');
-  const { createPrescription } = createFactory('planned');
+  const { race, today } = context.input;
   const currentWeekEndDate = weeks.find((week) => week.endDate >= today)?.endDate ?? race.date;
+  const runsByDay = context.days.map((state) => findRuns(context, state));
+  const actualSlots = context.days.map(({ day, date, isSkipped, current }) =>
+    (isSkipped || date < today) && runsByDay[day]?.length === 0 ? REST_SLOT : current,
+  );
+  const createUpcomingSession = createUpcomingFactory(context, weeks, actualSlots);
 
-  function createUpcomingSession(state: DayState): Session {
-    const session = createSession(state.day, state.date, state.current);
-    if (state.current === GOAL_RACE_SLOT) return session;
-    const originalSlot = getOriginalSlot(state);
-    session.original = originalSlot && createPrescription(state.day, originalSlot);
-    session.changeReason = state.reason;
-    return session;
-  }
-
-  return days.map((state) => {
+  return context.days.map((state) => {
     const session = state.history ? { ...state.history } : createUpcomingSession(state);
-    const runs =
-      state.current === GOAL_RACE_SLOT
-        ? runIndex.findMatchingRuns(state.date, [toMeters(session.targetKm)])
-        : findCompletingRuns(state, runIndex);
-    session.runIds = runs.filter((run) => run.date <= today).map((run) => run.id);
+    session.runIds = runsByDay[state.day]?.map((run) => run.id) ?? [];
     session.status = selectStatus(session, state, today, currentWeekEndDate);
     return session;
   });
+}
+
+function findRuns({ input, runIndex }: ReshapeContext, state: DayState): RunSummary[] {
+  const runs =
+    state.current === GOAL_RACE_SLOT
+      ? runIndex.findMatchingRuns(state.date, [toMeters(RACE_DISTANCE_KM[input.race.distance])])
+      : findCompletingRuns(state, runIndex);
+  return runs.filter((run) => run.date <= input.today);
+}
+
+/**
+ * A session's steps follow its planned neighbours, so that easing one day never adds strides to the
+ * next. Its reason follows `actualSlots`, so that it never mentions a run that did not take place.
+ */
+function createUpcomingFactory(
+  { input: { race, easyPaceSecPerKm }, days }: ReshapeContext,
+  weeks: TrainingWeek[],
+  actualSlots: Slot[],
+): (state: DayState) => Session {
+  const plannedSlots = days.map((state) => state.planned);
+  const planned = createSessionFactory(race, weeks, plannedSlots, easyPaceSecPerKm);
+  const actual = createSessionFactory(race, weeks, actualSlots, easyPaceSecPerKm);
+  const isChanged = (day: number) => plannedSlots[day]?.type !== actualSlots[day]?.type;
+
+  return (state) => {
+    const { day, date, current } = state;
+    const session = planned.createSession(day, date, current);
+    if (current === GOAL_RACE_SLOT) return session;
+
+    const isPlain = session.workout.blocks.length <= 1 && current.type !== 'race';
+    if (isPlain && (isChanged(day - 1) || isChanged(day + 1))) {
+      const { workout } = actual.createPrescription(day, { ...current, allowsIntensity: false });
+      session.workout = { ...session.workout, reason: workout.reason };
+    }
+    const originalSlot = getOriginalSlot(state);
+    session.original = originalSlot && planned.createPrescription(day, originalSlot);
+    session.changeReason = state.reason;
+    return session;
+  };
 }
 
 function selectStatus(

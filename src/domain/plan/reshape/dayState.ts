@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
 import type { RunIndex, RunTotals } from '../matching/runIndex';
+import { getPlannedPrescription } from '../planQueries';
 import { isSameLoad, REST_SLOT, toSlot, type Slot } from '../slots';
 import type { ChangeReason, Session } from '../types';
 import type { RunLedger } from './runLedger';
@@ -44,8 +45,7 @@ export function createHistoryState(day: number, session: Session, isSkipped: boo
   state.history = session;
   state.reason = session.changeReason;
   state.isSkipped = isSkipped;
-  if (session.original && session.changeReason !== 'moved')
-    state.planned = toSlot(session.original);
+  state.planned = toSlot(getPlannedPrescription(session));
   return state;
 }
 

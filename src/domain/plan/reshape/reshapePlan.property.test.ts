@@ -93,7 +93,11 @@ describe('reshapePlan, after any sequence of events', () => {
           const first = opening.find(({ date }) => date === session.date);
           if (!first || session.type === 'race') return false;
           const isHarder = session.type !== first.type && !['easy', 'rest'].includes(session.type);
-          return isHarder || session.targetKm > first.targetKm;
+          return (
+            isHarder ||
+            session.workout.paceZone > first.workout.paceZone ||
+            session.targetKm > first.targetKm
+          );
         });
         expect(grownSessions).toEqual([]);
       };

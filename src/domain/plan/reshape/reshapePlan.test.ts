@@ -68,6 +68,12 @@ describe('a missed or skipped run', () => {
     expect(driver.getSession(SUNDAY).targetKm).toBe(expected);
   });
 
+  it('is not mentioned in the reason of the next day', () => {
+    const driver = followTestPlan(THURSDAY);
+    expect(driver.getSession(FRIDAY).workout.reason.key).toBe('restAfterTempo');
+    expect(driver.openOn(FRIDAY).getSession().workout.reason.key).toBe('restAdaptation');
+  });
+
   it('is reverted by a run that arrives late', () => {
     const driver = followTestPlan(TUESDAY).openOn(THURSDAY);
     driver.addRun(10, TUESDAY);

@@ -14,7 +14,8 @@ export function reshapeWeek(context: ReshapeContext, projected: ProjectedWeek): 
 
   if (findHistory(context, endDay - 1)) {
     appendHistory(context, endDay);
-    return lowerWeekForGap(context, projected).week;
+    const endedBeforeRebuild = endDate < input.savedPlan.computedOn;
+    return endedBeforeRebuild ? projected.week : lowerWeekForGap(context, projected).week;
   }
 
   // A week that was rebuilt while under way begins again on the date of the rebuild.
