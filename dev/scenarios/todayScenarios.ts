@@ -87,6 +87,10 @@ export const todayScenarios: ScenarioGroup = {
     isTargetSession: hasType('intervals'),
   }),
   'today-strides': createScenario('An easy run with strides', {
+    weeklyKm: 18,
+    daysToRace: 60,
+    leadDayCount: 69,
+    setup: { name: null, distance: '10k', goalTimeSec: null, runDays: [1, 3, 6] },
     isTargetSession: ({ workout }) => workout.name.key === 'easyStrides',
   }),
   'today-long': createScenario('A long run with its fueling note', {

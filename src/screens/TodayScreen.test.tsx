@@ -15,7 +15,7 @@ it.each([
   ['today-no-paces', 'By feel'],
   ['today-lead-in', 'LEAD-IN'],
   ['today-gap', 'Welcome back'],
-  ['today-missed-weekday', 'Wednesday doesn’t seem to suit you'],
+  ['today-missed-weekday', 'Wednesday’s run hasn’t happened for three weeks.'],
   ['today-race-day', 'Likely finish'],
   ['today-after-race', 'You did it'],
   ['today-after-race-no-run', 'Add my result'],

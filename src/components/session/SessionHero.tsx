@@ -9,7 +9,7 @@ import { useTextContext } from '@/hooks/useTextContext';
 /** The target in large figures: a distance, or minutes for a session prescribed by time. */
 export function SessionHero({ session }: { session: Prescription }): ReactElement {
   const { t, formatter } = useTextContext();
-  if (session.type === 'rest') return <HeroNumber value={t('today.types.rest')} size="medium" />;
+  if (session.type === 'rest') return <HeroNumber value={t('today.card.rest')} size="medium" />;
   if (isTimedWorkout(session.workout)) {
     const durationMin = estimateWorkoutSec(session.workout, null) / 60;
     return (

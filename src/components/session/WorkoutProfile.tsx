@@ -18,6 +18,9 @@ interface WorkoutProfileProps {
 }
 
 const BAR_HEIGHTS: Record<PaceZone, number> = { 1: 8, 2: 14, 3: 30, 4: 38, 5: 42 };
+const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+/** The labels share one row. Session Detail lists the same steps at full size. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 const MIN_WORK_BAR_HEIGHT = 28;
 /** With more bars than this, the gaps narrow so that the bars keep their width. */
 const MAX_SPACED_BAR_COUNT = 16;
@@ -45,7 +48,7 @@ export function WorkoutProfile({
         ))}
       </View>
       <View style={styles.labels}>
-        {blocks.map(({ title, detail, isWork }, index) => {
+        {blocks.map(({ title, details, isWork }, index) => {
           const align = getLabelAlignment(index, blocks.length);
           return (
             <View key={index} accessible style={isWork ? styles.workLabel : styles.easyLabel}>
@@ -53,15 +56,24 @@ export function WorkoutProfile({
                 variant="mono"
                 color={isWork ? color : colors.secondary}
                 align={align}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.text}
               >
                 {title}
               </AppText>
-              {detail !== '' && (
-                <AppText variant="mono" color={colors.muted} align={align} style={styles.text}>
-                  {detail}
-                </AppText>
-              )}
+              <View style={[styles.details, { justifyContent: JUSTIFICATIONS[align] }]}>
+                {details.map((detail) => (
+                  <AppText
+                    key={detail}
+                    variant="mono"
+                    color={colors.muted}
+                    maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                    style={styles.text}
+                  >
+                    {detail}
+                  </AppText>
+                ))}
+              </View>
             </View>
           );
         })}
@@ -106,5 +118,6 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', gap: spacing.sm },
   workLabel: { flex: 1 },
   easyLabel: { maxWidth: '32%' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   text: { fontSize: 11, lineHeight: 16 },
 });

@@ -11,8 +11,8 @@ import {
 interface ProfileBlockText {
   /** `2 km easy` or `5 × 800 m fast` */
   title: string;
-  /** The pace and the recovery, where the block has them: `4:30–4:40 · 400 m jog` */
-  detail: string;
+  /** The pace and the recovery, where the block has them: `4:30–4:40`, `400 m jog` */
+  details: string[];
   isWork: boolean;
 }
 
@@ -43,7 +43,7 @@ export function describeProfileBlocks(
     ];
     return {
       title: repeatCount > 1 ? `${repeatCount} × ${title}` : title,
-      detail: details.filter(Boolean).join(' · '),
+      details: details.filter((detail) => typeof detail === 'string'),
       isWork,
     };
   });

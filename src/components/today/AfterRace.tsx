@@ -11,6 +11,7 @@ import { RunStats } from '@/components/session/RunStats';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { CardHeader } from '@/components/shared/CardHeader';
 import { HeroNumber } from '@/components/shared/HeroNumber';
 import { colors } from '@/constants/theme';
 import type { Race } from '@/domain/plan/race';
@@ -26,9 +27,10 @@ export function AfterRace({ state, race }: { state: AfterRaceState; race: Race }
   return (
     <>
       <Card tint={run ? colors.accent : colors.secondary}>
-        <AppText variant="label">
-          {`${describeRace(race, text)} · ${formatter.formatDate(race.date, 'dayMonth')}`}
-        </AppText>
+        <CardHeader
+          title={describeRace(race, text)}
+          detail={formatter.formatDate(race.date, 'dayMonth')}
+        />
         {run ? (
           <RaceResult race={race} run={run} isFinished={isFinished} />
         ) : (

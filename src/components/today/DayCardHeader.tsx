@@ -13,7 +13,7 @@ import { describePrescription } from '@/i18n/describeSession';
 function describeWeek({ week, weekCount, isOutdated }: PlanDayState, t: TFunction): string {
   if (isOutdated) return t('today.card.updating');
   if (week.number === 0) return t('today.card.leadIn');
-  const phase = t(week.isStepBack ? 'today.card.stepBack' : `today.card.phases.${week.phase}`);
+  const phase = t(week.isStepBack ? 'plan.week.stepBack' : `plan.phases.${week.phase}`);
   return t('today.card.week', { number: week.number, weekCount, phase });
 }
 

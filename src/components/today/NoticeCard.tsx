@@ -118,10 +118,10 @@ function MissedWeekdayNotice({ notice }: NoticeProps<'missedWeekday'>): ReactEle
   return (
     <Banner
       icon={CalendarSync}
-      title={t('today.notices.missedWeekday.title', {
+      title={t('today.notices.missedWeekday.title')}
+      message={t('today.notices.missedWeekday.message', {
         weekday: formatter.formatWeekday(notice.weekday, 'wide'),
       })}
-      message={t('today.notices.missedWeekday.message')}
       action={{
         label: t('today.notices.missedWeekday.action'),
         onPress: () => navigation.navigate('RaceSetup', { mode: 'edit' }),

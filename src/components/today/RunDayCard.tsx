@@ -85,9 +85,10 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   target: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  titles: { flex: 1 },
-  didIt: { maxWidth: '45%', borderRadius: radii.full, paddingHorizontal: spacing.md },
+  titles: { flexGrow: 1, flexBasis: 130 },
+  didIt: { borderRadius: radii.full, paddingHorizontal: spacing.md },
 });

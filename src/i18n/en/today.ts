@@ -21,8 +21,7 @@ export const today = {
   },
   card: {
     week: 'Week {{number}} of {{weekCount}} · {{phase}}',
-    phases: { base: 'Base', build: 'Build', peak: 'Peak', taper: 'Taper' },
-    stepBack: 'Lighter',
+    rest: 'Rest',
     updating: 'Updating…',
     leadIn: 'Lead-in',
     original: 'Was {{session}}',
@@ -154,8 +153,8 @@ export const today = {
       confirm: 'Count it',
     },
     missedWeekday: {
-      title: '{{weekday}} doesn’t seem to suit you',
-      message: 'That run hasn’t happened for three weeks.',
+      title: 'Try another run day?',
+      message: '{{weekday}}’s run hasn’t happened for three weeks.',
       action: 'Change run days',
     },
     shortLongRun: {

@@ -23,8 +23,7 @@ export const today: typeof en = {
   },
   card: {
     week: 'Hafta {{number}}/{{weekCount}} · {{phase}}',
-    phases: { base: 'Temel', build: 'Gelişim', peak: 'Zirve', taper: 'Azaltma' },
-    stepBack: 'Hafif hafta',
+    rest: 'Dinlen',
     updating: 'Güncelleniyor…',
     leadIn: 'Hazırlık',
     original: 'Önceki: {{session}}',
@@ -55,11 +54,11 @@ export const today: typeof en = {
     zoneValue: '{{zone}} / 5',
     minutes: 'dk',
     heartRate: 'Nabız',
-    heartRateValue: '{{value}} atım/dk',
+    heartRateValue: '{{value}}',
   },
   profile: { easy: '{{amount}} hafif', jog: '{{amount}} jog' },
   fueling: {
-    title: 'Beslenme provası: saatte {{carbRate}} g karbonhidrat',
+    title: 'Saatte {{carbRate}} g karbonhidrat dene',
     message: 'Bir jel yaklaşık 25 g. Erken başla, susadıkça iç.',
   },
   week: {
@@ -97,7 +96,7 @@ export const today: typeof en = {
     week: '{{number}}. hafta',
     otherWeeks_one: 'Bir hafta daha buna göre ayarlanır.',
     otherWeeks_other: '{{count}} hafta daha buna göre ayarlanır.',
-    reassurance: 'Sonraki günlere yük binmez. Yarış tarihin değişmez.',
+    reassurance: 'Yük birikmez. Yarış tarihin değişmez.',
     confirm: 'Planımı güncelle',
   },
   niggle: {
@@ -155,8 +154,8 @@ export const today: typeof en = {
       confirm: 'Plana say',
     },
     missedWeekday: {
-      title: '{{weekday}} sana uymuyor gibi',
-      message: 'O günün koşusu üç haftadır olmuyor.',
+      title: 'Başka bir gün denesek?',
+      message: '{{weekday}} koşun üç haftadır olmuyor.',
       action: 'Koşu günlerini değiştir',
     },
     shortLongRun: {
