@@ -1,8 +1,7 @@
 import type { Command } from 'commander';
 
 import { listRunSummaries } from '@/db/runQueries';
-import { MS_PER_DAY, toLocalDate } from '@/domain/calendar/localDate';
-import { MS_PER_SECOND } from '@/domain/runs/elapsedTime';
+import { MS_PER_SECOND, MS_PER_DAY, toLocalDate } from '@/domain/calendar/localDate';
 import { MAX_RUN_SEC } from '@/domain/runs/plausibility';
 import type { RunSummary } from '@/domain/runs/types';
 import { connectHealth } from '@/services/runs/connectHealth';

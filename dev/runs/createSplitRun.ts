@@ -1,6 +1,5 @@
-import { METERS_PER_KM } from '@/domain/workouts/blocks';
-
 import type { FakeRun } from './fakeRun';
+import { METERS_PER_KM } from '@/domain/units/distance';
 
 /** A run with one distance sample a kilometre, for tests that state exact figures. */
 export function createSplitRun(splitsSec: number[], overrides: Partial<FakeRun> = {}): FakeRun {

@@ -1,7 +1,7 @@
 import type { DistanceSample, HeartRateSample, RunRecording } from '@/domain/runs/types';
-import { METERS_PER_KM } from '@/domain/workouts/blocks';
 
 import { createRandom } from './createRandom';
+import { METERS_PER_KM } from '@/domain/units/distance';
 
 export type RunKind = 'easy' | 'long' | 'tempo' | 'intervals' | 'race';
 

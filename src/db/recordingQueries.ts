@@ -1,12 +1,12 @@
 import { and, asc, between, eq, inArray, isNotNull } from 'drizzle-orm';
 
-import { MS_PER_SECOND } from '@/domain/runs/elapsedTime';
 import { MAX_RUN_SEC } from '@/domain/runs/plausibility';
 import type { AnalyzedRecording } from '@/domain/runs/types';
 
 import { replaceBestEfforts } from './bestEffortQueries';
 import type { AppDatabase } from './database';
 import { runRecordings, runs } from './schema/runs';
+import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 
 export type RecordingRow = typeof runRecordings.$inferSelect;
 

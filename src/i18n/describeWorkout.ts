@@ -4,9 +4,10 @@ import type { Formatter } from './formatter';
 import { estimateStepSec } from '@/domain/fitness/duration';
 import { getStepPaceRange } from '@/domain/fitness/paces';
 import type { FinishRange, PaceGuide } from '@/domain/fitness/types';
-import { METERS_PER_KM } from '@/domain/workouts/blocks';
 import { LONG_RUN_WALK_CYCLE } from '@/domain/workouts/runWalkWorkouts';
 import type { PaceZone, StoredText, Workout, WorkoutStep } from '@/domain/workouts/types';
+import { METERS_PER_KM } from '@/domain/units/distance';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/calendar/localDate';
 
 export interface TextContext {
   t: TFunction;
@@ -33,8 +34,6 @@ export interface BlockDescription {
 
 // Runners who count in miles still name track repeats in metres.
 const MAX_KM_IN_METERS = { km: 0.999, mi: 2 };
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
 const FINISH_INCREMENT_SEC = 10;
 
 export function describeWorkoutName({ name }: Pick<Workout, 'name'>, text: TextContext): string {

@@ -17,10 +17,10 @@ import { ToggleRow } from '../shared/ToggleRow';
 import { EDITORS, type EditorName } from './EditorSheet';
 import type { RaceFields } from './useRaceFields';
 import { spacing } from '@/constants/theme';
-import { WEEKDAYS_FROM_MONDAY } from '@/domain/raceSetup/formValues';
 import type { RaceDistance } from '@/domain/plan/race';
 import { isBaseImported, parseRaceTime, resolveRunDays } from '@/domain/raceSetup/parseRaceForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { WEEKDAYS_FROM_MONDAY } from '@/domain/calendar/localDate';
 
 interface RowsProps {
   fields: RaceFields;

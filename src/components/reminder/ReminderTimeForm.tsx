@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Divider } from '@/components/shared/Divider';
 import { Stepper } from '@/components/shared/Stepper';
-import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface ReminderTimeFormProps {
@@ -14,7 +14,6 @@ interface ReminderTimeFormProps {
   onSave: (minuteOfDay: number) => void;
 }
 
-const MINUTES_PER_HOUR = 60;
 const MAX_HOUR = 23;
 const MINUTE_STEP = 5;
 

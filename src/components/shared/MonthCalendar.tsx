@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
-import type { LocalDate, Weekday } from '@/domain/calendar/localDate';
+import { WEEKDAYS_FROM_MONDAY, type LocalDate, type Weekday } from '@/domain/calendar/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { AppText } from './AppText';
@@ -34,7 +34,6 @@ export interface MonthCalendarProps extends DateBounds {
 
 type GridProps = MonthCalendarProps & { monthStart: LocalDate };
 
-const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 const WEEKDAY_ROW_HEIGHT = 28;
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
@@ -106,7 +105,7 @@ function DayGrid({ monthStart, value, today, onChange, ...bounds }: GridProps): 
   return (
     <>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
-        {WEEKDAYS.map((weekday) => (
+        {WEEKDAYS_FROM_MONDAY.map((weekday) => (
           <AppText
             key={weekday}
             variant="label"

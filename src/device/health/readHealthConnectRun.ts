@@ -4,9 +4,9 @@ import { accumulateDistance } from '@/domain/runs/accumulateDistance';
 import { toElapsedSec } from '@/domain/runs/elapsedTime';
 import { sumPausedSec } from '@/domain/runs/pauses';
 import type { RunRecording } from '@/domain/runs/types';
-import { METERS_PER_KM } from '@/domain/workouts/blocks';
 
 import { readAllRecords } from './readAllRecords';
+import { METERS_PER_KM } from '@/domain/units/distance';
 
 export type ExerciseSession = HealthConnect.RecordResult<'ExerciseSession'>;
 

@@ -4,7 +4,7 @@ import { getUtcOffsetMin } from '@/domain/calendar/timeZone';
 import { accumulateDistance } from '@/domain/runs/accumulateDistance';
 import { toElapsedSec } from '@/domain/runs/elapsedTime';
 import type { Pause, RunRecording } from '@/domain/runs/types';
-import { METERS_PER_KM } from '@/domain/workouts/blocks';
+import { METERS_PER_KM } from '@/domain/units/distance';
 
 export const NO_LIMIT = 0;
 

@@ -1,4 +1,4 @@
-import { METERS_PER_KM } from '../workouts/blocks';
+import { METERS_PER_KM } from '../units/distance';
 
 // The engine computes in whole meters, so that sums and comparisons are exact.
 

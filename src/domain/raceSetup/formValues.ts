@@ -32,8 +32,6 @@ interface FieldFormatter {
   formatElapsedTime: (durationSec: number) => string;
 }
 
-export const WEEKDAYS_FROM_MONDAY: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
-
 const DEFAULT_RESULT_DISTANCE = '10k';
 
 export function formatBaseFields(

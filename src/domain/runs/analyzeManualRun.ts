@@ -1,8 +1,8 @@
 import { getInstantInZone, getUtcOffsetMin } from '../calendar/timeZone';
 import { computeAveragePaceEfforts } from './bestEfforts';
-import { MS_PER_SECOND } from './elapsedTime';
 import type { CurrentTime, ManualRun } from './parseManualRun';
 import type { AnalyzedRecording } from './types';
+import { MS_PER_SECOND } from '../calendar/localDate';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 

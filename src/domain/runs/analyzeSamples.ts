@@ -1,5 +1,4 @@
-import { getKmPerUnit, type DistanceUnit } from '../units/distance';
-import { METERS_PER_KM } from '../workouts/blocks';
+import { METERS_PER_KM, getKmPerUnit, type DistanceUnit } from '../units/distance';
 import { interpolatePoint, type TrackPoint } from './track';
 import type { HeartRateSample, RunSegment, SampleAnalysis } from './types';
 

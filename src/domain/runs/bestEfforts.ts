@@ -1,8 +1,8 @@
 import { RACE_DISTANCE_KM } from '../plan/race';
-import { METERS_PER_KM } from '../workouts/blocks';
 import { interpolatePoint, type TrackPoint } from './track';
 import { BEST_DISTANCES, type BestDistance, type BestEffort } from './types';
 import { isFasterThanWorldRecord } from './worldRecords';
+import { METERS_PER_KM } from '../units/distance';
 
 export const BEST_DISTANCE_KM: Record<BestDistance, number> = { '1k': 1, ...RACE_DISTANCE_KM };
 

@@ -1,5 +1,6 @@
-import { getEndMs, MS_PER_SECOND, type TimeSpan } from './elapsedTime';
+import { getEndMs, type TimeSpan } from './elapsedTime';
 import type { AnalyzedRecording, RunTotals } from './types';
+import { MS_PER_SECOND } from '../calendar/localDate';
 
 const MIN_OVERLAP_RATIO = 0.8;
 /** A recording with less than this share of a duplicate's distance caught only part of the run. */

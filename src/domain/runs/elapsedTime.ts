@@ -1,6 +1,5 @@
 import type { RunSummary } from './types';
-
-export const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../calendar/localDate';
 
 export type TimeSpan = Pick<RunSummary, 'start' | 'elapsedSec'>;
 

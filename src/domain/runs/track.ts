@@ -1,7 +1,7 @@
-import { METERS_PER_KM } from '../workouts/blocks';
 import { findJumpIndexes } from './gpsJumps';
 import { sumPausedSec } from './pauses';
 import type { DistanceSample, Pause, RunRecording } from './types';
+import { METERS_PER_KM } from '../units/distance';
 
 /** Every field is cumulative from the start of the run, and never decreases. */
 export interface TrackPoint extends DistanceSample {

@@ -1,8 +1,6 @@
 import type { RaceDistance } from '../plan/race';
 import type { PaceZone, WorkoutBlock, WorkoutStep } from './types';
 
-export const METERS_PER_KM = 1000;
-
 /** The zone nearest to race pace. */
 export const RACE_PACE_ZONE: Record<RaceDistance, PaceZone> = {
   '5k': 5,

@@ -1,8 +1,9 @@
-import { createSingleBlock, METERS_PER_KM, RACE_PACE_ZONE, subtractKm } from './blocks';
+import { createSingleBlock, RACE_PACE_ZONE, subtractKm } from './blocks';
 import { CONTINUOUS, isRaceWeek, selectHardFormat, type HardFormat } from './hardFormats';
 import type { WorkoutNameKey, WorkoutReasonKey } from './textKeys';
 import type { PaceZone, Workout, WorkoutBlock, WorkoutRequest, WorkoutStep } from './types';
 import { getWorkShares } from './workShares';
+import { METERS_PER_KM } from '../units/distance';
 
 interface MainSet {
   repeatCount: number;

@@ -1,6 +1,7 @@
-import { createSingleBlock, getCyclicItem, METERS_PER_KM, subtractKm } from './blocks';
+import { createSingleBlock, getCyclicItem, subtractKm } from './blocks';
 import type { WorkoutReasonKey } from './textKeys';
 import type { Workout, WorkoutBlock, WorkoutRequest } from './types';
+import { METERS_PER_KM } from '../units/distance';
 
 interface RunWalkCycle {
   runSec: number;

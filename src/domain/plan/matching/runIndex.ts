@@ -1,9 +1,9 @@
 import { MS_PER_MINUTE, type LocalDate } from '../../calendar/localDate';
 import { getEndMs } from '../../runs/elapsedTime';
 import type { RunSummary } from '../../runs/types';
-import { METERS_PER_KM } from '../../workouts/blocks';
 import { floorMeters } from '../meters';
 import type { PlanEdit } from '../types';
+import { METERS_PER_KM } from '../../units/distance';
 
 const MATCH_TOLERANCE_RATIO = 0.25;
 const MAX_SPLIT_PAUSE_MS = 30 * MS_PER_MINUTE;
