@@ -11,7 +11,6 @@ const ACTION_FACTORIES = new Map<string, (date: LocalDate) => PlanAction>([
   ['slept_badly', () => ({ kind: 'sleptBadly' })],
   ['niggle_mild', () => ({ kind: 'niggle', niggle: 'mild' })],
   ['niggle_sore', () => ({ kind: 'niggle', niggle: 'sore' })],
-  ['niggle_none', () => ({ kind: 'niggle', niggle: 'none' })],
   ['skip', (date) => ({ kind: 'skip', date })],
 ]);
 

@@ -14,7 +14,7 @@ import {
   LEVEL_BASES,
   PREFILL_WINDOW_DAYS,
 } from '@/domain/raceSetup/prefill';
-import { applyPlanAction } from '@/services/plan/planActions';
+import { applyPlanAction, type PlanAction } from '@/services/plan/planActions';
 import { saveRace } from '@/services/plan/saveRace';
 import { syncDay } from '@/services/syncDay';
 
@@ -51,6 +51,19 @@ function createSetup({ db }: TestServices, replay: PlanReplay): RaceSetup {
   return runDayCount ? { ...setup, runDays: getDefaultRunDays(runDayCount, longRunDay) } : setup;
 }
 
+/** A sore niggle lasts as long as the events repeat it: the runner clears it the morning after. */
+function listDayActions(actions: DatedAction[], date: LocalDate): PlanAction[] {
+  const previousDate = addLocalDays(date, -1);
+  const wasSore = actions.some(
+    (event) =>
+      event.date === previousDate &&
+      event.action.kind === 'niggle' &&
+      event.action.niggle === 'sore',
+  );
+  const dayActions = actions.filter((event) => event.date === date).map(({ action }) => action);
+  return wasSore ? [{ kind: 'niggle', niggle: 'none' }, ...dayActions] : dayActions;
+}
+
 /** Saves the race on `startDate`, then opens the app once a day until `today`. */
 export async function replayPlan(replay: PlanReplay): Promise<Plan> {
   const { startDate, raceDate, today, runs, nights, actions } = replay;
@@ -68,9 +81,7 @@ export async function replayPlan(replay: PlanReplay): Promise<Plan> {
   for (const date of listDates(startDate, today < dayAfterRace ? today : dayAfterRace)) {
     clock.setDate(date, OPENING_MINUTE_OF_DAY);
     await syncDay(services);
-    for (const { action } of actions.filter((event) => event.date === date)) {
-      applyPlanAction(services, action);
-    }
+    listDayActions(actions, date).forEach((action) => applyPlanAction(services, action));
     health.addRuns(runs.filter((run) => getRunDate(run) === date));
   }
   return getPlan(services.db, race.id);
