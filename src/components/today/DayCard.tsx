@@ -71,7 +71,7 @@ function SkippedContent({ day, training }: DayCardProps): ReactElement {
   return (
     <>
       <CardHero icon={SkipForward} color={colors.secondary}>
-        <AppText variant="display" color={colors.muted} isStruck>
+        <AppText variant="title" color={colors.muted} isStruck>
           {describePrescription(session, text)}
         </AppText>
       </CardHero>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,7 +62,6 @@ export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
         </Touchable>
         <Button
           label={t('today.card.didIt')}
-          icon={Check}
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('RunForm', { sessionDate: session.date })}
@@ -89,6 +87,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexBasis: 130 },
-  didIt: { borderRadius: radii.full, paddingHorizontal: spacing.md },
+  titles: { flexGrow: 1, flexBasis: 150 },
+  didIt: { borderRadius: radii.full },
 });
