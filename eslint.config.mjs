@@ -1,7 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
 
@@ -65,7 +65,7 @@ export default defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
-    extends: [typescript.configs.strict],
+    extends: [typescriptConfigs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
