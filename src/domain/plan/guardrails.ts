@@ -90,7 +90,7 @@ export function computeVolumeLimit(
   }
   return {
     weekMeters: floorMeters(previous.weekMeters * MAX_WEEKLY_INCREASE_RATIO),
-    longRunMeters: growRunMeters(getLastLongRunMeters(pastWeeks)),
+    longRunMeters: growRunMeters(previous.longRunMeters),
   };
 }
 
@@ -105,15 +105,10 @@ export function findPeakVolume(weeks: readonly WeekVolume[]): Volume {
 export function getMaxRunMeters(volume: Volume, pastWeeks: readonly WeekVolume[]): number {
   return volume.longRunMeters > 0
     ? volume.longRunMeters
-    : floorMeters(getLastLongRunMeters(pastWeeks) * RACE_WEEK_RUN_RATIO);
+    : floorMeters(toMeters(pastWeeks.at(-1)?.longRunKm ?? 0) * RACE_WEEK_RUN_RATIO);
 }
 
 export function countAllowedHardSessions(weekMeters: number, runCount: number): number {
   if (weekMeters >= TWO_HARD_SESSIONS_METERS && runCount >= TWO_HARD_SESSIONS_RUN_COUNT) return 2;
   return weekMeters >= ONE_HARD_SESSION_METERS ? 1 : 0;
-}
-
-/** The last week has no long run where a race was postponed during race week. */
-function getLastLongRunMeters(pastWeeks: readonly WeekVolume[]): number {
-  return toMeters(pastWeeks.at(-1)?.longRunKm || (pastWeeks.at(-2)?.longRunKm ?? 0));
 }

@@ -42,15 +42,17 @@ function isExempt(
   restriction: Restriction,
 ): boolean {
   if (restriction.reason === 'soreReturn') {
-    return ledger.countIdleDaysBefore(day) < countDaysBetween(restriction.startDate, date);
+    const hasRunSince =
+      ledger.countIdleDaysBefore(day) < countDaysBetween(restriction.startDate, date);
+    if (hasRunSince) return true;
   }
   // Pain, illness or a trip reported after the day's run does not rewrite that run.
   if (restriction.madeOn !== date || planned.meters === 0) return false;
-  if (restriction.reason === 'mildNiggle')
+  if (restriction.reason === 'mildNiggle') {
     return hasRunInFull(runIndex.getTotals(date), planned.meters);
-  return (
-    isRestRestriction(restriction) && runIndex.findMatchingRuns(date, [planned.meters]).length > 0
-  );
+  }
+  const isHealthOrTrip = isRestRestriction(restriction) || restriction.reason === 'soreReturn';
+  return isHealthOrTrip && runIndex.findMatchingRuns(date, [planned.meters]).length > 0;
 }
 
 function computeLimit(planned: Slot, reason: RestrictionReason): Slot | null {

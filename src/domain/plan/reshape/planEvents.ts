@@ -1,7 +1,7 @@
 import { addLocalDays, type LocalDate } from '../../calendar/localDate';
 import type { DayCheck } from '../../readiness/types';
 import { countRecoveryDays, EASY_DAYS_BEFORE_TUNE_UP, isTooCloseToRace } from '../edits/tuneUps';
-import { listIllnesses } from '../status/healthStatus';
+import { getSoreNiggleState, listIllnesses } from '../status/healthStatus';
 import type { PlanEdit, ReshapeInput } from '../types';
 
 /** Most restrictive first: of two restrictions with the same effect, the first names the reason. */
@@ -57,6 +57,7 @@ export function listPlanEvents(input: ReshapeInput, asOfDate: LocalDate): PlanEv
     ...input.dayChecks
       .filter(({ date }) => date > expiredDate && date <= asOfDate)
       .flatMap((check) => listCheckRestrictions(check, keptDates.has(check.date))),
+    ...listUnclearedSoreRestrictions(input.dayChecks, asOfDate),
     ...listEdits('away').map(toAwayRestriction),
     ...tuneUps.flatMap(listTuneUpRestrictions),
     ...listIllnessRestrictions(edits, asOfDate),
@@ -96,6 +97,12 @@ function listCheckRestrictions(check: DayCheck, keepsOriginal: boolean): Restric
     createRestriction('soreRest', date, date, SORE_REST_DAYS),
     createRestriction('soreReturn', date, addLocalDays(date, SORE_REST_DAYS), SORE_RETURN_DAYS),
   ];
+}
+
+/** Until the runner clears a sore niggle, each morning's run stays a short, easy test. */
+function listUnclearedSoreRestrictions(dayChecks: DayCheck[], asOfDate: LocalDate): Restriction[] {
+  const isUncleared = getSoreNiggleState(dayChecks, asOfDate) !== null;
+  return isUncleared ? [createRestriction('soreReturn', asOfDate, asOfDate, 1)] : [];
 }
 
 function toAwayRestriction({ mode, madeOn, date, endDate }: EditOfKind<'away'>): Restriction {

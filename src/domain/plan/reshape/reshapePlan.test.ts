@@ -170,6 +170,12 @@ describe('a sore niggle', () => {
     expect(describeDay(driver.report({ niggle: 'sore' }), THURSDAY)).toBe('rest');
   });
 
+  it('keeps each run at 50 % until it is cleared', () => {
+    const driver = followTestPlan(TUESDAY).report({ niggle: 'sore' }).followUntil(SATURDAY);
+    expect(describeDay(driver)).toBe('easy 3.5');
+    expect(describeDay(driver.report({ niggle: 'none' }))).toBe('easy 7.1');
+  });
+
   it('marks a session of the next week reshaped', () => {
     const driver = followTestPlan(SUNDAY).report({ niggle: 'sore' });
     expect(driver.getSession('2027-01-19')).toMatchObject({ targetKm: 5.2, status: 'reshaped' });
