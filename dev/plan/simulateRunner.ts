@@ -32,7 +32,7 @@ export interface Outcome {
   overCapRunCount: number;
 }
 
-export interface SimulatedRunner {
+interface SimulatedRunner {
   race: Race;
   draws: DayDraws[];
 }

@@ -34,7 +34,7 @@ export interface Volume {
   longRunMeters: number;
 }
 
-export interface WeekPosition {
+interface WeekPosition {
   raceDistance: RaceDistance;
   /** 0 in race week. */
   weeksToRace: number;

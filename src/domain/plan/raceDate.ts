@@ -6,7 +6,7 @@ import {
 } from '../calendar/localDate';
 
 export const MIN_LEAD_DAYS = 28;
-export const MAX_LEAD_DAYS = 728;
+const MAX_LEAD_DAYS = 728;
 
 export function getRaceDateRange(today: LocalDate): {
   earliestDate: LocalDate;

@@ -20,7 +20,7 @@ interface WeekContext {
 }
 
 /** Turns slots into sessions. A `day` is an index into `slots`, which cover the whole plan. */
-export interface SessionFactory {
+interface SessionFactory {
   createPrescription(day: number, slot: Slot): Prescription;
   createSession(day: number, date: LocalDate, slot: Slot): Session;
 }

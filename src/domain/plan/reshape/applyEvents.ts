@@ -16,7 +16,7 @@ export interface WeekOutcome {
   days: DayState[];
 }
 
-export interface WeekEvaluation {
+interface WeekEvaluation {
   /** Earlier days are finished and recorded in the ledger. */
   fromDay: number;
   /** Runs, edits and day checks after this date are ignored. */
