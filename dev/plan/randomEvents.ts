@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addLocalDays } from '@/domain/calendar/localDate';
+import { addLocalDays, MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { listMoveTargets } from '@/domain/plan/edits/moves';
 import { getMaxTuneUpKm, validateTuneUp } from '@/domain/plan/edits/tuneUps';
 import { listLinkSuggestions } from '@/domain/plan/matching/linkSuggestions';
@@ -9,6 +9,9 @@ import { RACE_DISTANCES } from '@/domain/plan/race';
 
 import { runDaysArbitrary } from './arbitraries';
 import type { PlanDriver } from './PlanDriver';
+
+/** Hours apart, so that no two runs count as one split recording. */
+const EXTRA_RUN_START_MINS = [1400, 900];
 
 const EVENT_WEIGHTS = {
   follow: 10,
@@ -116,11 +119,12 @@ function getLaterDate(driver: PlanDriver, dayCount: number): string {
   return date < driver.input.race.date ? date : driver.input.race.date;
 }
 
-/** Adds 50–149 % of the day's target. A day’s runs start hours apart, so none is a split recording. */
+/** Adds 50–149 % of the day's target, at a time of day that no other run has. */
 function addRun(driver: PlanDriver, daysAgo: number, percent: number): void {
   const date = addLocalDays(driver.today, -daysAgo);
-  const runCount = driver.input.runs.filter((run) => run.date === date).length;
+  const startMin = EXTRA_RUN_START_MINS.find((minute) =>
+    driver.input.runs.every((run) => run.start !== Date.parse(date) + minute * MS_PER_MINUTE),
+  );
   const targetKm = findSession(driver.plan, date)?.targetKm || 6;
-  if (runCount < 2)
-    driver.addRun(Math.round(targetKm * (50 + percent)) / 100, date, runCount === 0 ? 1400 : 900);
+  if (startMin) driver.addRun(Math.round(targetKm * (50 + percent)) / 100, date, startMin);
 }

@@ -25,6 +25,7 @@ export type ChangeReason =
   | 'gap'
   | 'moved'
   | 'skipped'
+  | 'spacing'
   | 'longRunShare'
   | 'longRunToEasy'
   | 'singleRunCap'

@@ -16,6 +16,7 @@ export const changes = {
     gap: 'After a break you restart lower, with no hard running for the first week.',
     moved: 'Moved within the week, so the week’s distance is the same.',
     skipped: 'Dropped from the plan, not added to another day.',
+    spacing: 'Made easy, so that two demanding days do not follow each other.',
     longRunShare:
       'The week is shorter than planned, so the long run shrinks to stay in proportion.',
     longRunToEasy: 'Too little of the week is left to support a long run, so this one is easy.',

@@ -18,6 +18,7 @@ export const changes: typeof en = {
     gap: 'Aradan sonra daha düşük mesafeyle başlıyorsun. İlk hafta sert antrenman yok.',
     moved: 'Hafta içinde yer değiştiriyor, haftanın mesafesi aynı kalıyor.',
     skipped: 'Bu koşu plandan çıkıyor, başka bir güne eklenmiyor.',
+    spacing: 'İki zorlu gün art arda gelmesin diye rahat koşuya dönüştü.',
     longRunShare: 'Hafta planlanandan kısa kaldı, denge bozulmasın diye uzun koşu da kısaldı.',
     longRunToEasy: 'Bu haftaki mesafe uzun koşuyu taşımaya yetmiyor, yerine rahat bir koşu var.',
     singleRunCap: 'Son 30 gündeki en uzun koşunu %10’dan fazla aşmasın diye kısaldı.',

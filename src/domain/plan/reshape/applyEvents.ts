@@ -6,6 +6,7 @@ import { applyRestrictions, isRestRestriction } from './applyRestrictions';
 import type { IndexedWeek, ProjectedWeek, ReshapeContext } from './context';
 import { createDayState, limitDay, recordDay, type DayState } from './dayState';
 import { enforceInvariants } from './enforceInvariants';
+import { enforceSpacing } from './enforceSpacing';
 import { NO_HARD_SESSION_DAYS } from './gapRule';
 import type { PlanEvents } from './planEvents';
 import { lowerWeekForGap } from './projectWeek';
@@ -62,6 +63,7 @@ export function applyEvents(
     applyRestrictions(context, state, restrictions);
     limitToOpening(state, openingDays);
   }
+  enforceSpacing(days, context.days[fromDay - 1]);
   fitTuneUp(context, projected, days);
 
   const fullLongRun = lowered.slots.find((slot) => slot.type === 'long');

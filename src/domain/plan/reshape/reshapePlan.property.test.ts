@@ -84,7 +84,9 @@ describe('reshapePlan, after any sequence of events', () => {
       return ({ event, before, after, plan }) => {
         // The runner's own rearrangements and corrections of the record set a new reference.
         const isReset = [...RUN_CORRECTIONS, 'move', 'editRace', 'unlink'].includes(event.kind);
-        if (isReset) opening = [];
+        // A week begins with all that its first day brings, and `follow` adds a run as it leaves.
+        const leavesFirstDay = event.kind === 'follow' && opening[0]?.date === before.today;
+        if (isReset || leavesFirstDay) opening = [];
         const week = findWeek(plan, after.today);
         if (week?.startDate === after.today && before.savedPlan === after.savedPlan) {
           opening = listWeekSessions(plan, week);

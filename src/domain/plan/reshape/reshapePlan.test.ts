@@ -351,6 +351,15 @@ describe('a move', () => {
     expect(driver.getSession(FRIDAY)).toMatchObject({ status: 'reshaped', changeReason: 'moved' });
   });
 
+  it('eases a hard session that ends up beside the long run', () => {
+    const driver = followTestPlan(THURSDAY).addEdit({
+      kind: 'move',
+      date: THURSDAY,
+      toDate: SATURDAY,
+    });
+    expect(driver.getSession(SATURDAY)).toMatchObject({ type: 'easy', changeReason: 'spacing' });
+  });
+
   it('takes a hard session away from a poor morning', () => {
     const driver = followTestPlan(THURSDAY).report({ sleptBadly: true });
     driver.addEdit({ kind: 'move', date: THURSDAY, toDate: FRIDAY });
