@@ -18,6 +18,7 @@ type StoredEntitlement = Omit<Entitlement, 'tier'>;
 interface StoredAccount {
   user: User;
   entitlement: StoredEntitlement;
+  appleSubject?: string;
 }
 
 interface FakeApiRequest {
@@ -41,6 +42,7 @@ export interface FakeApi {
   /** Creates a signed-in account. It is Pro while `entitlement.expiresAt` is in the future. */
   seedAccount(seed?: FakeAccountSeed): AuthSession;
   revokeTokens(): void;
+  getAccountCount(): number;
 }
 
 const DAY_MS = 86_400_000;
@@ -48,6 +50,9 @@ const CODE_LIFETIME_SEC = 600;
 const RESEND_DELAY_SEC = 60;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const PRO_DAY_COUNTS = { trial: 7, monthly: 30, annual: 365 };
+
+/** `fake:apple:<subject>` or `fake:apple:<subject>:<verified e-mail>`, as in server/dev. */
+const APPLE_TOKEN_PATTERN = /^fake:apple:([\w.-]+)(?::(.+@.+))?$/;
 
 function createJsonResponse(body: unknown, status = 200, headers = {}): Response {
   return new Response(JSON.stringify(body), {
@@ -76,14 +81,20 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi {
   const state: FakeApi['state'] = { network: 'online' };
   const requests: FakeApiRequest[] = [];
-  const accountsByEmail = new Map<string | null, StoredAccount>();
-  const accountsByToken = new Map<string | null, StoredAccount>();
+  const accounts = new Set<StoredAccount>();
+  const accountsByToken = new Map<string, StoredAccount>();
   const accountsByReceipt = new Map<string, StoredAccount>();
   const sentCodes = new Map<
     string,
     { code: string; sentAt: number; failedAttemptCount: number; isUsed: boolean }
   >();
+  const usedNonces = new Set<string>();
+  let createdAccountCount = 0;
   let tokenCount = 0;
+
+  function findAccountByEmail(email: string | null): StoredAccount | undefined {
+    return email === null ? undefined : [...accounts].find(({ user }) => user.email === email);
+  }
 
   function isPro({ entitlement }: StoredAccount): boolean {
     return entitlement.expiresAt !== null && Date.parse(entitlement.expiresAt) > clock.now();
@@ -98,9 +109,10 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
   }
 
   function createAccount({ entitlement, ...user }: FakeAccountSeed): StoredAccount {
+    createdAccountCount += 1;
     const account: StoredAccount = {
       user: {
-        id: `account-${accountsByEmail.size + 1}`,
+        id: `account-${createdAccountCount}`,
         email: 'runner@example.com',
         createdAt: new Date(clock.now()).toISOString(),
         locale: 'en',
@@ -111,7 +123,7 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
       },
       entitlement: { source: null, expiresAt: null, trialUsed: false, ...entitlement },
     };
-    accountsByEmail.set(account.user.email, account);
+    accounts.add(account);
     return account;
   }
 
@@ -156,8 +168,31 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
       return createErrorResponse(401, 'too_many_attempts');
     }
     sentCode.isUsed = true;
-    const account = accountsByEmail.get(email) ?? createAccount({ email, locale, unit });
+    const account = findAccountByEmail(email) ?? createAccount({ email, locale, unit });
     return createJsonResponse(createAuthSession(account));
+  }
+
+  function signInWithApple(body: RequestBody<'signInWithApple'>): Response {
+    const { identityToken, nonce, locale = 'en', unit = 'km' } = body;
+    const [, subject, appleEmail] = APPLE_TOKEN_PATTERN.exec(identityToken) ?? [];
+    if (!subject || usedNonces.has(nonce)) return createErrorResponse(401, 'invalid_apple_token');
+    usedNonces.add(nonce);
+
+    const email = appleEmail ? normalizeEmail(appleEmail) : null;
+    const account =
+      [...accounts].find(({ appleSubject }) => appleSubject === subject) ??
+      findAccountByEmail(email) ??
+      createAccount({ email, locale, unit });
+    account.appleSubject = subject;
+    return createJsonResponse(createAuthSession(account));
+  }
+
+  function deleteAccount(account: StoredAccount): Response {
+    accounts.delete(account);
+    for (const index of [accountsByToken, accountsByReceipt]) {
+      for (const [key, owner] of index) if (owner === account) index.delete(key);
+    }
+    return new Response(null, { status: 204 });
   }
 
   function grantPro({ entitlement }: StoredAccount, source: keyof typeof PRO_DAY_COUNTS): void {
@@ -197,7 +232,10 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
     if (route === 'POST /auth/email/verify') {
       return verifyEmailCode(body as RequestBody<'verifyEmailCode'>);
     }
-    const account = accountsByToken.get(token);
+    if (route === 'POST /auth/apple') {
+      return signInWithApple(body as RequestBody<'signInWithApple'>);
+    }
+    const account = token && accountsByToken.get(token);
     if (!account) return createErrorResponse(401, 'unauthorized');
 
     switch (route) {
@@ -209,6 +247,8 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
       case 'PATCH /me':
         Object.assign(account.user, body);
         return createJsonResponse(serializeAccount(account));
+      case 'DELETE /me':
+        return deleteAccount(account);
       case 'POST /me/trial':
         return startTrial(account);
       case 'POST /me/purchases':
@@ -239,5 +279,6 @@ export function createFakeApi({ clock }: { clock: { now(): number } }): FakeApi 
     getLastCode: (email) => sentCodes.get(normalizeEmail(email))?.code,
     seedAccount: (seed = {}) => createAuthSession(createAccount(seed)),
     revokeTokens: () => accountsByToken.clear(),
+    getAccountCount: () => accounts.size,
   };
 }

@@ -1,7 +1,12 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 
 import { handleRequestEmailCode, handleSignOut, handleVerifyEmailCode } from './auth/handlers';
-import { requestEmailCodeRoute, signOutRoute, verifyEmailCodeRoute } from './auth/routes';
+import {
+  requestEmailCodeRoute,
+  signInWithAppleRoute,
+  signOutRoute,
+  verifyEmailCodeRoute,
+} from './auth/routes';
 import { handleStartTrial, handleSubmitPurchase } from './entitlement/handlers';
 import { startTrialRoute, submitPurchaseRoute } from './entitlement/routes';
 import { handleGetHealth } from './health/handlers';
@@ -9,7 +14,7 @@ import { getHealthRoute } from './health/routes';
 import type { AppEnvironment } from './http/environment';
 import { createValidationError } from './http/handleError';
 import { handleGetAccount, handleUpdateUser } from './me/handlers';
-import { getAccountRoute, updateUserRoute } from './me/routes';
+import { deleteAccountRoute, getAccountRoute, updateUserRoute } from './me/routes';
 
 /** Handlers read their services from the context, so the OpenAPI file needs no database. */
 export function createRouter(): OpenAPIHono<AppEnvironment> {
@@ -24,9 +29,11 @@ export function createRouter(): OpenAPIHono<AppEnvironment> {
   });
   router.openapi(requestEmailCodeRoute, handleRequestEmailCode);
   router.openapi(verifyEmailCodeRoute, handleVerifyEmailCode);
+  router.openAPIRegistry.registerPath(signInWithAppleRoute);
   router.openapi(signOutRoute, handleSignOut);
   router.openapi(getAccountRoute, handleGetAccount);
   router.openapi(updateUserRoute, handleUpdateUser);
+  router.openAPIRegistry.registerPath(deleteAccountRoute);
   router.openapi(startTrialRoute, handleStartTrial);
   router.openapi(submitPurchaseRoute, handleSubmitPurchase);
   router.openapi(getHealthRoute, handleGetHealth);

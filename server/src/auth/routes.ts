@@ -11,6 +11,7 @@ import { CODE_DIGIT_COUNT } from './emailCodes';
 import { requireAuthSession } from './requireAuthSession';
 
 const MAX_EMAIL_LENGTH = 254;
+const MIN_NONCE_LENGTH = 16;
 
 // Zod's default pattern refuses valid local parts; the HTML one accepts a domain without a dot.
 const emailSchema = z
@@ -26,6 +27,10 @@ const codeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .pipe(z.string().length(CODE_DIGIT_COUNT).regex(/^\d+$/))
   .describe(`${CODE_DIGIT_COUNT} digits; spaces and hyphens are ignored`);
+
+const authSessionSchema = z
+  .object({ token: z.string(), account: accountSchema })
+  .openapi('AuthSession');
 
 export const requestEmailCodeRoute = createRoute({
   method: 'post',
@@ -60,10 +65,7 @@ export const verifyEmailCodeRoute = createRoute({
     ),
   },
   responses: {
-    200: defineJsonResponse(
-      z.object({ token: z.string(), account: accountSchema }).openapi('AuthSession'),
-      'Signed in',
-    ),
+    200: defineJsonResponse(authSessionSchema, 'Signed in'),
     ...defineErrorResponses(
       'invalid_request',
       'invalid_email',
@@ -71,6 +73,36 @@ export const verifyEmailCodeRoute = createRoute({
       'code_expired',
       'too_many_attempts',
       'rate_limited',
+    ),
+  },
+});
+
+export const signInWithAppleRoute = createRoute({
+  method: 'post',
+  path: '/auth/apple',
+  operationId: 'signInWithApple',
+  summary: 'Exchange an Apple credential for a token. locale and unit apply to a new account only.',
+  request: {
+    body: defineJsonBody(
+      z.object({
+        identityToken: z.string().min(1),
+        nonce: z
+          .string()
+          .min(MIN_NONCE_LENGTH)
+          .describe('The raw value, accepted once. Apple receives its SHA-256 in lower-case hex'),
+        authorizationCode: z.string().min(1),
+        locale: localeSchema.optional(),
+        unit: unitSchema.optional(),
+      }),
+    ),
+  },
+  responses: {
+    200: defineJsonResponse(authSessionSchema, 'Signed in'),
+    ...defineErrorResponses(
+      'invalid_request',
+      'invalid_apple_token',
+      'rate_limited',
+      'apple_unavailable',
     ),
   },
 });

@@ -35,3 +35,13 @@ export const updateUserRoute = createRoute({
     ...defineErrorResponses('invalid_request', 'unauthorized'),
   },
 });
+
+export const deleteAccountRoute = createRoute({
+  method: 'delete',
+  path: '/me',
+  operationId: 'deleteAccount',
+  summary: 'Delete the account and revoke its tokens. A retry after success answers 401.',
+  security: BEARER_SECURITY,
+  middleware: [requireAuthSession] as const,
+  responses: { 204: { description: 'Deleted' }, ...defineErrorResponses('unauthorized') },
+});
