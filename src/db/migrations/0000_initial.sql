@@ -170,4 +170,11 @@ CREATE TABLE `runs` (
 );
 --> statement-breakpoint
 CREATE INDEX `runs_date_start` ON `runs` (`date`,`start`);--> statement-breakpoint
-CREATE INDEX `runs_source` ON `runs` (`source`);
+CREATE INDEX `runs_source` ON `runs` (`source`);--> statement-breakpoint
+CREATE TABLE `streak_ranges` (
+	`start_date` text PRIMARY KEY NOT NULL,
+	`end_date` text NOT NULL,
+	`day_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `streak_ranges_day_count` ON `streak_ranges` (`day_count`);
