@@ -6,6 +6,7 @@ import { keptRestDays, races, savedPlans, sessions, trainingWeeks } from './sche
 import type { LocalDate } from '@/domain/calendar/localDate';
 import type { Plan, Session, TrainingWeek } from '@/domain/plan/types';
 import { createExcludedColumns } from './createExcludedColumns';
+import { updateStreakRanges } from './streakQueries';
 
 const { raceId: weekRaceId, ...weekColumns } = getTableColumns(trainingWeeks);
 
@@ -87,4 +88,5 @@ export function insertKeptRestDays(db: AppDatabase, dates: LocalDate[]): void {
     .values(dates.map((date) => ({ date })))
     .onConflictDoNothing()
     .run();
+  for (const date of dates) updateStreakRanges(db, date);
 }

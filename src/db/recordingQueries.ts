@@ -5,7 +5,9 @@ import type { AnalyzedRecording } from '@/domain/runs/types';
 
 import { replaceBestEfforts } from './bestEffortQueries';
 import type { AppDatabase } from './database';
+import { findRunSummary } from './runQueries';
 import { runRecordings, runs } from './schema/runs';
+import { updateStreakRanges } from './streakQueries';
 import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 
 export type RecordingRow = typeof runRecordings.$inferSelect;
@@ -74,6 +76,7 @@ export function upsertRun(
 ): string {
   const { totals, detail } = richest.content;
   const values = { ...totals, recordingId: richest.id };
+  const previousDate = runId === null ? undefined : findRunSummary(db, runId)?.date;
   const run = db
     .insert(runs)
     .values({ id: runId ?? undefined, ...values })
@@ -83,6 +86,10 @@ export function upsertRun(
   const memberIds = members.map(({ id }) => id);
   db.update(runRecordings).set({ runId: run.id }).where(inArray(runRecordings.id, memberIds)).run();
   replaceBestEfforts(db, { ...run, start: totals.start, bestEfforts: detail.bestEfforts });
+  if (previousDate !== totals.date) {
+    if (previousDate) updateStreakRanges(db, previousDate);
+    updateStreakRanges(db, totals.date);
+  }
   return run.id;
 }
 
@@ -94,5 +101,6 @@ export function deleteRunRow(db: AppDatabase, runId: string): void {
     .where(and(belongsToRun, isNotNull(runRecordings.externalId)))
     .run();
   db.delete(runRecordings).where(belongsToRun).run();
-  db.delete(runs).where(eq(runs.id, runId)).run();
+  const run = db.delete(runs).where(eq(runs.id, runId)).returning({ date: runs.date }).get();
+  if (run) updateStreakRanges(db, run.date);
 }
