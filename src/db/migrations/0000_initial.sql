@@ -12,6 +12,19 @@ CREATE TABLE `day_checks` (
 	`readiness` text DEFAULT 'unknown' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `form_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`recorded_at` integer NOT NULL,
+	`date` text NOT NULL,
+	`clip_name` text NOT NULL,
+	`cadence` integer NOT NULL,
+	`symmetry_pct` real NOT NULL,
+	`symmetry_margin_pct` real NOT NULL,
+	`step_count` integer NOT NULL,
+	`tips` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `form_checks_recorded_at` ON `form_checks` (`recorded_at`);--> statement-breakpoint
 CREATE TABLE `kept_rest_days` (
 	`date` text PRIMARY KEY NOT NULL
 );
