@@ -14,7 +14,7 @@ CREATE TABLE `day_checks` (
 --> statement-breakpoint
 CREATE TABLE `form_checks` (
 	`id` text PRIMARY KEY NOT NULL,
-	`recorded_at` integer NOT NULL,
+	`created_at` integer NOT NULL,
 	`date` text NOT NULL,
 	`clip_name` text NOT NULL,
 	`cadence` integer NOT NULL,
@@ -24,7 +24,7 @@ CREATE TABLE `form_checks` (
 	`tips` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `form_checks_recorded_at` ON `form_checks` (`recorded_at`);--> statement-breakpoint
+CREATE INDEX `form_checks_created_at` ON `form_checks` (`created_at`);--> statement-breakpoint
 CREATE TABLE `kept_rest_days` (
 	`date` text PRIMARY KEY NOT NULL
 );
