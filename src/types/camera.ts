@@ -1,0 +1,25 @@
+import type { ComponentType, Ref } from 'react';
+
+/** `undetermined` means that the system prompt can still be shown; `denied` that it cannot. */
+export type CameraPermission = 'granted' | 'undetermined' | 'denied';
+
+export interface CameraRecorder {
+  /**
+   * Resolves with the URI of a temporary file. An interrupted recording rejects, or resolves with a
+   * clip shorter than `durationSec`. Unmounting the view interrupts it.
+   */
+  record: (durationSec: number) => Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<CameraRecorder>;
+  onReady: () => void;
+  onError: () => void;
+}
+
+export interface CameraService {
+  getPermission: () => Promise<CameraPermission>;
+  requestPermission: () => Promise<CameraPermission>;
+  /** Fills its parent with the live picture, and keeps the screen awake. */
+  CameraView: ComponentType<CameraViewProps>;
+}
