@@ -25,6 +25,23 @@ CREATE TABLE `form_checks` (
 );
 --> statement-breakpoint
 CREATE INDEX `form_checks_created_at` ON `form_checks` (`created_at`);--> statement-breakpoint
+CREATE TABLE `fuel_logs` (
+	`date` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`gel` text NOT NULL,
+	`servings` text NOT NULL,
+	`gut_score` integer NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `fuel_logs_session` ON `fuel_logs` (`session_id`);--> statement-breakpoint
+CREATE TABLE `fuel_plans` (
+	`race_id` text PRIMARY KEY NOT NULL,
+	`gel` text NOT NULL,
+	`weather` text NOT NULL,
+	FOREIGN KEY (`race_id`) REFERENCES `races`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `kept_rest_days` (
 	`date` text PRIMARY KEY NOT NULL
 );
