@@ -135,7 +135,8 @@ CREATE TABLE `entitlement` (
 	`trial_used` integer NOT NULL,
 	`trusted_at` integer NOT NULL,
 	`device_at` integer NOT NULL,
-	`unreported_purchase` text
+	`unreported_purchase` text,
+	`receipt_refusal` text
 );
 --> statement-breakpoint
 CREATE TABLE `profile` (
@@ -143,7 +144,8 @@ CREATE TABLE `profile` (
 	`weight_kg` real,
 	`caffeine_ok` integer NOT NULL,
 	`is_onboarded` integer NOT NULL,
-	`pending_edits` text NOT NULL
+	`pending_edits` text NOT NULL,
+	`dismissed_notice_ids` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `reminder_preference` (
