@@ -22,7 +22,8 @@ module.exports = ({ projectRoot }) => {
     slug: 'pacelight',
     version: '1.0.0',
     scheme: 'pacelight',
-    orientation: 'portrait',
+    // The navigator locks every screen to portrait except the form check's camera.
+    orientation: 'default',
     userInterfaceStyle: 'dark',
     backgroundColor: BACKGROUND_COLOR,
     icon: resolvePath('assets/icon.png'),
@@ -30,7 +31,7 @@ module.exports = ({ projectRoot }) => {
       en: resolvePath('src/i18n/native/en.json'),
       tr: resolvePath('src/i18n/native/tr.json'),
     },
-    ios: { bundleIdentifier: APPLICATION_ID },
+    ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true, infoPlist: usageTexts },
     android: {
       package: APPLICATION_ID,
       allowBackup: false,
@@ -65,6 +66,24 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       'react-native-health-connect',
+      'expo-apple-authentication',
+      [
+        'expo-camera',
+        {
+          cameraPermission: usageTexts.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: usageTexts.NSPhotoLibraryUsageDescription,
+          cameraPermission: usageTexts.NSCameraUsageDescription,
+          microphonePermission: false,
+        },
+      ],
     ],
   };
 };

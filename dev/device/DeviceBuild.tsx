@@ -20,11 +20,14 @@ async function openDeviceEnvironment(scenarioName: string | null): Promise<DevEn
     });
   }
   // A scenario fills the fake health store, and leaves the phone's own sign-in and data alone.
-  const { health, secureStorage, notifications, ...scenarioAdapters } = adapters;
+  const { links, viewCapture, sharing, photoPicker } = adapters;
   const filePrefix = `scenario-${systemClock.now()}`;
   return openScenarioEnvironment(scenarioName, {
-    databaseDriver: { open: (name) => databaseDriver.open(`${filePrefix}-${name}`) },
-    adapters: scenarioAdapters,
+    databaseDriver: {
+      open: (name) => databaseDriver.open(`${filePrefix}-${name}`),
+      delete: (name) => databaseDriver.delete(`${filePrefix}-${name}`),
+    },
+    adapters: { links, viewCapture, sharing, photoPicker },
   });
 }
 

@@ -1,4 +1,5 @@
 import { BILLING_OUTCOMES } from '../billing-fake';
+import { FAKE_CAMERA_SCENE_NAMES } from '../camera-fake';
 import type { DevEnvironment } from '../devEnvironment';
 import { generateRun } from '../runs/generateRun';
 import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
@@ -19,6 +20,7 @@ export interface MenuSection {
 const DAY_STEPS = [-1, 1, 7, 14, 28];
 const RUN_DISTANCES_KM = [3, 5, 7, 9.2, 12, 16, 21];
 const NETWORK_STATES = ['online', 'offline', 'hang'] as const;
+const PHOTO_OUTCOMES = ['picked', 'cancelled', 'denied', 'failed'] as const;
 const SLOWEST_RUN_MIN_PER_KM = 8;
 
 /** Adds a run that starts now, and moves the clock past its end so that the store returns it. */
@@ -45,7 +47,7 @@ function createChoices<Value extends string>(
 }
 
 export function listMenuSections(environment: DevEnvironment): MenuSection[] {
-  const { clock, health, billing, notifications, fakeApi } = environment;
+  const { clock, health, billing, notifications, photoPicker, camera, fakeApi } = environment;
   return [
     {
       title: `Date: ${getToday(clock)}`,
@@ -74,6 +76,18 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
       }),
     },
     {
+      title: 'Photo picker outcome',
+      actions: createChoices(PHOTO_OUTCOMES, photoPicker.state.outcome, (outcome) => {
+        photoPicker.state.outcome = outcome;
+      }),
+    },
+    {
+      title: 'Camera scene',
+      actions: createChoices(FAKE_CAMERA_SCENE_NAMES, camera.state.scene, (scene) => {
+        camera.state.scene = scene;
+      }),
+    },
+    {
       title: 'Permissions',
       actions: (['granted', 'denied'] as const).flatMap((permission) => [
         {
@@ -81,6 +95,12 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
           run: () => {
             health.setAccess(permission);
             health.setRequestOutcome(permission);
+          },
+        },
+        {
+          label: `Camera ${permission}`,
+          run: () => {
+            camera.state.permission = permission;
           },
         },
         {

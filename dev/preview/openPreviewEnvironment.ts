@@ -1,16 +1,28 @@
+import { createFakeAppleSignIn } from '../appleSignIn-fake';
 import type { DevEnvironment } from '../devEnvironment';
 import { openLiveEnvironment, openScenarioEnvironment } from '../openEnvironment';
 import { seedHealthStore } from '../scenarios/seedHealthStore';
+import { createVideoFakes } from '../videoFakes';
 import { createBrowserDriver } from './browserDriver';
+import { createBrowserImageFakes } from './createBrowserImageFakes';
+import { FakeClipPlayer } from './FakeClipPlayer';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 const STORAGE_KEY = 'previewFakes';
+const PERSISTED_FAKES = [
+  'clock',
+  'health',
+  'billing',
+  'notifications',
+  'secureStorage',
+  'camera',
+  'clipFiles',
+] as const;
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 
 /** Keeps the fakes' state across reloads. The first visit fills the health store instead. */
 function persistFakes(environment: DevEnvironment): void {
-  const { clock, health, billing, notifications, secureStorage } = environment;
-  const fakes = Object.entries({ clock, health, billing, notifications, secureStorage });
+  const fakes = PERSISTED_FAKES.map((name) => [name, environment[name]] as const);
 
   const storedJson = localStorage.getItem(STORAGE_KEY);
   if (storedJson) {
@@ -31,10 +43,15 @@ function persistFakes(environment: DevEnvironment): void {
  */
 export async function openPreviewEnvironment(query: URLSearchParams): Promise<DevEnvironment> {
   const scenarioName = query.get('scenario');
+  const browserOptions = {
+    fakes: { ...createBrowserImageFakes(), ...createVideoFakes(FakeClipPlayer) },
+    adapters: { appleSignIn: createFakeAppleSignIn() },
+  };
   if (!scenarioName) {
     const environment = openLiveEnvironment({
       databaseDriver: createBrowserDriver(true),
       apiUrl: API_URL,
+      ...browserOptions,
     });
     persistFakes(environment);
     return environment;
@@ -46,5 +63,6 @@ export async function openPreviewEnvironment(query: URLSearchParams): Promise<De
   return openScenarioEnvironment(scenarioName, {
     databaseDriver: createBrowserDriver(false),
     apiUrl: query.get('api') === 'server' ? API_URL : undefined,
+    ...browserOptions,
   });
 }

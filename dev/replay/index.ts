@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { addAnalyzeFormCommand } from './analyzeFormCommand';
 import { addBuildPlanCommand } from './buildPlanCommand';
 import { addComputeReadinessCommand } from './computeReadinessCommand';
 import { addImportRunsCommand } from './importRunsCommand';
@@ -12,5 +13,6 @@ const program = new Command('replay')
 addBuildPlanCommand(program);
 addImportRunsCommand(program);
 addComputeReadinessCommand(program);
+addAnalyzeFormCommand(program);
 
 program.parseAsync().catch(printRefusal);

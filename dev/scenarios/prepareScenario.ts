@@ -1,5 +1,11 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { accountScenarios } from './accountScenarios';
+import { coachScenarios } from './coachScenarios';
+import { progressScenarios } from './progressScenarios';
+import { shareScenarios } from './shareScenarios';
+import { fuelingScenarios } from './fuelingScenarios';
+import { formCheckScenarios } from './formCheckScenarios';
+import { watchScenarios } from './watchScenarios';
 import { planScenarios } from './planScenarios';
 import { raceSetupScenarios } from './raceSetupScenarios';
 import { readinessScenarios } from './readinessScenarios';
@@ -13,6 +19,12 @@ export const SCENARIOS: ScenarioGroup = {
   ...readinessScenarios,
   ...raceSetupScenarios,
   ...runsScenarios,
+  ...coachScenarios,
+  ...progressScenarios,
+  ...shareScenarios,
+  ...fuelingScenarios,
+  ...formCheckScenarios,
+  ...watchScenarios,
   ...accountScenarios,
 };
 

@@ -2,9 +2,17 @@ import { randomUUID } from 'expo-crypto';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
+import { createAppleSignIn } from './appleSignIn/createAppleSignIn';
 import { createHealthService } from './health/createHealthService';
 import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
+import { createViewCaptureService } from './viewCapture';
+import { createSharingService } from './sharing';
+import { createPhotoPickerService } from './photoPicker';
+import { createCameraService } from './video/camera';
+import { createClipFiles } from './video/clipFiles';
+import { createFrameSampler } from './video/frameSampler';
+import { LoopingVideoPlayer } from './video/LoopingVideoPlayer';
 import type { DatabasePool } from '@/db/databasePool';
 import type { AppServices } from '@/services/appServices';
 import type { Clock } from '@/types/clock';
@@ -18,6 +26,14 @@ export function createDeviceAdapters(clock: Clock): DeviceAdapters {
     secureStorage: createSecureStorage(),
     health: createHealthService(clock),
     notifications: createNotificationService(),
+    viewCapture: createViewCaptureService(),
+    sharing: createSharingService(),
+    photoPicker: createPhotoPickerService(),
+    appleSignIn: createAppleSignIn(),
+    camera: createCameraService(),
+    frameSampler: createFrameSampler(),
+    clipFiles: createClipFiles(),
+    VideoPlayer: LoopingVideoPlayer,
     links: {
       openUrl: async (url) => {
         await openBrowserAsync(url);

@@ -8,22 +8,28 @@ import { AccountProvider } from '@/components/app/AccountProvider';
 import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { useProfile } from '@/hooks/useProfile';
 import { EmailSignInScreen } from '@/screens/EmailSignInScreen';
+import { FormCaptureScreen } from '@/screens/FormCaptureScreen';
+import { FormCheckScreen } from '@/screens/FormCheckScreen';
+import { FormResultScreen } from '@/screens/FormResultScreen';
 import { LegalScreen } from '@/screens/LegalScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { PlanChangesScreen } from '@/screens/PlanChangesScreen';
 import { RaceSetupScreen } from '@/screens/RaceSetupScreen';
 import { ReadinessScreen } from '@/screens/ReadinessScreen';
+import { RunDetailScreen } from '@/screens/RunDetailScreen';
 import { RunFormScreen } from '@/screens/RunFormScreen';
 import { SessionDetailScreen } from '@/screens/SessionDetailScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { ShareCardScreen } from '@/screens/ShareCardScreen';
+import { WatchScreen } from '@/screens/WatchScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { useAuthSessionStore } from '@/stores/authSessionStore';
 import type { RootStackParamList } from '@/types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait_up' } as const;
 
 function SignedOutStack(): ReactElement {
   return (
@@ -49,7 +55,18 @@ function SignedInStack(): ReactElement {
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="PlanChanges" component={PlanChangesScreen} />
         <Stack.Screen name="Readiness" component={ReadinessScreen} />
+        <Stack.Screen name="FormCheck" component={FormCheckScreen} />
+        <Stack.Screen
+          name="FormCapture"
+          component={FormCaptureScreen}
+          options={{ orientation: 'all', animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="FormResult" component={FormResultScreen} />
       </Stack.Group>
+      <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+      <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+      <Stack.Screen name="Watch" component={WatchScreen} />
+
       <Stack.Screen name="RunForm" component={RunFormScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />

@@ -5,7 +5,9 @@ import type { ReactElement } from 'react';
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderProLayout } from './renderProLayout';
 import { useIsPro } from '@/hooks/useIsPro';
+import { FuelingScreen } from '@/screens/FuelingScreen';
 import { PlanScreen } from '@/screens/PlanScreen';
+import { ProgressScreen } from '@/screens/ProgressScreen';
 import { RunsScreen } from '@/screens/RunsScreen';
 import { TodayScreen } from '@/screens/TodayScreen';
 import type { TabParamList } from '@/types/navigation';
@@ -35,6 +37,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Plan" component={PlanScreen} {...proTabProps} />
       <Tab.Screen name="Runs" component={RunsScreen} />
+      <Tab.Screen name="Fueling" component={FuelingScreen} {...proTabProps} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
     </Tab.Navigator>
   );
 }

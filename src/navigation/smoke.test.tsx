@@ -7,7 +7,7 @@ it('opens Welcome for a signed-out runner', async () => {
   expect(screen.getByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
 });
 
-it.each(['Today', 'Plan', 'Runs'])('renders the %s tab', async (name) => {
+it.each(['Today', 'Plan', 'Runs', 'Fueling', 'Progress'])('renders the %s tab', async (name) => {
   await renderApp({ scenario: 'week-7' });
   fireEvent.press(screen.getByRole('tab', { name }));
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();

@@ -6,6 +6,8 @@ export type TabParamList = {
   Today: undefined;
   Plan: undefined;
   Runs: undefined;
+  Fueling: { tab: 'racePlan' | 'carbLoad' | 'practice' } | undefined;
+  Progress: undefined;
 };
 
 export type RootStackParamList = {
@@ -17,7 +19,13 @@ export type RootStackParamList = {
   SessionDetail: { date: LocalDate };
   PlanChanges: undefined;
   Readiness: undefined;
-  RunForm: { sessionDate: LocalDate } | undefined;
+  RunForm: { sessionDate?: LocalDate; runId?: string } | undefined;
+  RunDetail: { runId: string };
+  ShareCard: { runId: string };
+  FormCheck: undefined;
+  FormCapture: undefined;
+  FormResult: { formCheckId: string };
+  Watch: undefined;
   Paywall: undefined;
   Settings: undefined;
   Legal: { document: 'terms' | 'privacy' };
