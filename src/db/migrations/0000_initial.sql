@@ -1,3 +1,10 @@
+CREATE TABLE `coach_notes` (
+	`run_id` text PRIMARY KEY NOT NULL,
+	`note` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `day_checks` (
 	`date` text PRIMARY KEY NOT NULL,
 	`resting_hr` real,
