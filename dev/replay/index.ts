@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { addAnalyzeFormCommand } from './analyzeFormCommand';
+import { addAnalyzeStreamCommand } from './analyzeStreamCommand';
 import { addBuildPlanCommand } from './buildPlanCommand';
 import { addComputeReadinessCommand } from './computeReadinessCommand';
 import { addImportRunsCommand } from './importRunsCommand';
@@ -12,6 +13,7 @@ const program = new Command('replay')
 
 addBuildPlanCommand(program);
 addImportRunsCommand(program);
+addAnalyzeStreamCommand(program);
 addComputeReadinessCommand(program);
 addAnalyzeFormCommand(program);
 
