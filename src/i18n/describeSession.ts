@@ -1,5 +1,10 @@
 import type { TextContext } from './describeWorkout';
-import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '@/domain/calendar/localDate';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  SECONDS_PER_MINUTE,
+  type LocalDate,
+} from '@/domain/calendar/localDate';
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
 import type { Race } from '@/domain/plan/race';
 import type { Prescription } from '@/domain/plan/types';
@@ -13,6 +18,18 @@ export function describeAmount(
   return isTimedWorkout(workout)
     ? formatter.formatDuration(estimateWorkoutSec(workout, null))
     : formatter.formatDistance(targetKm);
+}
+
+/** The amount in two parts, for large figures. */
+export function describeAmountParts(
+  { targetKm, workout }: Prescription,
+  { t, formatter }: TextContext,
+): { value: string; unit: string } {
+  if (!isTimedWorkout(workout)) {
+    return { value: formatter.formatDistanceValue(targetKm), unit: formatter.unitLabel };
+  }
+  const durationMin = estimateWorkoutSec(workout, null) / SECONDS_PER_MINUTE;
+  return { value: formatter.formatNumber(durationMin, 0), unit: t('today.stats.minutes') };
 }
 
 /** `Tempo 9 km` or `Rest` */

@@ -6,10 +6,9 @@ import { Stat } from '@/components/shared/Stat';
 import { StatRow } from '@/components/shared/StatRow';
 import { spacing } from '@/constants/theme';
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
-import { getStepPaceRange } from '@/domain/fitness/paces';
 import type { PaceGuide } from '@/domain/fitness/types';
 import type { Prescription } from '@/domain/plan/types';
-import { isTimedWorkout } from '@/domain/today/workoutShape';
+import { findMainPaceRange, isTimedWorkout } from '@/domain/today/workoutShape';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeWorkoutTarget, describeZone } from '@/i18n/describeWorkout';
 
@@ -25,8 +24,7 @@ export function SessionStats({ session, paces }: SessionStatsProps): ReactElemen
   const { workout, targetKm } = session;
   const zone = workout.paceZone;
   const isTimed = isTimedWorkout(workout);
-  const mainStep = workout.blocks.flatMap(({ steps }) => steps).find((step) => step.zone === zone);
-  const paceRange = paces && mainStep && !isTimed ? getStepPaceRange(mainStep, paces) : null;
+  const paceRange = findMainPaceRange(workout, paces);
   const duration = formatter.formatDuration(estimateWorkoutSec(workout, paces));
 
   return (

@@ -1,4 +1,13 @@
-import type { Workout, WorkoutBlock, WorkoutStep } from '../workouts/types';
+import { estimateStepSec } from '../fitness/duration';
+import { getStepPaceRange } from '../fitness/paces';
+import type { PaceGuide, PaceRange } from '../fitness/types';
+import type { PaceZone, Workout, WorkoutBlock, WorkoutStep } from '../workouts/types';
+
+export interface ProfileStep {
+  durationSec: number;
+  zone: PaceZone;
+  isWork: boolean;
+}
 
 /** True for a beginner's run-walk session, whose distance is only an estimate. */
 export function isTimedWorkout({ blocks }: Workout): boolean {
@@ -29,4 +38,25 @@ export function mergeEasyBlocks(workout: Workout): Workout {
     }
   }
   return { ...workout, blocks };
+}
+
+/** Lists the steps in running order, repeats included. Empty for a workout of one block. */
+export function listProfileSteps(workout: Workout, paces: PaceGuide | null): ProfileStep[] {
+  const { blocks } = mergeEasyBlocks(workout);
+  if (blocks.length < 2) return [];
+  return blocks
+    .flatMap(({ repeatCount, steps }) => Array.from({ length: repeatCount }, () => steps).flat())
+    .map((step) => ({
+      durationSec: estimateStepSec(step, paces),
+      zone: step.zone,
+      isWork: isWorkStep(step),
+    }));
+}
+
+/** Returns the pace of the main step. Null without `paces`, and for a timed workout. */
+export function findMainPaceRange(workout: Workout, paces: PaceGuide | null): PaceRange | null {
+  const mainStep = workout.blocks
+    .flatMap(({ steps }) => steps)
+    .find(({ zone }) => zone === workout.paceZone);
+  return paces && mainStep && !isTimedWorkout(workout) ? getStepPaceRange(mainStep, paces) : null;
 }
