@@ -32,6 +32,7 @@ interface BarChartProps {
   baseline?: number;
   /** Shown until a bar is selected. Defaults to the highlighted bar's description. */
   caption?: string;
+  /** Where given, the parent owns the selection and passes it back as `highlightIndex`. */
   onSelect?: (index: number) => void;
 }
 
@@ -69,8 +70,8 @@ export function BarChart({
       Math.min(bars.length - 1, Math.floor((nativeEvent.locationX / plotWidth) * bars.length)),
     );
     playSelectionHaptic();
-    setSelectedIndex(index === selectedIndex ? -1 : index);
-    onSelect?.(index);
+    if (onSelect) onSelect(index);
+    else setSelectedIndex(index === selectedIndex ? -1 : index);
   }
 
   return (
