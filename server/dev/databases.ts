@@ -3,7 +3,8 @@ import { userInfo } from 'node:os';
 
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
-import { CONNECTION_TIMEOUT_MS, migrateDatabase } from '../src/db/database';
+import { CONNECTION_TIMEOUT_MS } from '../src/db/database';
+import { migrateDatabase } from '../src/migrateDatabase';
 
 const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/pacelight_dev';
 const UNDEFINED_DATABASE_SQLSTATE = '3D000';
@@ -46,6 +47,10 @@ async function runMaintenanceStatement(
   }
 }
 
+export function createDatabase(databaseUrl: URL): Promise<void> {
+  return runMaintenanceStatement(databaseUrl, (identifier) => `create database ${identifier}`);
+}
+
 /** Creates the database if it is missing, and migrates it. */
 export async function prepareDatabase(databaseUrl: URL): Promise<void> {
   try {
@@ -53,7 +58,7 @@ export async function prepareDatabase(databaseUrl: URL): Promise<void> {
   } catch (error) {
     const isMissing = error instanceof DatabaseError && error.code === UNDEFINED_DATABASE_SQLSTATE;
     if (!isMissing) throw error;
-    await runMaintenanceStatement(databaseUrl, (identifier) => `create database ${identifier}`);
+    await createDatabase(databaseUrl);
     await migrateDatabase(databaseUrl.href);
   }
 }

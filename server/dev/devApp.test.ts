@@ -30,6 +30,18 @@ describe('createDevApp', () => {
     expect(await response.text()).toContain(`${code} is your Pacelight sign-in code`);
   });
 
+  it('signs in with a fake Apple token to the account of its address', async () => {
+    const server = await startServer();
+    const { body: account } = await server.send('GET /me', { token: await server.signIn() });
+    const identityToken = 'fake:apple:runner-1:runner@example.com';
+
+    const { body } = await server.send('POST /auth/apple', {
+      body: { identityToken, nonce: 'n'.repeat(16), authorizationCode: 'code' },
+    });
+
+    expect(body.account).toEqual(account);
+  });
+
   it.each([
     ['http://localhost:8081', 'http://localhost:8081'],
     ['https://example.com', null],

@@ -2,6 +2,17 @@ CREATE TYPE "public"."distance_unit" AS ENUM('km', 'mi');--> statement-breakpoin
 CREATE TYPE "public"."entitlement_source" AS ENUM('trial', 'monthly', 'annual');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."subscription_period" AS ENUM('monthly', 'annual');--> statement-breakpoint
+CREATE TABLE "apple_identities" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_refresh_token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "apple_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "auth_sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -49,8 +60,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_sessions_expires_at_index" ON "auth_sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");

@@ -1,3 +1,5 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { parseConfig } from './config';
@@ -28,5 +30,32 @@ describe('parseConfig', () => {
 
     expect(parseInvalidConfig).toThrow(name);
     expect(parseInvalidConfig).not.toThrow(value);
+  });
+});
+
+describe('the Apple variables', () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const pem = String(privateKey.export({ format: 'pem', type: 'pkcs8' }));
+  const appleEnvironment = {
+    ...ENVIRONMENT,
+    APPLE_BUNDLE_ID: 'com.example.pacelight',
+    APPLE_TEAM_ID: 'TEAM123456',
+    APPLE_KEY_ID: 'KEY1234567',
+    APPLE_PRIVATE_KEY: pem.replaceAll('\n', '\\n'),
+    APPLE_ENCRYPTION_KEY: 'ab'.repeat(32),
+  };
+
+  it('are all required once one is set', () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, APPLE_TEAM_ID: 'TEAM123456' })).toThrow(
+      /APPLE_BUNDLE_ID.*APPLE_KEY_ID.*APPLE_PRIVATE_KEY.*APPLE_ENCRYPTION_KEY/s,
+    );
+  });
+
+  it('accept a private key with escaped line breaks', () => {
+    expect(parseConfig(appleEnvironment).apple?.APPLE_PRIVATE_KEY.equals(privateKey)).toBe(true);
+  });
+
+  it.each(['APPLE_PRIVATE_KEY', 'APPLE_ENCRYPTION_KEY'])('refuse a malformed %s', (name) => {
+    expect(() => parseConfig({ ...appleEnvironment, [name]: 'abc' })).toThrow(name);
   });
 });

@@ -1,6 +1,11 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 
-import { handleRequestEmailCode, handleSignOut, handleVerifyEmailCode } from './auth/handlers';
+import {
+  handleRequestEmailCode,
+  handleSignInWithApple,
+  handleSignOut,
+  handleVerifyEmailCode,
+} from './auth/handlers';
 import {
   requestEmailCodeRoute,
   signInWithAppleRoute,
@@ -13,7 +18,7 @@ import { handleGetHealth } from './health/handlers';
 import { getHealthRoute } from './health/routes';
 import type { AppEnvironment } from './http/environment';
 import { createValidationError } from './http/handleError';
-import { handleGetAccount, handleUpdateUser } from './me/handlers';
+import { handleDeleteAccount, handleGetAccount, handleUpdateUser } from './me/handlers';
 import { deleteAccountRoute, getAccountRoute, updateUserRoute } from './me/routes';
 
 /** Handlers read their services from the context, so the OpenAPI file needs no database. */
@@ -29,11 +34,11 @@ export function createRouter(): OpenAPIHono<AppEnvironment> {
   });
   router.openapi(requestEmailCodeRoute, handleRequestEmailCode);
   router.openapi(verifyEmailCodeRoute, handleVerifyEmailCode);
-  router.openAPIRegistry.registerPath(signInWithAppleRoute);
+  router.openapi(signInWithAppleRoute, handleSignInWithApple);
   router.openapi(signOutRoute, handleSignOut);
   router.openapi(getAccountRoute, handleGetAccount);
   router.openapi(updateUserRoute, handleUpdateUser);
-  router.openAPIRegistry.registerPath(deleteAccountRoute);
+  router.openapi(deleteAccountRoute, handleDeleteAccount);
   router.openapi(startTrialRoute, handleStartTrial);
   router.openapi(submitPurchaseRoute, handleSubmitPurchase);
   router.openapi(getHealthRoute, handleGetHealth);

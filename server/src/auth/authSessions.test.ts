@@ -6,15 +6,19 @@ import { DAY_SEC } from '../time';
 const startServer = setUpTestServers();
 
 describe('tokens', () => {
-  it.each(['GET /me', 'PATCH /me', 'POST /me/trial', 'POST /me/purchases', 'POST /auth/sign-out'])(
-    'are required for %s',
-    async (route) => {
-      const server = await startServer();
+  it.each([
+    'GET /me',
+    'PATCH /me',
+    'DELETE /me',
+    'POST /me/trial',
+    'POST /me/purchases',
+    'POST /auth/sign-out',
+  ])('are required for %s', async (route) => {
+    const server = await startServer();
 
-      expect((await server.send(route)).outcome).toBe('unauthorized');
-      expect((await server.send(route, { token: 'unknown' })).outcome).toBe('unauthorized');
-    },
-  );
+    expect((await server.send(route)).outcome).toBe('unauthorized');
+    expect((await server.send(route, { token: 'unknown' })).outcome).toBe('unauthorized');
+  });
 
   it('have 256 bits and are not stored', async () => {
     const server = await startServer();

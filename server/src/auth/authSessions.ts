@@ -22,18 +22,23 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+export function generateAuthSession(
+  userId: string,
+  now: Date,
+): { token: string; row: typeof authSessions.$inferInsert } {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const expiresAt = addSeconds(now, TOKEN_LIFETIME_SEC);
+  return { token, row: { tokenHash: hashToken(token), userId, expiresAt } };
+}
+
 /** Returns the token. Only its hash is stored. */
 export async function createAuthSession(
   db: QueryExecutor,
   userId: string,
   now: Date,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await db.insert(authSessions).values({
-    tokenHash: hashToken(token),
-    userId,
-    expiresAt: addSeconds(now, TOKEN_LIFETIME_SEC),
-  });
+  const { token, row } = generateAuthSession(userId, now);
+  await db.insert(authSessions).values(row);
   return token;
 }
 

@@ -2,6 +2,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
+import { runTransaction } from '../db/database';
 import { emailCodes } from '../db/schema';
 import type { Services } from '../http/environment';
 import { ApiError } from '../http/errors';
@@ -64,7 +65,7 @@ export async function sendEmailCode(
 /** Returns failures instead of throwing them, so that the attempt count is committed. */
 function checkCode({ db, clock }: Services, emailHmac: string, codeHmac: string) {
   const isAddressRow = eq(emailCodes.emailHmac, emailHmac);
-  return db.transaction(async (transaction): Promise<CodeCheck> => {
+  return runTransaction(db, async (transaction): Promise<CodeCheck> => {
     const [row] = await transaction.select().from(emailCodes).where(isAddressRow).for('update');
     if (!row || row.expiresAt <= clock.now()) return 'expired';
     if (row.failedAttemptCount >= MAX_CODE_ATTEMPT_COUNT) return 'exhausted';

@@ -22,6 +22,8 @@ export function createAuthRateLimiters({ db, config }: Dependencies): AuthRateLi
       storeClient: db.$client,
       tableName: getTableName(rateLimits),
       tableCreated: true,
+      // deleteExpiredRows cleans the table once for all limiters.
+      clearExpiredByTimeout: false,
       keyPrefix,
       points,
       duration: durationSec,
@@ -32,6 +34,12 @@ export function createAuthRateLimiters({ db, config }: Dependencies): AuthRateLi
     hourlySends: createLimiter('hourly_sends', MAX_HOURLY_SEND_COUNT, HOUR_SEC),
     dailyFailures: createLimiter('daily_failures', MAX_DAILY_FAILURE_COUNT, DAY_SEC),
   };
+}
+
+/** The primary keys of the rows that limit one address. */
+export function getEmailRateLimitKeys(limiters: AuthRateLimiters, emailHmac: string): string[] {
+  const { resend, hourlySends, dailyFailures } = limiters;
+  return [resend, hourlySends, dailyFailures].map((limiter) => limiter.getKey(emailHmac));
 }
 
 function createRateLimitError({ msBeforeNext }: RateLimiterRes): RateLimitError {

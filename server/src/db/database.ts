@@ -1,14 +1,14 @@
-import { fileURLToPath } from 'node:url';
-
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, Pool } from 'pg';
+import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const MIGRATION_LOCK_ID = 1;
+import { isDatabaseUnavailable } from './databaseErrors';
+
 export const CONNECTION_TIMEOUT_MS = 5000;
+
+/** A query and its rollback both time out within the app's 10 s timeout. */
+const QUERY_TIMEOUT_MS = 4000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -19,6 +19,7 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
   });
   // An `error` event without a listener ends the process when PostgreSQL restarts. The pool
   // listens only while a connection is idle, so connections in a transaction need their own.
@@ -29,17 +30,22 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool);
 }
 
-/** An advisory lock, released on disconnect, serializes processes that start together. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  await client.connect();
+/**
+ * Use this instead of `db.transaction`, which never releases its connection when `begin` fails,
+ * so that a few dropped connections would exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  db: Database,
+  callback: (transaction: QueryExecutor) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  let isConnectionBroken = false;
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    return await drizzle(client).transaction(callback);
+  } catch (error) {
+    isConnectionBroken = isDatabaseUnavailable(error);
+    throw error;
   } finally {
-    await client.end();
+    client.release(isConnectionBroken);
   }
 }

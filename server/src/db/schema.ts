@@ -68,8 +68,29 @@ export const authSessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
   },
-  (table) => [index('auth_sessions_user_id_index').on(table.userId)],
+  (table) => [
+    index('auth_sessions_user_id_index').on(table.userId),
+    index('auth_sessions_expires_at_index').on(table.expiresAt),
+  ],
 );
+
+export const appleIdentities = pgTable(
+  'apple_identities',
+  {
+    subject: text('subject').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    encryptedRefreshToken: text('encrypted_refresh_token').notNull(),
+  },
+  (table) => [index('apple_identities_user_id_index').on(table.userId)],
+);
+
+/** Not tied to an account, so that deleting one does not make its identity token usable again. */
+export const appleNonces = pgTable('apple_nonces', {
+  nonceHash: text('nonce_hash').primaryKey(),
+  expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+});
 
 export const emailCodes = pgTable('email_codes', {
   emailHmac: text('email_hmac').primaryKey(),

@@ -1,6 +1,6 @@
 import { and, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
 
-import type { Database } from '../db/database';
+import { runTransaction, type Database } from '../db/database';
 import { entitlements, purchases } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { getAccount } from '../me/accounts';
@@ -37,7 +37,7 @@ export function applyPurchase(
   purchase: VerifiedPurchase,
   now: Date,
 ): Promise<void> {
-  return db.transaction(async (transaction) => {
+  return runTransaction(db, async (transaction) => {
     const { rowCount } = await transaction
       .insert(purchases)
       .values({ ...purchase, userId, createdAt: now })

@@ -1,28 +1,40 @@
 import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 
-import { serve } from '@hono/node-server';
+import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
 import type { Config } from '../config';
 import type { AppEnvironment } from './environment';
 
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 export interface HttpServer {
   port: number;
-  /** Resolves once the requests in progress have been answered. */
+  /** Resolves once the requests in progress have been answered, or the timeout has passed. */
   close(): Promise<void>;
 }
 
+/** `close` alone leaves a keep-alive connection open when it had a request in progress. */
+async function closeServer(server: Server): Promise<void> {
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
+}
+
 export async function startHttpServer(
-  app: Hono<AppEnvironment>,
-  config: Config,
+  app: Pick<Hono<AppEnvironment>, 'fetch'>,
+  config: Pick<Config, 'HOST' | 'PORT'>,
 ): Promise<HttpServer> {
-  const server = serve({ fetch: app.fetch, hostname: config.HOST, port: config.PORT });
+  const server = createServer(getRequestListener(app.fetch)).listen(config.PORT, config.HOST);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    close: promisify(server.close.bind(server)),
+    close: () => closeServer(server),
   };
 }
 

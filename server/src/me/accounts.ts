@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, or, type SQL } from 'drizzle-orm';
 
 import type { Database, QueryExecutor } from '../db/database';
 import { entitlements, users } from '../db/schema';
@@ -10,7 +10,7 @@ export interface AccountRows {
   entitlement: typeof entitlements.$inferSelect;
 }
 
-async function selectAccount(db: QueryExecutor, condition: SQL): Promise<AccountRows> {
+async function selectAccount(db: QueryExecutor, condition: SQL | undefined): Promise<AccountRows> {
   const [account] = await db
     .select({ user: users, entitlement: entitlements })
     .from(users)
@@ -24,22 +24,20 @@ export function getAccount(db: QueryExecutor, userId: string): Promise<AccountRo
   return selectAccount(db, eq(users.id, userId));
 }
 
-/** `email` must be verified. `settings` apply only when the account is created. */
-export function findOrCreateEmailAccount(
-  db: Database,
-  email: string,
-  settings: UserUpdate,
-  now: Date,
+/** Returns the account with this `authSubject` or `email`, which must be verified, or creates it. */
+export async function findOrCreateAccount(
+  transaction: QueryExecutor,
+  newUser: typeof users.$inferInsert,
 ): Promise<AccountRows> {
-  return db.transaction(async (transaction) => {
-    const [createdUser] = await transaction
-      .insert(users)
-      .values({ ...settings, authSubject: `email:${email}`, email, createdAt: now })
-      .onConflictDoNothing()
-      .returning({ userId: users.id });
-    if (createdUser) await transaction.insert(entitlements).values(createdUser);
-    return selectAccount(transaction, eq(users.email, email));
-  });
+  const [createdUser] = await transaction
+    .insert(users)
+    .values(newUser)
+    .onConflictDoNothing()
+    .returning({ userId: users.id });
+  if (createdUser) await transaction.insert(entitlements).values(createdUser);
+
+  const hasEmail = newUser.email ? eq(users.email, newUser.email) : undefined;
+  return selectAccount(transaction, or(eq(users.authSubject, newUser.authSubject), hasEmail));
 }
 
 export async function updateUser(db: Database, userId: string, update: UserUpdate): Promise<void> {

@@ -2,7 +2,8 @@ import type { RouteHandler } from '@hono/zod-openapi';
 
 import type { AuthenticatedEnvironment } from '../auth/requireAuthSession';
 import { getAccount, serializeAccount, updateUser } from './accounts';
-import type { getAccountRoute, updateUserRoute } from './routes';
+import { deleteAccount } from './deleteAccount';
+import type { deleteAccountRoute, getAccountRoute, updateUserRoute } from './routes';
 
 export const handleGetAccount: RouteHandler<typeof getAccountRoute, AuthenticatedEnvironment> = (
   context,
@@ -19,4 +20,12 @@ export const handleUpdateUser: RouteHandler<
   const userId = context.var.authSession.user.id;
   await updateUser(db, userId, context.req.valid('json'));
   return context.json(serializeAccount(await getAccount(db, userId), clock.now()), 200);
+};
+
+export const handleDeleteAccount: RouteHandler<
+  typeof deleteAccountRoute,
+  AuthenticatedEnvironment
+> = async (context) => {
+  await deleteAccount(context.var.services, context.var.authSession.user);
+  return context.body(null, 204);
 };
