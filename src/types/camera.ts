@@ -6,9 +6,11 @@ export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 export interface CameraRecorder {
   /**
    * Resolves with the URI of a temporary file. An interrupted recording rejects, or resolves with a
-   * clip shorter than `durationSec`. Unmounting the view interrupts it.
+   * clip shorter than `durationSec`.
    */
   record: (durationSec: number) => Promise<string>;
+  /** Interrupts the current recording, as unmounting the view does. */
+  stop: () => void;
 }
 
 export interface CameraViewProps {

@@ -31,6 +31,7 @@ function RecordingCameraView({ ref, onReady, onError }: CameraViewProps): ReactE
       if (!recording) throw new Error('recordAsync returned no file');
       return recording.uri;
     },
+    stop: () => cameraRef.current?.stopRecording(),
   }));
 
   return (

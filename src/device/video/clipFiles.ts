@@ -18,6 +18,10 @@ function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+function deleteRecordings(): void {
+  deleteIfExists(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME));
+}
+
 export function createClipFiles(): ClipFiles {
   return {
     async saveClip(accountId, recordingUri) {
@@ -33,7 +37,11 @@ export function createClipFiles(): ClipFiles {
     },
     deleteClip: (accountId, clipName) =>
       deleteIfExists(new File(getAccountDirectory(accountId), clipName)),
-    deleteAccountClips: (accountId) => deleteIfExists(getAccountDirectory(accountId)),
-    deleteRecordings: () => deleteIfExists(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)),
+    deleteAccountClips(accountId) {
+      deleteIfExists(getAccountDirectory(accountId));
+      // The app may have been killed during an analysis.
+      deleteRecordings();
+    },
+    deleteRecordings,
   };
 }
