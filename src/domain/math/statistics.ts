@@ -13,3 +13,9 @@ export function computeMedian(values: readonly number[]): number {
   const middleIndex = (sorted.length - 1) / 2;
   return computeMean(sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
 }
+
+/** The population standard deviation. Returns NaN when `values` is empty. */
+export function computeStandardDeviation(values: readonly number[]): number {
+  const mean = computeMean(values);
+  return Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
+}

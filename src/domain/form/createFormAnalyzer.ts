@@ -1,0 +1,71 @@
+import { buildBackground, isPoorlyLit, matchExposure } from './background';
+import { findLandmarks, hasCameraMoved } from './cameraMovement';
+import { measureGait } from './measureGait';
+import { createRunnerTracker, type MotionSample } from './runnerTracking';
+import { createSamplingPlan } from './samplingPlan';
+import type { FormAnalysis, FormAnalyzer, FrameSize, GrayFrame } from './types';
+
+const MAX_MOVED_FRAME_SHARE = 0.25;
+
+type ClipTracker = Pick<FormAnalyzer, 'addFrame' | 'computeResult'>;
+
+/** Holds the background frames until their median is known, and afterwards one previous frame. */
+export function createFormAnalyzer(durationSec: number): FormAnalyzer {
+  const { backgroundTimesSec, trackingTimesSec } = createSamplingPlan(durationSec);
+  const sampleTimesSec = [...backgroundTimesSec, ...trackingTimesSec];
+  const backgroundFrames: GrayFrame[] = [];
+  let tracker: ClipTracker | null = null;
+  let size: FrameSize | null = null;
+  let frameCount = 0;
+  return {
+    sampleTimesSec,
+    addFrame(frame) {
+      size ??= { width: frame.width, height: frame.height };
+      assertFrameSize(frame, size);
+      frameCount += 1;
+      if (tracker) return tracker.addFrame(frame);
+      backgroundFrames.push(frame);
+      if (frameCount === backgroundTimesSec.length) {
+        tracker = createClipTracker(backgroundFrames.splice(0));
+      }
+    },
+    computeResult() {
+      if (!tracker || frameCount !== sampleTimesSec.length) {
+        throw new RangeError(`frameCount must be ${sampleTimesSec.length}, received ${frameCount}`);
+      }
+      return tracker.computeResult();
+    },
+  };
+}
+
+function assertFrameSize(frame: GrayFrame, { width, height }: FrameSize): void {
+  if (frame.width === width && frame.height === height && frame.pixels.length === width * height) {
+    return;
+  }
+  const received = `${frame.width}x${frame.height} with ${frame.pixels.length} pixels`;
+  throw new RangeError(`frame must be ${width}x${height}, received ${received}`);
+}
+
+function createClipTracker(backgroundFrames: readonly GrayFrame[]): ClipTracker {
+  const background = buildBackground(backgroundFrames);
+  const landmarks = findLandmarks(background);
+  const trackRunner = createRunnerTracker(backgroundFrames, background);
+  const samples: (MotionSample | null)[] = [];
+  let movedFrameCount = 0;
+  return {
+    addFrame(rawFrame) {
+      const frame = matchExposure(rawFrame, background);
+      const hasMoved = hasCameraMoved(frame, background, landmarks);
+      if (hasMoved) movedFrameCount += 1;
+      const sample = trackRunner(frame);
+      samples.push(hasMoved ? null : sample);
+    },
+    computeResult(): FormAnalysis {
+      if (isPoorlyLit(background)) return { status: 'refused', reason: 'poorLight' };
+      if (movedFrameCount > MAX_MOVED_FRAME_SHARE * samples.length) {
+        return { status: 'refused', reason: 'movingCamera' };
+      }
+      return measureGait(samples);
+    },
+  };
+}
