@@ -29,6 +29,22 @@ export function findPersonalBest(db: AppDatabase, distance: BestDistance): Perso
   return personalBest ?? null;
 }
 
+/** Lists the ids of the `runCount` runs with the fastest efforts over `distance`, fastest first. */
+export function listFastestRunIds(
+  db: AppDatabase,
+  distance: BestDistance,
+  runCount: number,
+): string[] {
+  return db
+    .select({ runId: bestEfforts.runId })
+    .from(bestEfforts)
+    .where(eq(bestEfforts.distance, distance))
+    .orderBy(asc(bestEfforts.durationSec), asc(bestEfforts.start))
+    .limit(runCount)
+    .all()
+    .map(({ runId }) => runId);
+}
+
 export function replaceBestEfforts(
   db: AppDatabase,
   run: Pick<Run, 'id' | 'start' | 'bestEfforts' | 'isExcludedFromBests'>,

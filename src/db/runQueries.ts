@@ -60,7 +60,8 @@ export function findRun(db: AppDatabase, runId: string): Run | null {
     .get();
   if (!row?.content) return null;
   const { content, isExcludedFromBests } = row;
-  return { id: runId, ...content.totals, ...content.detail, isExcludedFromBests };
+  const { totals, detail, hasStartTime } = content;
+  return { id: runId, ...totals, ...detail, hasStartTime, isExcludedFromBests };
 }
 
 /** Lists whole calendar weeks, newest first. A null `beforeDate` gives the first page. */

@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '@/domain/calendar/localDate';
-import { estimateWorkoutSec } from '@/domain/fitness/duration';
 import type { ManualRunOptions } from '@/domain/runs/analyzeManualRun';
 import type { ManualRun, ManualRunFields } from '@/domain/runs/parseManualRun';
 import type { RunSummary } from '@/domain/runs/types';
 import { describeManualRunErrors } from '@/i18n/describeManualRunErrors';
 import { deleteRun } from '@/services/runs/deleteRun';
-import { addManualRun } from '@/services/runs/saveManualRun';
+import {
+  addManualRun,
+  updateManualRun,
+  type AddManualRunResult,
+} from '@/services/runs/saveManualRun';
 
 import { playSuccessHaptic } from './haptics';
 import { showToast } from './showToast';
@@ -18,8 +20,7 @@ import { type DiscardSheetProps, useDiscardGuard } from './useDiscardGuard';
 import { useFormatter } from './useFormatter';
 import { useLocalMutation } from './useLocalMutation';
 import { useManualRunParser } from './useManualRunParser';
-import { useToday } from './useToday';
-import { useTraining } from './useTraining';
+import { type RunFormParams, useRunFormDefaults } from './useRunFormDefaults';
 
 export type RunFormControl = Control<ManualRunFields, unknown, ManualRun>;
 
@@ -36,38 +37,20 @@ interface RunForm {
   discardSheetProps: DiscardSheetProps;
 }
 
-function usePlannedRun(
-  date: LocalDate | undefined,
-): Pick<ManualRun, 'distanceKm' | 'durationSec'> | null {
-  const training = useTraining();
-  const session = training?.plan.sessions.find((candidate) => candidate.date === date);
-  if (!training || !session || session.type === 'rest') return null;
-  const durationMin = Math.round(estimateWorkoutSec(session.workout, training.paces) / 60);
-  return { distanceKm: session.targetKm, durationSec: durationMin * 60 };
-}
-
-/** `sessionDate` prefills the form from the session on that date. */
-export function useRunForm(sessionDate: LocalDate | undefined): RunForm {
+export function useRunForm(params: RunFormParams): RunForm {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const today = useToday();
   const parseFields = useManualRunParser();
   const [duplicate, setDuplicate] = useState<RunSummary | null>(null);
-  const plannedRun = usePlannedRun(sessionDate);
+  const { fields: defaultValues, prefill } = useRunFormDefaults(params);
 
   const { control, formState, handleSubmit, setFocus } = useForm<
     ManualRunFields,
     unknown,
     ManualRun
   >({
-    defaultValues: {
-      date: sessionDate ?? today,
-      distance: plannedRun ? formatter.formatDistanceValue(plannedRun.distanceKm, 2) : '',
-      duration: plannedRun ? formatter.formatElapsedTime(plannedRun.durationSec) : '',
-      startTime: '',
-      avgHr: '',
-    },
+    defaultValues,
     resolver: (fields) => {
       const result = parseFields(fields);
       if (result.ok) return { values: result.run, errors: {} };
@@ -79,42 +62,61 @@ export function useRunForm(sessionDate: LocalDate | undefined): RunForm {
     },
   });
   const { dirtyFields, isDirty } = formState;
-  const isEstimate = plannedRun !== null && !dirtyFields.distance && !dirtyFields.duration;
+  const isEstimate = prefill?.isEstimate === true && !dirtyFields.distance && !dirtyFields.duration;
   const { sheetProps, allowLeave } = useDiscardGuard(isDirty);
   const deletion = useLocalMutation(deleteRun);
   const addition = useLocalMutation(
     (services, { run, ...options }: ManualRunOptions & { run: ManualRun }) =>
       addManualRun(services, run, options),
   );
+  const update = useLocalMutation((services, { runId, run }: { runId: string; run: ManualRun }) =>
+    updateManualRun(services, runId, run, { isEstimate }),
+  );
 
-  function leaveWithUndo(run: RunSummary): void {
+  function leaveWithToast(toast: Parameters<typeof showToast>[0]): void {
     playSuccessHaptic();
-    showToast({
-      message: t('runs.form.saved', { distance: formatter.formatDistance(run.distanceKm) }),
-      action: { label: t('common.undo'), onPress: () => deletion.mutate(run.id) },
-    });
+    showToast(toast);
     allowLeave();
     navigation.goBack();
   }
 
+  function handleAdded({ status, run }: AddManualRunResult): void {
+    if (status === 'duplicate') return setDuplicate(run);
+    leaveWithToast({
+      message: t('runs.form.saved', { distance: formatter.formatDistance(run.distanceKm) }),
+      action: { label: t('common.undo'), onPress: () => deletion.mutate(run.id) },
+    });
+  }
+
   const save: RunForm['save'] = (options) => {
     setDuplicate(null);
-    void handleSubmit((run) =>
-      addition.mutate(
-        { run, isEstimate, ...options },
-        {
-          onSuccess: (result) =>
-            result.status === 'saved' ? leaveWithUndo(result.run) : setDuplicate(result.run),
-        },
-      ),
-    )();
+    void handleSubmit((parsedRun) => {
+      // The field shows the distance rounded, and 10 km saved back from miles would be under 10K.
+      const run =
+        prefill && !dirtyFields.distance
+          ? { ...parsedRun, distanceKm: prefill.distanceKm }
+          : parsedRun;
+      const { runId } = params;
+      if (runId) {
+        update.mutate(
+          { runId, run },
+          { onSuccess: () => leaveWithToast({ message: t('runs.form.updated') }) },
+        );
+      } else {
+        addition.mutate({ run, isEstimate, ...options }, { onSuccess: handleAdded });
+      }
+    })();
   };
 
   return {
     control,
     focusField: setFocus,
     isEstimate,
-    isSaving: addition.isPending || addition.data?.status === 'saved',
+    isSaving:
+      addition.isPending ||
+      addition.data?.status === 'saved' ||
+      update.isPending ||
+      update.isSuccess,
     save,
     duplicate,
     dismissDuplicate: () => setDuplicate(null),

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { listRunWeekPage } from '@/db/runQueries';
 import type { LocalDate } from '@/domain/calendar/localDate';
@@ -7,6 +7,7 @@ import type { Session } from '@/domain/plan/types';
 import type { RunWeek } from '@/domain/runs/groupRunsByWeek';
 
 import { useAccountServices } from './useAccountServices';
+import { useDailySync } from './useDailySync';
 import { useIsPro } from './useIsPro';
 import { LOCAL_QUERY_KEY } from './useLocalQuery';
 import { useTraining } from './useTraining';
@@ -26,7 +27,7 @@ export function useRunWeeks(): RunWeeks {
   const isPro = useIsPro();
   const sessions = useTraining()?.plan.sessions;
 
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [LOCAL_QUERY_KEY, accountId, 'runWeeks'],
     queryFn: ({ pageParam }) => listRunWeekPage(db, pageParam),
     initialPageParam: null as LocalDate | null,
@@ -35,6 +36,11 @@ export function useRunWeeks(): RunWeeks {
     staleTime: Infinity,
     throwOnError: true,
   });
+  // A long first import stores the newest runs first, so the list can show them while it continues.
+  const { importedRunCount } = useDailySync();
+  useEffect(() => {
+    if (importedRunCount !== null) void refetch();
+  }, [importedRunCount, refetch]);
   const sessionsByRunId = useMemo(() => indexByRunId(isPro ? sessions : []), [isPro, sessions]);
 
   return {

@@ -19,11 +19,12 @@ export function RunFormScreen({
 }: NativeStackScreenProps<RootStackParamList, 'RunForm'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const form = useRunForm(route.params?.sessionDate);
+  const form = useRunForm(route.params ?? {});
+  const title = route.params?.runId ? t('runDetail.edit') : t('runs.addRun');
 
   return (
     <Screen
-      header={<StackHeader title={t('runs.addRun')} leading="close" />}
+      header={<StackHeader title={title} leading="close" />}
       footer={
         <Button label={t('runs.form.save')} isLoading={form.isSaving} onPress={() => form.save()} />
       }

@@ -5,6 +5,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { FormCheckEntry } from '@/components/runs/FormCheckEntry';
 import { HealthBanner } from '@/components/runs/HealthBanner';
 import { RunWeekCard } from '@/components/runs/RunWeekCard';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -55,7 +56,12 @@ export function RunsScreen(): ReactElement {
         maxToRenderPerBatch={INITIAL_WEEK_COUNT}
         windowSize={7}
         onEndReached={loadNextPage}
-        ListHeaderComponent={<HealthBanner style={styles.item} />}
+        ListHeaderComponent={
+          <View style={[styles.header, styles.item]}>
+            <HealthBanner />
+            <FormCheckEntry />
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={Footprints}
@@ -78,5 +84,6 @@ function WeekSeparator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.md },
   item: { marginBottom: spacing.md },
 });

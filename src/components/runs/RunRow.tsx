@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Chip } from '@/components/shared/Chip';
+import { Touchable } from '@/components/shared/Touchable';
 import {
   colors,
   MIN_TOUCH_SIZE,
@@ -29,6 +31,7 @@ interface RunRowProps {
 export function RunRow({ run, session }: RunRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigation = useNavigation();
   const { distanceKm, durationSec, avgHr } = run;
   const title = session
     ? describeWorkoutName(session.workout, { t, formatter })
@@ -51,7 +54,11 @@ export function RunRow({ run, session }: RunRowProps): ReactElement {
     .join(', ');
 
   return (
-    <View accessible role="group" aria-label={accessibilityLabel} style={styles.row}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
+      style={styles.row}
+    >
       <DateTile run={run} session={session} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
@@ -84,7 +91,7 @@ export function RunRow({ run, session }: RunRowProps): ReactElement {
           {run.isEstimate && <Chip label={t('runs.row.estimate')} />}
         </View>
       </View>
-    </View>
+    </Touchable>
   );
 }
 

@@ -42,7 +42,7 @@ export function LastRunCard(): ReactElement {
     );
   }
   return (
-    <Card tint={colors.info} onPress={() => navigation.navigate('Tabs', { screen: 'Runs' })}>
+    <Card tint={colors.info} onPress={() => navigation.navigate('RunDetail', { runId: run.id })}>
       <CardHeader title={t('today.lastRun.title')} detail={describeDay(run.date, today, text)} />
       <HeroNumber
         value={formatter.formatDistanceValue(run.distanceKm)}

@@ -1,4 +1,5 @@
 import { METERS_PER_KM, getKmPerUnit, type DistanceUnit } from '../units/distance';
+import { buildPaceProfile } from './paceProfile';
 import { interpolatePoint, type TrackPoint } from './track';
 import type { HeartRateSample, RunSegment, SampleAnalysis } from './types';
 
@@ -6,7 +7,8 @@ import type { HeartRateSample, RunSegment, SampleAnalysis } from './types';
 const MIN_SPLIT_M = 50;
 
 export function analyzeSamples(track: TrackPoint[], heartRates: HeartRateSample[]): SampleAnalysis {
-  const { distanceM: totalM = 0, movingSec = 0 } = track.at(-1) ?? {};
+  const { distanceM: totalM = 0, movingSec = 0, jumpDistanceM = 0 } = track.at(-1) ?? {};
+  const lastMovingPoint = track[findFirstIndex(track, (point) => point.movingSec >= movingSec)];
   const maxHr = heartRates.reduce((maximum, { bpm }) => Math.max(maximum, bpm), 0);
 
   function measureSegment(startM: number, endM: number): RunSegment {
@@ -35,6 +37,9 @@ export function analyzeSamples(track: TrackPoint[], heartRates: HeartRateSample[
 
   return {
     movingSec: Math.round(movingSec),
+    stoppedSec: Math.round((lastMovingPoint?.elapsedSec ?? 0) - movingSec),
+    jumpKm: Math.round(jumpDistanceM) / METERS_PER_KM,
+    paceProfile: buildPaceProfile(track),
     maxHr: maxHr > 0 ? Math.round(maxHr) : null,
     splits: { km: measureSplits('km'), mi: measureSplits('mi') },
     halves: [measureSegment(0, totalM / 2), measureSegment(totalM / 2, totalM)],

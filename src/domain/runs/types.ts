@@ -67,9 +67,17 @@ export interface RunSegment {
   hasGpsJump: boolean;
 }
 
+/** The moving pace, in seconds per km, of each 100 m in order. Null where it has a GPS jump. */
+export type PaceProfile = (number | null)[];
+
 /** The figures that an import computes from samples. */
 export interface SampleAnalysis {
   movingSec: number;
+  /** Pauses and stops, without any standstill after the last movement. */
+  stoppedSec: number;
+  /** The distance recorded within GPS jumps. */
+  jumpKm: number;
+  paceProfile: PaceProfile | null;
   maxHr: number | null;
   /** The last split of each list can be shorter than the unit. */
   splits: Record<DistanceUnit, RunSegment[]>;
@@ -109,5 +117,7 @@ export interface AnalyzedRecording {
 }
 
 export interface Run extends RunSummary, RunDetail {
+  /** False for a manual run with a date only. */
+  hasStartTime: boolean;
   isExcludedFromBests: boolean;
 }

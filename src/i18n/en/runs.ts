@@ -6,6 +6,7 @@ export const runs = {
     imported_other: '{{count}} runs from {{store}}',
     manual: 'Your running log',
   },
+  formCheck: { title: 'Check your form', subtitle: 'Cadence and balance from a 20 s clip' },
   week: {
     current: 'This week',
     previous: 'Last week',
@@ -72,6 +73,7 @@ export const runs = {
       'Filled in from your plan. Saved as it is, it counts as an estimate and sets no personal best.',
     save: 'Save run',
     saved: '{{distance}} run added',
+    updated: 'Run updated',
     duplicate: {
       title: 'Is this the same run?',
       message:

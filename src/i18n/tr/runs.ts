@@ -8,6 +8,7 @@ export const runs: typeof en = {
     imported_other: '{{store}} · {{count}} koşu',
     manual: 'Koşu günlüğün',
   },
+  formCheck: { title: 'Koşu formuna bak', subtitle: '20 saniyelik videodan kadans ve denge' },
   week: {
     current: 'Bu hafta',
     previous: 'Geçen hafta',
@@ -74,6 +75,7 @@ export const runs: typeof en = {
       'Planından dolduruldu. Böyle kaydedersen tahmini sayılır, kişisel rekorlarına girmez.',
     save: 'Koşuyu kaydet',
     saved: '{{distance}} koşu eklendi',
+    updated: 'Koşu güncellendi',
     duplicate: {
       title: 'Bu aynı koşu mu?',
       message: '{{date}} günü zaten {{distance}} koşun var. Yeniden eklersen iki kez sayılır.',

@@ -39,12 +39,17 @@ export function addManualRun(
   return { status: 'saved', run: { id, ...content.totals } };
 }
 
-/** An edited estimate becomes an ordinary manual run. */
-export function updateManualRun(services: ManualRunServices, runId: string, run: ManualRun): void {
+/** An edited estimate becomes an ordinary manual run, unless `options.isEstimate` is set. */
+export function updateManualRun(
+  services: ManualRunServices,
+  runId: string,
+  run: ManualRun,
+  options: Pick<ManualRunOptions, 'isEstimate'> = {},
+): void {
   const stored = listRunRecordings(services.db, [runId]).find((row) => row.externalId === null);
   if (!stored) throw new RangeError(`runId must identify a manual run, received ${runId}`);
 
-  const content = analyzeManualRun(run, readTime(services.clock), {});
+  const content = analyzeManualRun(run, readTime(services.clock), options);
   // An edit must not make the run disappear into an imported one at the next import.
   const isSeparateRun = listRunSummaries(services.db, run.date, run.date).some(
     (other) => other.id !== runId && matchesManualRun(content, other),
