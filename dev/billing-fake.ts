@@ -10,6 +10,7 @@ export interface FakeBillingState {
   outcome: BillingOutcome;
   /** False gives the empty catalog of the production build. */
   hasOffers: boolean;
+  isCatalogFailing: boolean;
   isTrialEligible: boolean;
   purchase: Purchase | null;
 }
@@ -41,6 +42,7 @@ export function createFakeBillingService(
   state: FakeBillingState = {
     outcome: 'succeed',
     hasOffers: true,
+    isCatalogFailing: false,
     isTrialEligible: true,
     purchase: null,
   },
@@ -60,10 +62,10 @@ export function createFakeBillingService(
   return {
     state,
     resumePendingCalls: () => resumeCallbacks.splice(0).forEach((resume) => resume()),
-    getOffers: async () => ({
-      offers: state.hasOffers ? OFFERS : [],
-      isTrialEligible: state.isTrialEligible,
-    }),
+    getOffers: async () => {
+      if (state.isCatalogFailing) throw new Error('getOffers failed: isCatalogFailing is true');
+      return { offers: state.hasOffers ? OFFERS : [], isTrialEligible: state.isTrialEligible };
+    },
     purchase: async (offerId) => {
       const offer = OFFERS.find(({ id }) => id === offerId);
       if (!offer) throw new RangeError(`Unknown offerId ${offerId}`);

@@ -23,5 +23,7 @@ export function createNativeDriver(): DatabaseDriver {
       db.run(ENABLE_FOREIGN_KEYS_SQL);
       return db;
     },
+    // The data is gone once the pool drops the connection.
+    delete: () => Promise.resolve(),
   };
 }

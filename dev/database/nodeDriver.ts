@@ -18,5 +18,7 @@ export function createNodeDriver(): DatabaseDriver {
       db.run(ENABLE_FOREIGN_KEYS_SQL);
       return db;
     },
+    // The data is gone once the pool drops the connection.
+    delete: () => Promise.resolve(),
   };
 }

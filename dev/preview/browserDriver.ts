@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
-import { get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import initSqlJs, { type Database } from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
@@ -10,31 +10,44 @@ import { migrateDatabase } from '@/db/migrateDatabase';
 
 const SNAPSHOT_DELAY_MS = 200;
 
-/** Returns a query listener that saves a snapshot of `connection` shortly after each write. */
-function createSnapshotWriter(name: string, connection: Database): (query: string) => void {
+/** Returns a query listener that calls `saveSnapshot` shortly after each write. */
+function createWriteListener(saveSnapshot: () => void): (query: string) => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return (query) => {
     if (query.startsWith('select')) return;
     clearTimeout(timer);
-    timer = setTimeout(() => {
-      void set(name, connection.export());
-      // export() reopens the connection.
-      connection.run(ENABLE_FOREIGN_KEYS_SQL);
-    }, SNAPSHOT_DELAY_MS);
+    timer = setTimeout(saveSnapshot, SNAPSHOT_DELAY_MS);
   };
 }
 
 /** SQLite in WebAssembly. With `isPersistent`, snapshots in IndexedDB survive a reload. */
 export function createBrowserDriver(isPersistent: boolean): DatabaseDriver {
+  const connections = new Map<string, Database>();
+
+  function saveSnapshot(name: string): void {
+    const connection = connections.get(name);
+    if (!connection) return;
+    void set(name, connection.export());
+    // export() reopens the connection.
+    connection.run(ENABLE_FOREIGN_KEYS_SQL);
+  }
+
   return {
     async open(name) {
       const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
       const connection = new sqlJs.Database(isPersistent ? await get<Uint8Array>(name) : undefined);
-      const logger = isPersistent && { logQuery: createSnapshotWriter(name, connection) };
+      connections.set(name, connection);
+      const logger = isPersistent && { logQuery: createWriteListener(() => saveSnapshot(name)) };
       const db = drizzle(connection, { ...DRIZZLE_OPTIONS, logger });
       await migrateDatabase(db);
       connection.run(ENABLE_FOREIGN_KEYS_SQL);
       return db;
+    },
+
+    async delete(name) {
+      connections.get(name)?.close();
+      connections.delete(name);
+      if (isPersistent) await del(name);
     },
   };
 }

@@ -1,9 +1,13 @@
+import { createFakePurchase } from '../billing-fake';
 import type { ScenarioGroup } from './scenario';
 import { seedAccount, type AccountSeed } from './seedAccount';
 import { seedHealthStore } from './seedHealthStore';
-import { seedTraining } from './seedTraining';
+import { seedTraining, type TrainingSeed } from './seedTraining';
+import { upsertEntitlement } from '@/db/profileQueries';
 
 const NEW_ACCOUNT: AccountSeed = { tier: 'free', weightKg: null, isOnboarded: false };
+
+const NEW_RACE: TrainingSeed = { account: { tier: 'free' }, daysToRace: 116, leadDayCount: 116 };
 
 export const accountScenarios: ScenarioGroup = {
   onboarding: {
@@ -26,8 +30,33 @@ export const accountScenarios: ScenarioGroup = {
   },
   'trial-eligible': {
     description: 'A free runner who saved a marathon today and has not had the trial',
-    prepare: (env) =>
-      seedTraining(env, { account: { tier: 'free' }, daysToRace: 116, leadDayCount: 116 }),
+    prepare: (env) => seedTraining(env, NEW_RACE),
+  },
+  'trial-underprepared': {
+    description: 'The same runner on a low base, so that the paywall carries a warning',
+    prepare: (env) => seedTraining(env, { ...NEW_RACE, weeklyKm: 16 }),
+  },
+  'prices-unavailable': {
+    description: 'A lapsed runner, with a store that fails to list its offers',
+    prepare: (env) => {
+      env.billing.state.isCatalogFailing = true;
+      return seedAccount(env, { tier: 'lapsed' });
+    },
+  },
+  'receipt-refused': {
+    description: 'A runner whose queued purchase the server refuses on launch',
+    prepare: async (env) => {
+      const { db } = await seedAccount(env, { tier: 'free' });
+      const purchase = createFakePurchase('annual', env.clock.now());
+      upsertEntitlement(db, { unreportedPurchase: { ...purchase, receipt: 'unverifiable' } });
+    },
+  },
+  'token-revoked': {
+    description: 'A cached sign-in that the in-memory API no longer accepts',
+    prepare: async (env) => {
+      await seedAccount(env);
+      env.fakeApi.revokeTokens();
+    },
   },
   'no-subscriptions': {
     description: 'A free runner, with the empty store catalog of the production build',

@@ -13,11 +13,16 @@ import { purchaseOffer } from '@/services/billing/purchaseOffer';
 import { startTrial } from '@/services/billing/startTrial';
 
 export interface AccountSeed {
+  email?: string;
   /** `pro` is an annual purchase. `lapsed` needs the in-memory API, which can backdate a trial. */
   tier?: 'pro' | 'trial' | 'free' | 'lapsed';
   weightKg?: number | null;
   caffeineOk?: boolean;
   isOnboarded?: boolean;
+}
+
+function createRandomEmail(): string {
+  return `runner-${Math.random().toString(36).slice(2, 8)}@example.com`;
 }
 
 async function signInNewAccount(env: DevEnvironment, email: string): Promise<AuthSession> {
@@ -39,9 +44,14 @@ async function signInLapsedAccount(env: DevEnvironment, email: string): Promise<
 /** Signs a new account in through the app's own services, and leaves its sign-in cached. */
 export async function seedAccount(
   env: DevEnvironment,
-  { tier = 'pro', weightKg = 70, caffeineOk = false, isOnboarded = true }: AccountSeed = {},
+  {
+    email = createRandomEmail(),
+    tier = 'pro',
+    weightKg = 70,
+    caffeineOk = false,
+    isOnboarded = true,
+  }: AccountSeed = {},
 ): Promise<AccountServices> {
-  const email = `runner-${Math.random().toString(36).slice(2, 8)}@example.com`;
   const signIn = tier === 'lapsed' ? signInLapsedAccount : signInNewAccount;
   const { token, accountId } = await signIn(env, email);
   const services = await openAccountServices(env.services, accountId);

@@ -1,16 +1,18 @@
 import type { Profile, ProfileEdits } from '@/domain/account/types';
 import type { TimeAnchor } from '@/domain/entitlement/trustedTime';
-import type { Entitlement, Purchase } from '@/domain/entitlement/types';
+import type { Entitlement, Purchase, ReceiptRefusal } from '@/domain/entitlement/types';
 
 import type { AppDatabase } from './database';
 import { entitlement, profile } from './schema/profile';
 
 export interface ProfileRecord extends Profile {
   pendingEdits: ProfileEdits;
+  dismissedNoticeIds: string[];
 }
 
 export interface EntitlementRecord extends Entitlement, TimeAnchor {
   unreportedPurchase: Purchase | null;
+  receiptRefusal: ReceiptRefusal | null;
 }
 
 const SINGLE_ROW_ID = 1;
@@ -20,6 +22,7 @@ const DEFAULT_PROFILE: ProfileRecord = {
   caffeineOk: false,
   isOnboarded: false,
   pendingEdits: {},
+  dismissedNoticeIds: [],
 };
 
 const DEFAULT_ENTITLEMENT: EntitlementRecord = {
@@ -30,6 +33,7 @@ const DEFAULT_ENTITLEMENT: EntitlementRecord = {
   trustedAt: 0,
   deviceAt: 0,
   unreportedPurchase: null,
+  receiptRefusal: null,
 };
 
 export function getProfile(db: AppDatabase): ProfileRecord {

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecureStorage } from '@/types/secureStorage';
 
-// The database is kept out of backups, so a token must not move to another phone without it.
+// A backup that is restored on another phone must not sign that phone in.
 const OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };

@@ -24,7 +24,7 @@ describe('useAccountSync', () => {
         env.fakeApi.revokeTokens();
       },
     });
-    expect(await screen.findByText('A race plan that bends with your life.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Please sign in again/)).toBeOnTheScreen();
     expect(getProfile(services.db)).toMatchObject({ weightKg: 64, isOnboarded: true });
   });
 

@@ -1,10 +1,8 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { showToast } from './showToast';
 import { useAccountServices } from './useAccountServices';
 import { useAuthSession } from './useAuthSession';
 import { refreshLocalQueries } from './useLocalQuery';
@@ -57,8 +55,7 @@ export function useAccountSync(): void {
   const services = useAccountServices();
   const queryClient = useQueryClient();
   const { token } = useAuthSession();
-  const { mutate: signOut } = useSignOut();
-  const { t } = useTranslation();
+  const { mutate: signOut } = useSignOut('revoked');
   useExpiryCheck();
 
   // The account itself is held in the database, so the query holds only the time of the sync.
@@ -75,8 +72,6 @@ export function useAccountSync(): void {
 
   const isTokenRevoked = hasErrorCode(error, 'unauthorized');
   useEffect(() => {
-    if (!isTokenRevoked) return;
-    signOut();
-    showToast({ message: t('welcome.signedOut') });
-  }, [isTokenRevoked, signOut, t]);
+    if (isTokenRevoked) signOut();
+  }, [isTokenRevoked, signOut]);
 }

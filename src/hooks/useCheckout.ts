@@ -14,6 +14,7 @@ import { AccountRequestError, type AccountErrorCode } from '@/services/account/a
 import { purchaseOffer } from '@/services/billing/purchaseOffer';
 import { restorePurchase } from '@/services/billing/restorePurchase';
 import { startTrial } from '@/services/billing/startTrial';
+import { getReceiptRefusal } from '@/services/billing/submitPurchase';
 
 export type CheckoutRequest = PaywallOption | 'restore';
 type CheckoutResult = keyof typeof paywall.results;
@@ -23,12 +24,12 @@ const ERROR_KEYS: Partial<Record<AccountErrorCode, ErrorKey>> = {
   unreachable: 'unreachable',
   trial_already_used: 'trialUsed',
   already_subscribed: 'alreadySubscribed',
-  receipt_already_used: 'otherAccount',
-  invalid_receipt: 'invalidReceipt',
+  billing_unavailable: 'billingUnavailable',
 };
 
 function getErrorKey(error: Error): ErrorKey {
-  return error instanceof AccountRequestError ? (ERROR_KEYS[error.code] ?? 'server') : 'store';
+  if (!(error instanceof AccountRequestError)) return 'store';
+  return getReceiptRefusal(error) ?? ERROR_KEYS[error.code] ?? 'server';
 }
 
 export function isUnlockResult(result: CheckoutResult): boolean {

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { playSuccessHaptic } from './haptics';
+import { activateAuthSession } from './authSessionActions';
+import { useFlushDeletions } from './useAccountDeletion';
 import { useAppServices } from './useAppServices';
 import { requestEmailCode } from '@/services/account/requestEmailCode';
 import { signInWithEmailCode } from '@/services/account/signInWithEmailCode';
-import { useAuthSessionStore } from '@/stores/authSessionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 export interface SentCode {
@@ -17,9 +17,11 @@ export interface SentCode {
 
 export function useRequestEmailCode(): UseMutationResult<SentCode, Error, string> {
   const services = useAppServices();
+  const flushDeletions = useFlushDeletions();
   const { language } = usePreferencesStore();
   return useMutation({
     mutationFn: async (email: string) => {
+      await flushDeletions();
       const response = await requestEmailCode(services, { email, locale: language });
       const resendAt = services.clock.now() + response.resendAfterSec * millisecondsInSecond;
       return { email, lifetimeSec: response.expiresInSec, resendAt };
@@ -33,9 +35,7 @@ export function useVerifyEmailCode(email: string): UseMutationResult<void, Error
   return useMutation({
     mutationFn: async (code: string) => {
       const result = await signInWithEmailCode(services, { email, code, locale: language, unit });
-      playSuccessHaptic();
-      usePreferencesStore.setState({ unit: result.unit });
-      useAuthSessionStore.setState({ authSession: result.authSession });
+      activateAuthSession(result);
     },
   });
 }

@@ -1,14 +1,14 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
+import { clearAuthSession } from './authSessionActions';
 import { useAuthSession } from './useAuthSession';
 import { useLocalMutation } from './useLocalMutation';
 import { signOut } from '@/services/account/signOut';
-import { useAuthSessionStore } from '@/stores/authSessionStore';
 
-export function useSignOut(): UseMutationResult<void, Error, void> {
+export function useSignOut(reason: 'requested' | 'revoked'): UseMutationResult<void, Error, void> {
   const { token } = useAuthSession();
   return useLocalMutation(async (services) => {
     await signOut(services, token);
-    useAuthSessionStore.setState({ authSession: null });
+    clearAuthSession(reason);
   });
 }

@@ -11,7 +11,14 @@ import type { RootStackParamList } from '@/types/navigation';
 
 const SECTION_KEYS = {
   terms: ['terms.health', 'terms.free', 'terms.trial', 'terms.subscription'],
-  privacy: ['privacy.phone', 'privacy.server', 'privacy.health', 'privacy.tracking'],
+  privacy: [
+    'privacy.phone',
+    'privacy.server',
+    'privacy.health',
+    'privacy.backups',
+    'privacy.deletion',
+    'privacy.tracking',
+  ],
 } as const;
 
 export function LegalScreen({

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { CheckoutFooter } from '@/components/paywall/CheckoutFooter';
 import { OptionList } from '@/components/paywall/OptionList';
 import { PaywallPitch } from '@/components/paywall/PaywallPitch';
+import { ReceiptRefusalNotice } from '@/components/paywall/ReceiptRefusalNotice';
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -58,8 +59,10 @@ export function PaywallScreen(): ReactElement {
         )
       }
     >
-      <PaywallPitch />
-      <OptionList {...paywallOptions} selectedId={selectedOption?.id} onSelect={setSelectedId} />
+      <ReceiptRefusalNotice />
+      <PaywallPitch>
+        <OptionList {...paywallOptions} selectedId={selectedOption?.id} onSelect={setSelectedId} />
+      </PaywallPitch>
       <LegalLinks />
     </Screen>
   );

@@ -42,6 +42,24 @@ describe('SettingsScreen', () => {
     expect(env.links.openedUrls).toEqual(['https://store.example/subscriptions']);
   });
 
+  it('hides a lapsed runner’s race and still deletes it', async () => {
+    await renderApp({ scenario: 'today-lapsed' });
+    await screen.findByText('Your plan is kept');
+    expect(screen.queryByText(/Spring Marathon|to go/i)).toBeNull();
+    await pressButton('Settings');
+    await screen.findByText('Your race and plan are kept');
+    expect(screen.queryByText(/Spring Marathon/)).toBeNull();
+    await pressButton('Delete race');
+    await screen.findByText(/fueling plan and fuel logs go with it/);
+    await pressButton('Delete race');
+    expect(await screen.findByRole('button', { name: /Set a race/ })).toBeOnTheScreen();
+  });
+
+  it('explains a purchase that the server refused', async () => {
+    await renderApp({ scenario: 'receipt-refused' });
+    expect(await screen.findByText('We couldn’t confirm your purchase')).toBeOnTheScreen();
+  });
+
   it('signs out to Welcome', async () => {
     const env = await openSettings();
     await pressButton(/Sign out/);

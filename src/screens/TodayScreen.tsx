@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ReceiptRefusalNotice } from '@/components/paywall/ReceiptRefusalNotice';
 import { HealthBanner } from '@/components/runs/HealthBanner';
 import { Banner } from '@/components/shared/Banner';
 import { Screen } from '@/components/shared/Screen';
@@ -23,10 +24,11 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen
-      header={<TodayHeader raceDate={training?.race.date ?? null} />}
+      header={<TodayHeader raceDate={isPro && training ? training.race.date : null} />}
       onRefresh={sync}
       isRefreshing={isSyncing}
     >
+      <ReceiptRefusalNotice />
       {isPro ? (
         <ProContent training={training} />
       ) : (

@@ -9,18 +9,23 @@ import { BrandMark } from '@/components/shared/BrandMark';
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { TrackArt } from '@/components/shared/TrackArt';
+import { AppleSignInAction } from '@/components/welcome/AppleSignInAction';
 import { LanguageSwitch } from '@/components/welcome/LanguageSwitch';
 import { LegalLinks } from '@/components/welcome/LegalLinks';
+import { SignedOutNotice } from '@/components/welcome/SignedOutNotice';
 import { spacing } from '@/constants/theme';
+import { useAppServices } from '@/hooks/useAppServices';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { appleSignIn } = useAppServices();
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.language}>
         <LanguageSwitch />
       </View>
+      <SignedOutNotice />
       <View style={styles.art}>
         <TrackArt />
       </View>
@@ -32,13 +37,15 @@ export function WelcomeScreen(): ReactElement {
         <AppText>{t('welcome.subline')}</AppText>
       </View>
       <View style={styles.actions}>
+        {appleSignIn && <AppleSignInAction service={appleSignIn} />}
         <Button
           label={t('welcome.continueWithEmail')}
           icon={Mail}
+          variant={appleSignIn ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('EmailSignIn')}
         />
-        <LegalLinks />
       </View>
+      <LegalLinks />
     </Screen>
   );
 }
@@ -48,5 +55,10 @@ const styles = StyleSheet.create({
   language: { alignItems: 'flex-end' },
   art: { flexGrow: 1, marginHorizontal: -spacing.lg },
   pitch: { gap: spacing.md, paddingHorizontal: spacing.sm },
-  actions: { gap: spacing.xs, marginTop: spacing.md, paddingHorizontal: spacing.sm },
+  actions: {
+    gap: spacing.md,
+    marginTop: spacing.md,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
 });

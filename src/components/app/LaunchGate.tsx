@@ -1,24 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
-import { getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { fontAssets } from '@/constants/fonts';
+import { getDevicePreferences } from '@/hooks/getDevicePreferences';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { AppServices } from '@/services/appServices';
 import { restoreAuthSession } from '@/stores/authSessionStore';
-import { restorePreferences, type Preferences } from '@/stores/preferencesStore';
+import { restorePreferences } from '@/stores/preferencesStore';
 
 void preventAutoHideAsync();
-
-function getDevicePreferences(): Preferences {
-  const [{ languageCode, measurementSystem }] = getLocales();
-  return {
-    language: languageCode === 'tr' ? 'tr' : 'en',
-    unit: measurementSystem === 'us' || measurementSystem === 'uk' ? 'mi' : 'km',
-  };
-}
 
 async function prepareLaunch(services: AppServices): Promise<true> {
   await Promise.all([

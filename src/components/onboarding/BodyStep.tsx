@@ -24,7 +24,7 @@ export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
   const { t } = useTranslation();
   const weightInput = useWeightInput();
   const editProfile = useEditProfile();
-  const signOut = useSignOut();
+  const signOut = useSignOut('requested');
 
   function handleSubmit(): void {
     const weightKg = weightInput.validate();

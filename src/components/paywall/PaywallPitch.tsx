@@ -1,43 +1,44 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectionSummary } from '../raceSetup/ProjectionSummary';
 import { AppText } from '../shared/AppText';
 import { BrandMark } from '../shared/BrandMark';
 import { FeatureList } from './FeatureList';
-import { useRace } from '@/hooks/useRace';
+import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
 import { useSavedProjection } from '@/hooks/useSavedProjection';
-import { useSubscription } from '@/hooks/useSubscription';
 import { useToday } from '@/hooks/useToday';
 
-export function PaywallPitch(): ReactElement {
+/** `children` are the options. They go above the features when a warning needs the room. */
+export function PaywallPitch({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const race = useRace();
   const projection = useSavedProjection();
-  const { status } = useSubscription();
+  const isRaceHidden = useIsRaceHidden();
+  const hasPlan = projection !== null && projection.raceDate >= today;
 
-  if (!race || !projection || race.date < today) {
+  if (!hasPlan || isRaceHidden) {
     return (
       <>
         <BrandMark size={56} />
         <AppText variant="display" role="heading">
-          {t('paywall.generalTitle')}
+          {t(hasPlan ? 'paywall.lapsedTitle' : 'paywall.generalTitle')}
         </AppText>
-        <AppText>{t('paywall.generalText')}</AppText>
+        <AppText>{t(hasPlan ? 'paywall.lapsedText' : 'paywall.generalText')}</AppText>
         <FeatureList />
+        {children}
       </>
     );
   }
   return (
     <>
       <AppText variant="title" role="heading">
-        {status === 'lapsed' && race.startDate < today
-          ? t('paywall.lapsedTitle')
-          : t(`paywall.planTitles.${projection.distance}`, { weekCount: projection.weeks.length })}
+        {t(`paywall.planTitles.${projection.distance}`, { weekCount: projection.weeks.length })}
       </AppText>
       <ProjectionSummary projection={projection} />
-      <FeatureList />
+      {!projection.isUnderprepared && <FeatureList />}
+      {children}
+      {projection.isUnderprepared && <FeatureList />}
     </>
   );
 }

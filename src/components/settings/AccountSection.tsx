@@ -1,25 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { ListRow } from '../shared/ListRow';
 import { ListSection } from '../shared/ListSection';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { useAuthSession } from '@/hooks/useAuthSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { email } = useAuthSession();
-  const signOut = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const signOut = useSignOut('requested');
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function handleConfirm(): void {
-    setIsConfirming(false);
+  function handleSignOut(): void {
+    closeSheet();
     signOut.mutate();
   }
 
@@ -27,30 +26,27 @@ export function AccountSection(): ReactElement {
     <>
       <ListSection title={t('settings.account.title')}>
         <ListRow
-          icon={ShieldCheck}
-          title={t('legal.privacy.title')}
-          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-        />
-        <ListRow
-          icon={FileText}
-          title={t('legal.terms.title')}
-          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
-        />
-        <ListRow
           icon={LogOut}
           title={t('settings.account.signOut')}
-          subtitle={email ?? undefined}
-          onPress={() => setIsConfirming(true)}
+          subtitle={email ?? t('settings.account.signedInWithApple')}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <ListRow
+          icon={Trash}
+          title={t('settings.deletion.action')}
+          isDestructive
+          onPress={() => setOpenSheet('deletion')}
         />
       </ListSection>
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={openSheet === 'signOut'}
         title={t('settings.account.signOutTitle')}
         message={t('settings.account.signOutText')}
         confirmLabel={t('settings.account.signOut')}
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
+        onConfirm={handleSignOut}
+        onClose={closeSheet}
       />
+      <DeleteAccountSheet isOpen={openSheet === 'deletion'} onClose={closeSheet} />
     </>
   );
 }

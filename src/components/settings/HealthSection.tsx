@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +13,7 @@ import { useHealthStatus } from '@/hooks/useHealthStatus';
 
 export function HealthSection(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { access, storeName, runCount } = useHealthStatus();
   const { openSettings } = useHealthConnection();
   const isConnected = access === 'granted';
@@ -27,6 +30,12 @@ export function HealthSection(): ReactElement {
               : t('settings.health.notConnected')
           }
           onPress={isConnected ? openSettings : undefined}
+        />
+        <ListRow
+          icon={Watch}
+          title={t('settings.health.watchView')}
+          subtitle={t('settings.health.watchViewHint')}
+          onPress={() => navigation.navigate('Watch')}
         />
       </ListSection>
       <HealthBanner />

@@ -1,3 +1,4 @@
+import Coffee from 'lucide-react-native/icons/coffee';
 import Languages from 'lucide-react-native/icons/languages';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Weight from 'lucide-react-native/icons/weight';
@@ -8,6 +9,7 @@ import { ListRow } from '../shared/ListRow';
 import { ListSection } from '../shared/ListSection';
 import { SegmentedControl } from '../shared/SegmentedControl';
 import { Sheet } from '../shared/Sheet';
+import { ToggleRow } from '../shared/ToggleRow';
 import { ControlRow } from './ControlRow';
 import { UnitPicker } from './UnitPicker';
 import { WeightForm } from './WeightForm';
@@ -19,7 +21,7 @@ import { LANGUAGES } from '@/i18n/language';
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation();
   const { language, formatNumber } = useFormatter();
-  const { weightKg } = useProfile();
+  const { weightKg, caffeineOk } = useProfile();
   const editProfile = useEditProfile();
   const [isEditingWeight, setIsEditingWeight] = useState(false);
   const closeWeightSheet = (): void => setIsEditingWeight(false);
@@ -50,6 +52,13 @@ export function PreferencesSection(): ReactElement {
               : t('settings.weight.value', { weight: formatNumber(weightKg) })
           }
           onPress={() => setIsEditingWeight(true)}
+        />
+        <ToggleRow
+          icon={Coffee}
+          title={t('settings.caffeine.label')}
+          subtitle={t('settings.caffeine.caution')}
+          value={caffeineOk}
+          onChange={(value) => editProfile.mutate({ caffeineOk: value })}
         />
       </ListSection>
       <Sheet isOpen={isEditingWeight} title={t('settings.weight.edit')} onClose={closeWeightSheet}>

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { ListRow } from '../shared/ListRow';
 import { ListSection } from '../shared/ListSection';
-import { colors } from '@/constants/theme';
+import { RaceRow } from './RaceRow';
 import { showToast } from '@/hooks/showToast';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import { useRace } from '@/hooks/useRace';
 import { useToday } from '@/hooks/useToday';
@@ -18,7 +17,6 @@ import { deleteRace } from '@/services/plan/saveRace';
 export function RaceSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatter();
   const today = useToday();
   const race = useRace();
   const deletion = useLocalMutation(deleteRace);
@@ -35,17 +33,7 @@ export function RaceSection(): ReactElement {
   return (
     <>
       <ListSection title={t('settings.race.title')}>
-        {race && (
-          <ListRow
-            icon={Flag}
-            iconColor={colors.accent}
-            title={race.name ?? t(`raceSetup.distances.${race.distance}`)}
-            subtitle={formatDate(race.date, 'full')}
-            onPress={
-              isUpcoming ? () => navigation.navigate('RaceSetup', { mode: 'edit' }) : undefined
-            }
-          />
-        )}
+        {race && <RaceRow race={race} isEditable={isUpcoming} />}
         {!isUpcoming && (
           <ListRow
             icon={Flag}

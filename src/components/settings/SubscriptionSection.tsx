@@ -10,7 +10,11 @@ import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { colors, spacing } from '@/constants/theme';
 import { getDateInZone } from '@/domain/calendar/timeZone';
-import { grantsPro, type Subscription } from '@/domain/entitlement/subscription';
+import {
+  grantsPro,
+  isPaidSubscription,
+  type Subscription,
+} from '@/domain/entitlement/subscription';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSubscription } from '@/hooks/useSubscription';
@@ -50,7 +54,7 @@ export function SubscriptionSection(): ReactElement {
           <AppText variant="bodySmall">{detail}</AppText>
         </View>
       </View>
-      {isPro && subscription.source !== 'trial' ? (
+      {isPaidSubscription(subscription) ? (
         <Button
           label={t('settings.subscription.manage')}
           icon={ExternalLink}

@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { IllnessNotice, SoreNotice } from './HealthNotices';
 import { Banner } from '@/components/shared/Banner';
 import type { Notice } from '@/domain/today/types';
+import { useDismissNotice } from '@/hooks/useDismissedNotices';
 import { usePlanAction } from '@/hooks/usePlanAction';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeAmount, describePrescription } from '@/i18n/describeSession';
-import { dismissNotice } from '@/stores/dismissedNoticeStore';
 
 interface NoticeProps<Kind extends Notice['kind']> {
   notice: Extract<Notice, { kind: Kind }>;
@@ -37,6 +37,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
 }
 
 function LinkNotice({ notice }: NoticeProps<'link'>): ReactElement {
+  const dismissNotice = useDismissNotice(notice.id);
   const text = useTextContext();
   const { t, formatter } = text;
   const { apply } = usePlanAction();
@@ -57,12 +58,13 @@ function LinkNotice({ notice }: NoticeProps<'link'>): ReactElement {
         label: t('today.notices.link.confirm'),
         onPress: () => apply({ kind: 'linkRun', date: session.date, runId: run.id }),
       }}
-      onDismiss={() => dismissNotice(notice.id)}
+      onDismiss={dismissNotice}
     />
   );
 }
 
 function GapNotice({ notice }: NoticeProps<'gap'>): ReactElement {
+  const dismissNotice = useDismissNotice(notice.id);
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   const { dayCount, resumeWeekKm } = notice.gap;
@@ -79,12 +81,13 @@ function GapNotice({ notice }: NoticeProps<'gap'>): ReactElement {
         label: t('today.notices.gap.action'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
       }}
-      onDismiss={() => dismissNotice(notice.id)}
+      onDismiss={dismissNotice}
     />
   );
 }
 
 function MissedNotice({ notice }: NoticeProps<'missed'>): ReactElement {
+  const dismissNotice = useDismissNotice(notice.id);
   const text = useTextContext();
   const { t, formatter } = text;
   const navigation = useNavigation();
@@ -109,10 +112,11 @@ function MissedNotice({ notice }: NoticeProps<'missed'>): ReactElement {
           onPress: () => navigation.navigate('RunForm', { sessionDate: missedSession.date }),
         },
       };
-  return <Banner icon={ShieldCheck} {...content} onDismiss={() => dismissNotice(notice.id)} />;
+  return <Banner icon={ShieldCheck} {...content} onDismiss={dismissNotice} />;
 }
 
 function MissedWeekdayNotice({ notice }: NoticeProps<'missedWeekday'>): ReactElement {
+  const dismissNotice = useDismissNotice(notice.id);
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   return (
@@ -126,7 +130,7 @@ function MissedWeekdayNotice({ notice }: NoticeProps<'missedWeekday'>): ReactEle
         label: t('today.notices.missedWeekday.action'),
         onPress: () => navigation.navigate('RaceSetup', { mode: 'edit' }),
       }}
-      onDismiss={() => dismissNotice(notice.id)}
+      onDismiss={dismissNotice}
     />
   );
 }

@@ -4,11 +4,13 @@ import { DayActions } from './DayActions';
 import { DayCard } from './DayCard';
 import { NoticeCard } from './NoticeCard';
 import { WeekStrip } from './WeekStrip';
+import { FuelLogPrompt } from '@/components/fueling/FuelLogPrompt';
+import { RaceWeekRow } from '@/components/fueling/RaceWeekRow';
 import { ReadinessBadge } from '@/components/readiness/ReadinessBadge';
 import { rankNotices } from '@/domain/today/notices';
 import type { PlanDayState } from '@/domain/today/types';
+import { useDismissedNoticeIds } from '@/hooks/useDismissedNotices';
 import type { Training } from '@/services/plan/readTraining';
-import { useDismissedNoticeStore } from '@/stores/dismissedNoticeStore';
 
 interface PlanDayProps {
   day: PlanDayState;
@@ -16,13 +18,15 @@ interface PlanDayProps {
 }
 
 export function PlanDay({ day, training }: PlanDayProps): ReactElement {
-  const { dismissedIds } = useDismissedNoticeStore();
+  const dismissedIds = useDismissedNoticeIds();
   const { primary, secondary } = rankNotices(training, day, dismissedIds);
   return (
     <>
       <ReadinessBadge isRecovering={day.isRecovering} />
       {primary && <NoticeCard notice={primary} />}
       <DayCard day={day} training={training} />
+      <RaceWeekRow training={training} />
+      <FuelLogPrompt training={training} />
       <DayActions day={day} training={training} />
       {secondary.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />

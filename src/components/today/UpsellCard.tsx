@@ -10,8 +10,8 @@ import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { colors } from '@/constants/theme';
+import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
 import { useRace } from '@/hooks/useRace';
-import { useSubscription } from '@/hooks/useSubscription';
 import { useTextContext } from '@/hooks/useTextContext';
 import { useToday } from '@/hooks/useToday';
 import { describeRace } from '@/i18n/describeSession';
@@ -28,7 +28,7 @@ export function UpsellCard(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const race = useRace();
-  const isLapsed = useSubscription().status === 'lapsed';
+  const isLapsed = useIsRaceHidden();
   const upcomingRace = race && race.date >= today ? race : null;
   const planState = isLapsed ? 'lapsed' : 'ready';
 

@@ -1,7 +1,12 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ProfileEdits } from '@/domain/account/types';
-import type { Entitlement, EntitlementSource, Purchase } from '@/domain/entitlement/types';
+import type {
+  Entitlement,
+  EntitlementSource,
+  Purchase,
+  ReceiptRefusal,
+} from '@/domain/entitlement/types';
 
 /** Holds one row, since each account has its own database. */
 export const profile = sqliteTable('profile', {
@@ -11,6 +16,8 @@ export const profile = sqliteTable('profile', {
   isOnboarded: integer({ mode: 'boolean' }).notNull(),
   /** Edits that the server has not acknowledged. */
   pendingEdits: text({ mode: 'json' }).$type<ProfileEdits>().notNull(),
+  /** The notices that the runner has closed on Today, oldest first. */
+  dismissedNoticeIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 
 /** Holds one row: the server's last answer, and what is needed to evaluate it offline. */
@@ -23,4 +30,5 @@ export const entitlement = sqliteTable('entitlement', {
   trustedAt: integer().notNull(),
   deviceAt: integer().notNull(),
   unreportedPurchase: text({ mode: 'json' }).$type<Purchase>(),
+  receiptRefusal: text().$type<ReceiptRefusal>(),
 });

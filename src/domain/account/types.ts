@@ -6,6 +6,9 @@ export interface AuthSession {
   email: string | null;
 }
 
+/** An account that the runner has deleted, and that the server may still hold. */
+export type PendingDeletion = Pick<AuthSession, 'accountId' | 'token'>;
+
 export interface Profile {
   weightKg: number | null;
   caffeineOk: boolean;

@@ -44,3 +44,8 @@ export function computeSubscription(
 export function grantsPro(subscription: Subscription): subscription is ProSubscription {
   return subscription.status === 'active' || subscription.status === 'grace';
 }
+
+/** Whether the store goes on charging until the runner cancels there. */
+export function isPaidSubscription(subscription: Subscription): boolean {
+  return grantsPro(subscription) && subscription.source !== 'trial';
+}

@@ -10,6 +10,8 @@ export interface Entitlement {
   trialUsed: boolean;
 }
 
+export type ReceiptRefusal = 'invalidReceipt' | 'otherAccount';
+
 export interface Offer {
   id: string;
   period: SubscriptionPeriod;

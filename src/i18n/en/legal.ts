@@ -22,15 +22,23 @@ export const legal = {
     title: 'Privacy',
     phone: {
       heading: 'What stays on your phone',
-      text: 'Your runs, heart rate, sleep, race and plan are stored and worked out on this phone. They are never sent to us, so we can’t restore them on another phone.',
+      text: 'Your runs, heart rate, sleep, race, plan, fuel logs and form videos are stored and worked out on this phone. They are never sent to us, so we can’t restore them on another phone.',
     },
     server: {
       heading: 'What our server holds',
-      text: 'Your e-mail address, language, units, body weight, caffeine choice, sign-ins, and trial or subscription status. It also uses your network address to limit sign-in attempts. We e-mail you only sign-in codes.',
+      text: 'Your e-mail address or Apple sign-in, language, units, body weight, caffeine choice, sign-ins, and trial or subscription status. It also uses your network address to limit sign-in attempts. We e-mail you only sign-in codes.',
     },
     health: {
       heading: 'Your health store',
       text: 'With your permission, Pacelight reads workouts, distance, heart rate, resting heart rate, heart-rate variability and sleep. It writes nothing there, and you can take the permission back in your phone’s settings.',
+    },
+    backups: {
+      heading: 'Phone backups',
+      text: 'On Android, Pacelight’s data is left out of backups. On iPhone, form videos are left out, but your runs, heart rate, sleep and plan are part of the phone’s own iCloud or computer backup, which we can’t see. To keep them out of iCloud, turn Pacelight off in your iPhone’s iCloud Backup settings.',
+    },
+    deletion: {
+      heading: 'Deleting your account',
+      text: 'Delete account, in Settings, erases your data from this phone at once, and from our server as soon as it can be reached. It doesn’t reach other phones, earlier backups or your health app, and it doesn’t cancel a store subscription.',
     },
     tracking: {
       heading: 'No ads, no tracking',

@@ -3,6 +3,7 @@ export const paywall = {
   generalTitle: 'A coach for every day to race day.',
   generalText: 'Pick a race, and Pro builds your plan from the running you already do.',
   lapsedTitle: 'Your plan is waiting where you left it.',
+  lapsedText: 'Renew Pro, and it picks up from the running you’ve done since.',
   planTitles: {
     '5k': 'Your {{weekCount}} weeks to the 5K are ready.',
     '10k': 'Your {{weekCount}} weeks to the 10K are ready.',
@@ -48,12 +49,20 @@ export const paywall = {
     cancelled: 'Purchase cancelled. Nothing was charged.',
     notFound: 'The store has no active subscription for you.',
   },
+  refusal: {
+    title: 'We couldn’t confirm your purchase',
+    invalidReceipt:
+      'The store didn’t verify it. If you were charged, tap Restore on the Pro screen, or ask your app store for a refund.',
+    otherAccount:
+      'That subscription belongs to another Pacelight account. Sign in to that account to use it.',
+  },
   errors: {
     unreachable: 'Connect to the internet, then try again.',
     trialUsed: 'This account has already had its free trial.',
     alreadySubscribed: 'This account already has Pro.',
     otherAccount: 'That subscription belongs to another Pacelight account.',
     invalidReceipt: 'We couldn’t verify that subscription with the store.',
+    billingUnavailable: 'Subscriptions aren’t available yet.',
     server: 'Something went wrong on our side. Try again in a moment.',
     store: 'The store couldn’t finish that. Try again in a moment.',
   },

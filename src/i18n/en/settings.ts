@@ -19,19 +19,28 @@ export const settings = {
       outOfRange: 'Enter a weight between {{min}} and {{max}} kg.',
     },
   },
+  caffeine: {
+    label: 'Caffeine on race day',
+    caution: 'Leave it off if you’re pregnant or have a heart condition.',
+  },
   race: {
     title: 'Race',
     set: 'Set a race',
     setHint: 'Pick a distance and a date to get your plan',
+    hidden: 'Your race and plan are kept',
+    hiddenHint: 'Renew Pro to see and edit them',
     delete: 'Delete race',
     deleteTitle: 'Delete this race?',
-    deleteText: 'Its plan goes with it, and this can’t be undone. Your runs stay.',
+    deleteText:
+      'Its training plan, fueling plan and fuel logs go with it, and this can’t be undone. Your runs stay.',
     deleted: 'Race deleted',
   },
   health: {
-    title: 'Health data',
+    title: 'Health and watch',
     granted_one: 'Connected · {{count}} run',
     granted_other: 'Connected · {{count}} runs',
+    watchView: 'Watch view',
+    watchViewHint: 'Today’s run and readiness at a glance',
     notConnected: 'Not connected',
   },
   subscription: {
@@ -51,9 +60,26 @@ export const settings = {
     seeOffers: 'See subscriptions',
     manage: 'Manage subscription',
   },
+  data: {
+    title: 'Your data',
+    phone: 'Runs, heart rate, sleep, your plan, fuel logs and form videos. We never receive them.',
+    server:
+      'E-mail or Apple sign-in, language, units, body weight, caffeine choice and Pro status.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    text: 'This erases your account from our server, and your runs, plan, fuel logs and form videos from Pacelight on this phone. It can’t be undone.',
+    healthStoreText: 'Workouts in your phone’s health app stay as they are.',
+    subscriptionText:
+      'Deleting doesn’t cancel your subscription. Cancel it in the store first, or it keeps renewing.',
+    confirm: 'Delete everything',
+    failed: 'Couldn’t start deleting your account. Try again.',
+  },
   account: {
     title: 'Account',
     signOut: 'Sign out',
+    signedInWithApple: 'Signed in with Apple',
     signOutTitle: 'Sign out?',
     signOutText: 'Your runs and plan stay on this phone, ready for when you sign in again.',
   },

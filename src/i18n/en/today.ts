@@ -55,10 +55,6 @@ export const today = {
     heartRateValue: '{{value}} bpm',
   },
   profile: { easy: '{{amount}} easy', jog: '{{amount}} jog' },
-  fueling: {
-    title: 'Practise fueling: {{carbRate}} g of carbs an hour',
-    message: 'A gel has about 25 g. Start early, and drink to thirst.',
-  },
   week: {
     title: 'This week',
     day: '{{date}}, {{session}}, {{status}}',
@@ -200,7 +196,7 @@ export const today = {
     readyTitle: 'Your plan is ready',
     readyMessage: '{{race}}, {{date}}. Unlock Pro to see today’s run.',
     lapsedTitle: 'Your plan is kept',
-    lapsedMessage: '{{race}}, {{date}}. Renew Pro to pick up from where you are now.',
+    lapsedMessage: 'Renew Pro to pick up from where you are now.',
     plan: 'A daily plan, built back from your race',
     reshape: 'Adapts to missed runs and bad nights',
     readiness: 'Morning readiness from your watch',

@@ -3,6 +3,29 @@ export const welcome = {
   subline: 'Know what to run today, and why. Your runs and health data stay on your phone.',
   continueWithEmail: 'Continue with e-mail',
   signedOut: 'Please sign in again. Your runs and plan are still on this phone.',
+  signingIn: 'Signing in',
+  deletion: {
+    retrying: 'Trying again…',
+    inProgress: { title: 'Deleting your account', message: 'This only takes a moment.' },
+    pending: {
+      title: 'Account deletion is pending',
+      message:
+        'Your data is gone from this phone, but our server hasn’t confirmed yet. Pacelight keeps trying while it’s open, so leave it installed.',
+    },
+    deleted: {
+      title: 'Your account is deleted',
+      message: 'It’s gone from this phone and from our server. Thanks for running with us.',
+    },
+    unconfirmed: {
+      title: 'Your data is gone from this phone',
+      message:
+        'Our server no longer knows that sign-in, so the account is most likely deleted too. If signing in brings it back, delete it once more.',
+    },
+    failed: {
+      title: 'Deleting didn’t finish',
+      message: 'Pacelight couldn’t get to this phone’s storage, and will keep trying.',
+    },
+  },
   email: {
     title: 'What’s your e-mail?',
     body: 'We’ll send you a {{digitCount}}-digit code. No password to remember, and the same steps whether you’re new or coming back.',
@@ -30,6 +53,10 @@ export const welcome = {
     lockedCode: 'Too many wrong tries for this code. Send a new one.',
     rateLimited: 'Too many tries. Try again in {{duration}}.',
     mailUnavailable: 'We couldn’t send the e-mail just now. Try again in a moment.',
+    appleFailed: 'Signing in with Apple didn’t work. Try again, or continue with e-mail.',
+    deletionPending:
+      'This account is still being deleted. Try again in a moment to start a new one.',
+    storageFailed: 'This phone couldn’t save your sign-in. Free up some space and try again.',
     unreachable: 'Connect to sign in. Check your connection and try again.',
     unexpected: 'Something went wrong on our side. Try again in a moment.',
   },

@@ -24,15 +24,23 @@ export const legal: typeof en = {
     title: 'Gizlilik',
     phone: {
       heading: 'Telefonunda kalanlar',
-      text: 'Koşuların, nabzın, uykun, yarışın ve planın bu telefonda saklanır ve hesaplanır. Bize hiç gönderilmez; bu yüzden onları başka bir telefona geri yükleyemeyiz.',
+      text: 'Koşuların, nabzın, uykun, yarışın, planın, beslenme kayıtların ve form videoların bu telefonda saklanır ve hesaplanır. Bize hiç gönderilmez; bu yüzden onları başka bir telefona geri yükleyemeyiz.',
     },
     server: {
       heading: 'Sunucumuzda tutulanlar',
-      text: 'E-posta adresin, dilin, birimin, kilon, kafein tercihin, girişlerin ve deneme ya da abonelik durumun. Giriş denemelerini sınırlamak için ağ adresin de kullanılır. Sana yalnızca giriş kodu göndeririz.',
+      text: 'E-posta adresin ya da Apple girişin, dilin, birimin, kilon, kafein tercihin, girişlerin ve deneme ya da abonelik durumun. Giriş denemelerini sınırlamak için ağ adresin de kullanılır. Sana yalnızca giriş kodu göndeririz.',
     },
     health: {
       heading: 'Sağlık verilerin',
       text: 'İzin verirsen Pacelight antrenman, mesafe, nabız, dinlenik nabız, nabız değişkenliği ve uyku verilerini okur. Oraya hiçbir şey yazmaz; izni telefonunun ayarlarından geri alabilirsin.',
+    },
+    backups: {
+      heading: 'Telefon yedekleri',
+      text: 'Android’de Pacelight verileri yedeklere girmez. iPhone’da form videoların girmez; koşuların, nabzın, uykun ve planın ise telefonun kendi iCloud ya da bilgisayar yedeğine girer; biz bu yedeği göremeyiz. iCloud’a girmesini istemiyorsan iPhone’unun iCloud Yedekleme ayarlarında Pacelight’ı kapat.',
+    },
+    deletion: {
+      heading: 'Hesabını silmek',
+      text: 'Ayarlar’daki Hesabı sil, verilerini bu telefondan hemen, sunucumuzdan ise bağlantı kurulur kurulmaz siler. Başka telefonlara, eski yedeklere ve sağlık uygulamana dokunmaz; mağaza aboneliğini de iptal etmez.',
     },
     tracking: {
       heading: 'Reklam yok, takip yok',

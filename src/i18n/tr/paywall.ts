@@ -5,6 +5,7 @@ export const paywall: typeof en = {
   generalTitle: 'Yarışa kadar her gün yanında bir koç.',
   generalText: 'Yarışını seç; Pro, planını şu anki koşularına göre kursun.',
   lapsedTitle: 'Planın bıraktığın yerde seni bekliyor.',
+  lapsedText: 'Pro’yu yenile; planın, bu arada koştuklarına göre devam etsin.',
   planTitles: {
     '5k': '{{weekCount}} haftalık 5K planın hazır.',
     '10k': '{{weekCount}} haftalık 10K planın hazır.',
@@ -49,12 +50,20 @@ export const paywall: typeof en = {
     cancelled: 'Satın alma iptal edildi. Ücret alınmadı.',
     notFound: 'Mağazada etkin bir aboneliğin görünmüyor.',
   },
+  refusal: {
+    title: 'Satın almanı doğrulayamadık',
+    invalidReceipt:
+      'Mağaza bu işlemi onaylamadı. Ücret alındıysa Pro ekranında Geri yükle’ye dokun ya da mağazadan iade iste.',
+    otherAccount:
+      'Bu abonelik başka bir Pacelight hesabına ait. Kullanmak için o hesaba giriş yap.',
+  },
   errors: {
     unreachable: 'İnternete bağlanıp yeniden dene.',
     trialUsed: 'Bu hesap ücretsiz denemesini kullanmış.',
     alreadySubscribed: 'Bu hesapta Pro zaten açık.',
     otherAccount: 'Bu abonelik başka bir Pacelight hesabına ait.',
     invalidReceipt: 'Bu aboneliği mağazadan doğrulayamadık.',
+    billingUnavailable: 'Abonelikler henüz açılmadı.',
     server: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden dene.',
     store: 'Mağaza işlemi tamamlayamadı. Birazdan yeniden dene.',
   },

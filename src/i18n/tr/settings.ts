@@ -21,19 +21,28 @@ export const settings: typeof en = {
       outOfRange: '{{min}} ile {{max}} kg arasında bir değer yaz.',
     },
   },
+  caffeine: {
+    label: 'Yarış günü kafein',
+    caution: 'Hamileysen ya da kalp rahatsızlığın varsa kapalı bırak.',
+  },
   race: {
     title: 'Yarış',
     set: 'Yarış belirle',
     setHint: 'Mesafeyi ve tarihi seç, planın hazır olsun',
+    hidden: 'Yarışın ve planın duruyor',
+    hiddenHint: 'Görmek ve düzenlemek için Pro’yu yenile',
     delete: 'Yarışı sil',
     deleteTitle: 'Bu yarış silinsin mi?',
-    deleteText: 'Planı da silinir ve bu geri alınamaz. Koşuların kalır.',
+    deleteText:
+      'Antrenman planı, beslenme planı ve beslenme kayıtları da silinir. Bu geri alınamaz. Koşuların kalır.',
     deleted: 'Yarış silindi',
   },
   health: {
-    title: 'Sağlık verileri',
+    title: 'Sağlık ve saat',
     granted_one: 'Bağlı · {{count}} koşu',
     granted_other: 'Bağlı · {{count}} koşu',
+    watchView: 'Saat görünümü',
+    watchViewHint: 'Bugünkü koşun ve durumun tek bakışta',
     notConnected: 'Bağlı değil',
   },
   subscription: {
@@ -53,9 +62,26 @@ export const settings: typeof en = {
     seeOffers: 'Abonelikleri gör',
     manage: 'Aboneliği yönet',
   },
+  data: {
+    title: 'Verilerin',
+    phone:
+      'Koşuların, nabzın, uykun, planın, beslenme kayıtların ve form videoların. Bunlar bize hiç gelmez.',
+    server: 'E-posta ya da Apple girişin, dilin, birimin, kilon, kafein tercihin ve Pro durumun.',
+  },
+  deletion: {
+    action: 'Hesabı sil',
+    title: 'Hesabın silinsin mi?',
+    text: 'Hesabın sunucumuzdan; koşuların, planın, beslenme kayıtların ve form videoların da bu telefondaki Pacelight’tan silinir. Bu geri alınamaz.',
+    healthStoreText: 'Telefonunun sağlık uygulamasındaki antrenmanların olduğu gibi kalır.',
+    subscriptionText:
+      'Hesabı silmek aboneliğini iptal etmez. Önce mağazadan iptal et, yoksa yenilenmeye devam eder.',
+    confirm: 'Her şeyi sil',
+    failed: 'Hesabını silme işlemi başlatılamadı. Yeniden dene.',
+  },
   account: {
     title: 'Hesap',
     signOut: 'Çıkış yap',
+    signedInWithApple: 'Apple ile giriş yaptın',
     signOutTitle: 'Çıkış yapılsın mı?',
     signOutText: 'Koşuların ve planın bu telefonda kalır; yeniden giriş yaptığında hazır olur.',
   },

@@ -57,10 +57,6 @@ export const today: typeof en = {
     heartRateValue: '{{value}}',
   },
   profile: { easy: '{{amount}} hafif', jog: '{{amount}} jog' },
-  fueling: {
-    title: 'Saatte {{carbRate}} g karbonhidrat dene',
-    message: 'Bir jel yaklaşık 25 g. Erken başla, susadıkça iç.',
-  },
   week: {
     title: 'Bu hafta',
     day: '{{date}}, {{session}}, {{status}}',
@@ -201,7 +197,7 @@ export const today: typeof en = {
     readyTitle: 'Planın hazır',
     readyMessage: '{{race}}, {{date}}. Bugünkü koşunu görmek için Pro’ya geç.',
     lapsedTitle: 'Planın duruyor',
-    lapsedMessage: '{{race}}, {{date}}. Pro’yu yenile, planın koştuklarına göre devam etsin.',
+    lapsedMessage: 'Pro’yu yenile, planın koştuklarına göre devam etsin.',
     plan: 'Yarışından geriye doğru kurulan günlük plan',
     reshape: 'Kaçan koşuya ve kötü uykuya göre uyarlanır',
     readiness: 'Saatinden her sabah hazırlık durumu',

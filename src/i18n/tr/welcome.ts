@@ -5,6 +5,29 @@ export const welcome: typeof en = {
   subline: 'Bugün ne koşacağını ve nedenini bil. Koşuların ve sağlık verilerin telefonunda kalır.',
   continueWithEmail: 'E-posta ile devam et',
   signedOut: 'Yeniden giriş yapman gerekiyor. Koşuların ve planın bu telefonda duruyor.',
+  signingIn: 'Giriş yapılıyor',
+  deletion: {
+    retrying: 'Yeniden deneniyor…',
+    inProgress: { title: 'Hesabın siliniyor', message: 'Birkaç saniye sürer.' },
+    pending: {
+      title: 'Hesabın silinmeyi bekliyor',
+      message:
+        'Verilerin bu telefondan silindi ama sunucumuz henüz onaylamadı. Pacelight açıkken denemeyi sürdürür; şimdilik uygulamayı kaldırma.',
+    },
+    deleted: {
+      title: 'Hesabın silindi',
+      message: 'Bu telefondan da sunucumuzdan da kaldırıldı. Bizimle koştuğun için teşekkürler.',
+    },
+    unconfirmed: {
+      title: 'Verilerin bu telefondan silindi',
+      message:
+        'Sunucumuz o girişi artık tanımıyor; hesabın da büyük olasılıkla silindi. Giriş yaptığında geri gelirse bir kez daha sil.',
+    },
+    failed: {
+      title: 'Silme tamamlanamadı',
+      message: 'Pacelight telefonun depolama alanına erişemedi; denemeyi sürdürecek.',
+    },
+  },
   email: {
     title: 'E-posta adresin ne?',
     body: 'Sana {{digitCount}} haneli bir kod göndereceğiz. Şifre yok; ilk kez geliyorsan da geri dönüyorsan da adımlar aynı.',
@@ -32,6 +55,10 @@ export const welcome: typeof en = {
     lockedCode: 'Bu kod için çok fazla yanlış deneme oldu. Yeni bir kod iste.',
     rateLimited: 'Çok fazla deneme oldu. {{duration}} sonra yeniden dene.',
     mailUnavailable: 'E-postayı şu an gönderemedik. Birazdan yeniden dene.',
+    appleFailed: 'Apple ile giriş yapılamadı. Yeniden dene ya da e-posta ile devam et.',
+    deletionPending:
+      'Bu hesabın silinmesi sürüyor. Yeni bir hesap açmak için birazdan yeniden dene.',
+    storageFailed: 'Girişin bu telefona kaydedilemedi. Biraz yer açıp yeniden dene.',
     unreachable: 'Giriş yapmak için internete bağlan, sonra yeniden dene.',
     unexpected: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden dene.',
   },

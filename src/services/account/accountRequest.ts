@@ -1,7 +1,8 @@
 import type { components } from '@/api/schema';
 
 export type ServerAccount = components['schemas']['Account'];
-export type AccountErrorCode = components['schemas']['ErrorCode'] | 'unreachable';
+export type AccountErrorCode =
+  components['schemas']['ErrorCode'] | 'unreachable' | 'deletion_pending';
 
 interface ApiResult<Data> {
   data?: Data;

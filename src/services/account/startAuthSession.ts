@@ -1,6 +1,8 @@
 import { openAccountServices, type AppServices } from '../appServices';
+import { AccountRequestError } from './accountRequest';
 import { saveAuthSession } from './authSessionStorage';
 import { editProfile } from './editProfile';
+import { isDeletionPending, upsertPendingDeletion } from './pendingDeletionStorage';
 import { storeServerAccount } from './storeServerAccount';
 import type { components } from '@/api/schema';
 import { getProfile } from '@/db/profileQueries';
@@ -24,6 +26,11 @@ export async function startAuthSession(
   locale: Language,
 ): Promise<SignInResult> {
   const { user } = account;
+  if (await isDeletionPending(services, user.id)) {
+    // The next retry would delete whatever the runner added. It takes the newer token.
+    await upsertPendingDeletion(services, { accountId: user.id, token });
+    throw new AccountRequestError('deletion_pending');
+  }
   const accountServices = await openAccountServices(services, user.id);
   storeServerAccount(accountServices, account);
   const { pendingEdits } = getProfile(accountServices.db);

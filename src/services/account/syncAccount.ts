@@ -1,11 +1,6 @@
 import type { AccountServices } from '../appServices';
-import { RECEIPT_REFUSAL_CODES, submitPurchase } from '../billing/submitPurchase';
-import {
-  createAuthHeaders,
-  hasErrorCode,
-  unwrapResponse,
-  type ServerAccount,
-} from './accountRequest';
+import { getReceiptRefusal, submitPurchase } from '../billing/submitPurchase';
+import { createAuthHeaders, unwrapResponse, type ServerAccount } from './accountRequest';
 import { storeServerAccount } from './storeServerAccount';
 import { getEntitlement, getProfile, upsertProfile } from '@/db/profileQueries';
 import type { ProfileEdits } from '@/domain/account/types';
@@ -40,7 +35,7 @@ async function reportPurchase(services: Services, token: string): Promise<void> 
   try {
     await submitPurchase(services, token, purchase);
   } catch (error) {
-    if (!hasErrorCode(error, ...RECEIPT_REFUSAL_CODES)) throw error;
+    if (!getReceiptRefusal(error)) throw error;
   }
 }
 

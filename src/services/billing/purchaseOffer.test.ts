@@ -33,6 +33,15 @@ describe('purchaseOffer', () => {
     });
     await syncAccount(services, services.token);
     expect(readIsPro(services)).toBe(false);
+    expect(getEntitlement(services.db).receiptRefusal).toBe('invalidReceipt');
+  });
+
+  it('clears a refusal when the server accepts a later purchase', async () => {
+    const services = await createSignedInServices({ tier: 'free' });
+    upsertEntitlement(services.db, { receiptRefusal: 'invalidReceipt' });
+    await purchaseOffer(services, 'pro.monthly');
+    await syncAccount(services, services.token);
+    expect(getEntitlement(services.db).receiptRefusal).toBeNull();
   });
 
   it('leaves the tier unchanged on cancel', async () => {

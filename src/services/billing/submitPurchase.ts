@@ -1,24 +1,24 @@
-import {
-  createAuthHeaders,
-  hasErrorCode,
-  unwrapResponse,
-  type AccountErrorCode,
-} from '../account/accountRequest';
+import { createAuthHeaders, hasErrorCode, unwrapResponse } from '../account/accountRequest';
 import { storeServerAccount } from '../account/storeServerAccount';
 import type { AccountServices } from '../appServices';
 import { getEntitlement, upsertEntitlement } from '@/db/profileQueries';
-import type { Purchase } from '@/domain/entitlement/types';
+import type { Purchase, ReceiptRefusal } from '@/domain/entitlement/types';
 
 type Services = Pick<AccountServices, 'api' | 'db' | 'clock'>;
 
-export const RECEIPT_REFUSAL_CODES: AccountErrorCode[] = [
-  'invalid_receipt',
-  'receipt_already_used',
-];
+export function getReceiptRefusal(error: unknown): ReceiptRefusal | null {
+  if (hasErrorCode(error, 'invalid_receipt')) return 'invalidReceipt';
+  return hasErrorCode(error, 'receipt_already_used') ? 'otherAccount' : null;
+}
 
-function dequeuePurchase({ db }: Services, { receipt }: Purchase): void {
+/** A refusal is stored for a queued purchase only, since that one had already unlocked Pro. */
+function dequeuePurchase(
+  { db }: Services,
+  { receipt }: Purchase,
+  receiptRefusal: ReceiptRefusal | null,
+): void {
   if (getEntitlement(db).unreportedPurchase?.receipt !== receipt) return;
-  upsertEntitlement(db, { unreportedPurchase: null });
+  upsertEntitlement(db, { unreportedPurchase: null, receiptRefusal });
 }
 
 /** Hands the receipt to the server. A queued purchase stays queued until it is accepted or refused. */
@@ -35,9 +35,11 @@ export async function submitPurchase(
       }),
     );
     storeServerAccount(services, account);
-    dequeuePurchase(services, purchase);
+    dequeuePurchase(services, purchase, null);
+    upsertEntitlement(services.db, { receiptRefusal: null });
   } catch (error) {
-    if (hasErrorCode(error, ...RECEIPT_REFUSAL_CODES)) dequeuePurchase(services, purchase);
+    const refusal = getReceiptRefusal(error);
+    if (refusal) dequeuePurchase(services, purchase, refusal);
     throw error;
   }
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../shared/Banner';
+import { usePendingDeletions } from '@/hooks/useAccountDeletion';
+import { useAuthSessionStore } from '@/stores/authSessionStore';
+
+const DELETION_TONES = {
+  inProgress: 'info',
+  pending: 'warning',
+  deleted: 'success',
+  unconfirmed: 'info',
+  failed: 'danger',
+} as const;
+
+/** Says why the runner is on Welcome, and carries out the deletions that it reports on. */
+export function SignedOutNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { signOutReason } = useAuthSessionStore();
+  const { data, isError, isFetchedAfterMount, isFetching, refetch } = usePendingDeletions();
+
+  if (signOutReason === 'revoked') return <Banner message={t('welcome.signedOut')} />;
+  const initialStatus = signOutReason === 'deleted' ? 'inProgress' : null;
+  const fetchedStatus = isError ? 'failed' : data;
+  const status = isFetchedAfterMount ? fetchedStatus : initialStatus;
+  if (!status) return null;
+
+  const retryAction = {
+    label: t(isFetching ? 'welcome.deletion.retrying' : 'common.retry'),
+    onPress: () => void refetch({ cancelRefetch: false }),
+  };
+  return (
+    <Banner
+      tone={DELETION_TONES[status]}
+      title={t(`welcome.deletion.${status}.title`)}
+      message={t(`welcome.deletion.${status}.message`)}
+      action={status === 'pending' || status === 'failed' ? retryAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { clearAuthSession } from './authSessionActions';
+import { showToast } from './showToast';
+import { useAppServices } from './useAppServices';
+import { useAuthSession } from './useAuthSession';
+import {
+  completeAccountDeletions,
+  type DeletionStatus,
+} from '@/services/account/completeAccountDeletions';
+import { requestAccountDeletion } from '@/services/account/requestAccountDeletion';
+
+const QUERY_KEY = ['accountDeletions'];
+const RETRY_INTERVAL_MS = millisecondsInMinute;
+
+function isUnfinished(state: { data?: DeletionStatus | null; error: Error | null }): boolean {
+  return state.data === 'pending' || state.error !== null;
+}
+
+/** Works through the queued deletions on mount, and retries until none is left. */
+export function usePendingDeletions(): UseQueryResult<DeletionStatus | null> {
+  const services = useAppServices();
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => completeAccountDeletions(services),
+    refetchInterval: ({ state }) => isUnfinished(state) && RETRY_INTERVAL_MS,
+    refetchOnWindowFocus: ({ state }) => isUnfinished(state),
+  });
+}
+
+/**
+ * Returns a function that retries the queued deletions now and never rejects. A sign-in awaits it,
+ * so that a runner who comes back gets a new account. Welcome holds the query under every sign-in.
+ */
+export function useFlushDeletions(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
+}
+
+/** Leads to Welcome, where `usePendingDeletions` carries the deletion out. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const services = useAppServices();
+  const queryClient = useQueryClient();
+  const authSession = useAuthSession();
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: () => requestAccountDeletion(services, authSession),
+    onSuccess: () => {
+      // Welcome must not join a retry in flight, which read the queue before this deletion.
+      queryClient.removeQueries({ queryKey: QUERY_KEY });
+      clearAuthSession('deleted');
+    },
+    onError: () => showToast({ message: t('settings.deletion.failed'), tone: 'error' }),
+  });
+}

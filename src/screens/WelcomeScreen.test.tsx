@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { updateReminder } from '@/services/reminder/updateReminder';
+import { loadAuthSession } from '@/services/account/authSessionStorage';
+import { requestAccountDeletion } from '@/services/account/requestAccountDeletion';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { createFakeAppleSignIn } from '@dev/appleSignIn-fake';
+import { seedAccount } from '@dev/scenarios/seedAccount';
+import { seedTraining } from '@dev/scenarios/seedTraining';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', measurementSystem: 'metric' }],
+}));
+
+async function renderWithApple(prepare = (_env) => undefined, options = {}) {
+  const appleSignIn = createFakeAppleSignIn();
+  const env = await renderApp({
+    ...options,
+    prepare: (environment) => {
+      environment.services.appleSignIn = appleSignIn;
+      return prepare(environment);
+    },
+  });
+  return { ...env, appleSignIn };
+}
+
+describe('WelcomeScreen', () => {
+  it('reports an unreachable server, and nothing for a cancelled Apple sheet', async () => {
+    const env = await renderWithApple();
+    env.fakeApi.state.network = 'offline';
+    await pressButton('Sign in with Apple');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Connect to sign in/);
+
+    env.appleSignIn.state.outcome = 'cancel';
+    await pressButton('Sign in with Apple');
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await screen.findByRole('button', { name: 'Sign in with Apple' });
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(env.fakeApi.requests).toHaveLength(1);
+  });
+
+  it('sends a deletion from an earlier launch before the next sign-in', async () => {
+    const env = await renderWithApple(async (environment) => {
+      const services = await seedAccount(environment, { tier: 'free' });
+      await requestAccountDeletion(services, await loadAuthSession(services));
+      environment.fakeApi.state.network = 'offline';
+    });
+    await screen.findByText('Account deletion is pending');
+    env.fakeApi.state.network = 'online';
+    env.fakeApi.requests.length = 0;
+    await pressButton('Sign in with Apple');
+    await screen.findByLabelText('Body weight');
+    expect(env.fakeApi.requests.slice(0, 2)).toMatchObject([
+      { method: 'DELETE', path: '/me' },
+      { method: 'POST', path: '/auth/apple' },
+    ]);
+  });
+
+  it('shows a second account none of the first one’s cached data, reminders or unit', async () => {
+    const env = await renderWithApple(
+      async (environment) => {
+        const services = await seedTraining(environment, { account: { weightKg: 64 } });
+        await updateReminder(services, { isEnabled: true }, '');
+      },
+      { unit: 'mi' },
+    );
+    await waitFor(() => expect(env.notifications.state.scheduled).not.toEqual([]));
+    await pressButton('Settings');
+    await screen.findByText('64 kg');
+    await pressButton(/Sign out/);
+    await screen.findByText('Sign out?');
+    await pressButton('Sign out');
+    await pressButton('Sign in with Apple');
+
+    expect(await screen.findByLabelText('Body weight')).toHaveDisplayValue('');
+    expect(usePreferencesStore.getState().unit).toBe('km');
+    expect(env.notifications.state.scheduled).toEqual([]);
+  });
+});

@@ -1,0 +1,42 @@
+import type { AppServices } from '../appServices';
+import { createAuthHeaders } from './accountRequest';
+import { loadPendingDeletions, removePendingDeletion } from './pendingDeletionStorage';
+
+type Services = Pick<AppServices, 'api' | 'secureStorage' | 'deleteDatabase' | 'clipFiles'>;
+
+/**
+ * `unconfirmed` is a refused token. Either an earlier request deleted the account and its response
+ * was lost, or the token expired first. A retry cannot tell which.
+ */
+export type DeletionStatus = 'pending' | 'deleted' | 'unconfirmed';
+
+const NO_CONTENT_STATUS = 204;
+
+async function deleteLocalData(services: Services, accountId: string): Promise<void> {
+  await services.deleteDatabase(accountId);
+  services.clipFiles.deleteAccountClips(accountId);
+}
+
+async function deleteServerAccount({ api }: Services, token: string): Promise<DeletionStatus> {
+  const result = await api.DELETE('/me', { headers: createAuthHeaders(token) }).catch(() => null);
+  // A captive portal answers 200 or 401 too, but without the server's status or error shape.
+  if (result?.response.status === NO_CONTENT_STATUS) return 'deleted';
+  return result?.error?.error?.code === 'unauthorized' ? 'unconfirmed' : 'pending';
+}
+
+/**
+ * Deletes the queued accounts on the device, then on the server. Every step can be repeated.
+ * Returns `pending` while any is left, otherwise the latest one's status, or null for an empty queue.
+ */
+export async function completeAccountDeletions(services: Services): Promise<DeletionStatus | null> {
+  const deletions = await loadPendingDeletions(services);
+  for (const { accountId } of deletions) await deleteLocalData(services, accountId);
+
+  const statuses: DeletionStatus[] = [];
+  for (const { accountId, token } of deletions) {
+    const status = await deleteServerAccount(services, token);
+    if (status !== 'pending') await removePendingDeletion(services, accountId);
+    statuses.push(status);
+  }
+  return statuses.includes('pending') ? 'pending' : (statuses.at(-1) ?? null);
+}

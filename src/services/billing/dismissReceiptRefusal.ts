@@ -1,0 +1,6 @@
+import type { AccountServices } from '../appServices';
+import { upsertEntitlement } from '@/db/profileQueries';
+
+export function dismissReceiptRefusal({ db }: Pick<AccountServices, 'db'>): void {
+  upsertEntitlement(db, { receiptRefusal: null });
+}
