@@ -7,7 +7,6 @@ export function useDismissedNoticeIds(): string[] {
   return useLocalQuery(['dismissedNoticeIds'], ({ db }) => getProfile(db).dismissedNoticeIds);
 }
 
-export function useDismissNotice(noticeId: string): () => void {
-  const { mutate } = useLocalMutation(dismissNotice);
-  return () => mutate(noticeId);
+export function useDismissNotice(): (noticeId: string) => void {
+  return useLocalMutation(dismissNotice).mutate;
 }

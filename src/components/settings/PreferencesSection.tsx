@@ -55,8 +55,8 @@ export function PreferencesSection(): ReactElement {
         />
         <ToggleRow
           icon={Coffee}
-          title={t('settings.caffeine.label')}
-          subtitle={t('settings.caffeine.caution')}
+          title={t('settings.caffeine')}
+          subtitle={t('fueling.notes.caffeineCaution')}
           value={caffeineOk}
           onChange={(value) => editProfile.mutate({ caffeineOk: value })}
         />

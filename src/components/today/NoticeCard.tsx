@@ -37,7 +37,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
 }
 
 function LinkNotice({ notice }: NoticeProps<'link'>): ReactElement {
-  const dismissNotice = useDismissNotice(notice.id);
+  const dismissNotice = useDismissNotice();
   const text = useTextContext();
   const { t, formatter } = text;
   const { apply } = usePlanAction();
@@ -58,13 +58,13 @@ function LinkNotice({ notice }: NoticeProps<'link'>): ReactElement {
         label: t('today.notices.link.confirm'),
         onPress: () => apply({ kind: 'linkRun', date: session.date, runId: run.id }),
       }}
-      onDismiss={dismissNotice}
+      onDismiss={() => dismissNotice(notice.id)}
     />
   );
 }
 
 function GapNotice({ notice }: NoticeProps<'gap'>): ReactElement {
-  const dismissNotice = useDismissNotice(notice.id);
+  const dismissNotice = useDismissNotice();
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   const { dayCount, resumeWeekKm } = notice.gap;
@@ -81,13 +81,13 @@ function GapNotice({ notice }: NoticeProps<'gap'>): ReactElement {
         label: t('today.notices.gap.action'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
       }}
-      onDismiss={dismissNotice}
+      onDismiss={() => dismissNotice(notice.id)}
     />
   );
 }
 
 function MissedNotice({ notice }: NoticeProps<'missed'>): ReactElement {
-  const dismissNotice = useDismissNotice(notice.id);
+  const dismissNotice = useDismissNotice();
   const text = useTextContext();
   const { t, formatter } = text;
   const navigation = useNavigation();
@@ -112,11 +112,11 @@ function MissedNotice({ notice }: NoticeProps<'missed'>): ReactElement {
           onPress: () => navigation.navigate('RunForm', { sessionDate: missedSession.date }),
         },
       };
-  return <Banner icon={ShieldCheck} {...content} onDismiss={dismissNotice} />;
+  return <Banner icon={ShieldCheck} {...content} onDismiss={() => dismissNotice(notice.id)} />;
 }
 
 function MissedWeekdayNotice({ notice }: NoticeProps<'missedWeekday'>): ReactElement {
-  const dismissNotice = useDismissNotice(notice.id);
+  const dismissNotice = useDismissNotice();
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   return (
@@ -130,7 +130,7 @@ function MissedWeekdayNotice({ notice }: NoticeProps<'missedWeekday'>): ReactEle
         label: t('today.notices.missedWeekday.action'),
         onPress: () => navigation.navigate('RaceSetup', { mode: 'edit' }),
       }}
-      onDismiss={dismissNotice}
+      onDismiss={() => dismissNotice(notice.id)}
     />
   );
 }

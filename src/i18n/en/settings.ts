@@ -19,10 +19,7 @@ export const settings = {
       outOfRange: 'Enter a weight between {{min}} and {{max}} kg.',
     },
   },
-  caffeine: {
-    label: 'Caffeine on race day',
-    caution: 'Leave it off if you’re pregnant or have a heart condition.',
-  },
+  caffeine: 'Caffeine on race day',
   race: {
     title: 'Race',
     set: 'Set a race',

@@ -21,10 +21,7 @@ export const settings: typeof en = {
       outOfRange: '{{min}} ile {{max}} kg arasında bir değer yaz.',
     },
   },
-  caffeine: {
-    label: 'Yarış günü kafein',
-    caution: 'Hamileysen ya da kalp rahatsızlığın varsa kapalı bırak.',
-  },
+  caffeine: 'Yarış günü kafein',
   race: {
     title: 'Yarış',
     set: 'Yarış belirle',
