@@ -4,13 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { getExportWidthPt } from '@/domain/share/exportSize';
 
+import { CardScaleContext } from './cardScale';
+
 interface ExportFrameProps {
   ref: Ref<View>;
   /** The coordinate space in which the image is designed. */
   designSize: { width: number; height: number };
   /** The width on screen, in points. */
   previewWidth: number;
-  /** `scale` is the layout points per design unit: multiply every length and font size by it. */
+  /** `scale` is layout points per design unit. `CardView`, `CardText` and `CardSvg` apply it. */
   children: (scale: number) => ReactNode;
 }
 
@@ -33,7 +35,7 @@ export function ExportFrame({
     <View style={[styles.preview, { width: previewWidth, height: height * previewScale }]}>
       <View style={{ width, height, transform: [{ scale: previewScale }] }}>
         <View ref={ref} collapsable={false} style={[styles.image, { width, height }]}>
-          {children(scale)}
+          <CardScaleContext value={scale}>{children(scale)}</CardScaleContext>
         </View>
       </View>
     </View>

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { useAppServices } from '@/hooks/useAppServices';
+
+interface PhotoDeniedSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function PhotoDeniedSheet({ isOpen, onClose }: PhotoDeniedSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useAppServices();
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('share.photo.deniedTitle')}
+      message={t('share.photo.deniedMessage')}
+      confirmLabel={t('common.openSettings')}
+      cancelLabel={t('common.notNow')}
+      onConfirm={() => {
+        onClose();
+        void links.openAppSettings();
+      }}
+    />
+  );
+}
