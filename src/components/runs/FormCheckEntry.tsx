@@ -23,8 +23,8 @@ export function FormCheckEntry(): ReactElement {
     <Card onPress={() => runIfPro(() => navigation.navigate('FormCheck'))} style={styles.card}>
       <IconBadge icon={Video} color={colors.info} />
       <View style={styles.texts}>
-        <AppText variant="strong">{t('runs.formCheck.title')}</AppText>
-        <AppText variant="caption">{t('runs.formCheck.subtitle')}</AppText>
+        <AppText variant="strong">{t('formCheck.title')}</AppText>
+        <AppText variant="caption">{t('runs.formCheckHint')}</AppText>
       </View>
       {isPro ? (
         <ChevronRight color={colors.muted} size={iconSizes.md} />

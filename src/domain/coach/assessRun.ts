@@ -1,8 +1,9 @@
 import { assessRace } from './assessRace';
 import { assessSteadyRun, observeAverageHr } from './assessSteadyRun';
-import { assessPlannedWork, assessUnplannedWork, findPlannedWork } from './assessWorkout';
+import { assessPlannedWork, assessUnplannedWork } from './assessWorkout';
 import { observeComparison, observeSummary } from './comparisons';
 import { analyzePacing, hasMajorGpsJump, observeGpsJump } from './pacing';
+import { findPlannedWork } from './plannedWork';
 import type { Assessment, CoachInput, CoachSession } from './types';
 
 /** Reads a run against its session and the runs before it. The first rule that applies decides. */

@@ -63,7 +63,8 @@ function selectConclusion(
   if (pacing.shape === 'fade') return ['fade', needsFuel ? 'fuel' : 'startSlower'];
   if (pacing.shape === 'uneven') return ['unevenPace', 'evenEffort'];
   if (pacing.heartRate?.key === 'heartRateDrift') return ['heartRateDrift', 'drift'];
-  if (pacing.shape === 'negativeSplit')
+  // Strides come last, so they make the second half faster by design.
+  if (pacing.shape === 'negativeSplit' && session?.workout.name.key !== 'easyStrides')
     return ['negativeSplit', isLong || !easyPace ? 'recover' : 'form'];
   if (isLong) return ['longSteady', 'recover'];
   return [easyPace ? 'easyControlled' : 'evenPace', 'form'];

@@ -1,9 +1,9 @@
-import { getStepPaceRange } from '../fitness/paces';
 import type { PaceRange } from '../fitness/types';
 import { computeMean, computeMedian, computeSum } from '../math/statistics';
 import { computePace } from '../runs/splits';
 import type { PaceProfile } from '../runs/types';
 import { observeSummary } from './comparisons';
+import type { PlannedWork } from './plannedWork';
 import {
   findFastStretch,
   findRepeats,
@@ -12,26 +12,17 @@ import {
   measureStretch,
   type Stretch,
 } from './stretches';
-import type { Assessment, CoachInput, CoachSession, Observation } from './types';
+import type { Assessment, CoachInput, Observation } from './types';
 
-/** The faster running that a session prescribes. */
-export interface PlannedWork {
-  repeatCount: number;
-  distanceKm: number;
-  /** True where the session ends with the work, as a long run with a fast finish does. */
-  isFinish: boolean;
-  target: PaceRange | null;
-}
-
-const MIN_WORK_ZONE = 3;
 const TARGET_TOLERANCE_RATIO = 0.02;
-const REPEAT_FADE_RATIO = 1.04;
-const MAX_EVEN_REPEAT_RATIO = 1.06;
+const REPEAT_FADE_RATIO = 1.06;
+const MAX_EVEN_REPEAT_RATIO = 1.09;
 /** A contrast is the pace outside the work divided by the pace within it. */
 const MIN_PLANNED_CONTRAST = 1.06;
 const MIN_PLANNED_REPEAT_CONTRAST = 1.14;
-const MIN_FINISH_CONTRAST = 1.03;
 const MIN_PLANNED_REPEAT_COUNT = 2;
+/** A stretch under this share of the prescribed distance is a surge, not the work. */
+const MIN_WORK_DISTANCE_SHARE = 0.4;
 
 // Without a session, hills and traffic must not pass for a workout, so the pattern has to be clear.
 const UNPLANNED_REPEATS = {
@@ -42,27 +33,13 @@ const UNPLANNED_REPEATS = {
 };
 const UNPLANNED_TEMPO = { minKm: 2, minEasyKm: 0.5, minContrast: 1.14, maxRunKm: 21 };
 
-export function findPlannedWork({ workout, paces }: CoachSession): PlannedWork | null {
-  for (const block of workout.blocks) {
-    const step = block.steps.find(({ kind, zone }) => kind !== 'stride' && zone >= MIN_WORK_ZONE);
-    if (!step) continue;
-    return {
-      repeatCount: block.repeatCount,
-      distanceKm: step.distanceKm,
-      isFinish: block.repeatCount === 1 && block === workout.blocks.at(-1),
-      target: paces && getStepPaceRange(step, paces),
-    };
-  }
-  return null;
-}
-
 export function assessPlannedWork(
   input: CoachInput,
   profile: PaceProfile,
   work: PlannedWork,
 ): Assessment {
-  const assessment = work.isFinish
-    ? assessFinish(profile, work, input.run.distanceKm)
+  const assessment = work.isNearEasyPace
+    ? assessAtPlannedDistance(profile, work, input.run.distanceKm)
     : assessMainSet(profile, work);
   return (
     assessment ?? {
@@ -94,7 +71,11 @@ export function assessUnplannedWork({ run }: CoachInput, profile: PaceProfile): 
 }
 
 function assessMainSet(profile: PaceProfile, work: PlannedWork): Assessment | null {
-  const repeats = work.repeatCount > 1 ? findRepeats(profile) : [];
+  const minKm = MIN_WORK_DISTANCE_SHARE * work.distanceKm;
+  const repeats =
+    work.repeatCount > 1
+      ? findRepeats(profile).filter(({ distanceKm }) => distanceKm >= minKm)
+      : [];
   if (
     repeats.length >= MIN_PLANNED_REPEAT_COUNT &&
     computeContrast(profile, repeats) >= MIN_PLANNED_REPEAT_CONTRAST
@@ -103,24 +84,34 @@ function assessMainSet(profile: PaceProfile, work: PlannedWork): Assessment | nu
   }
   const stretch = findFastStretch(profile);
   const isSustained =
-    stretch.distanceKm >= work.distanceKm / 2 &&
-    computeContrast(profile, [stretch]) >= MIN_PLANNED_CONTRAST;
+    stretch.distanceKm >= minKm && computeContrast(profile, [stretch]) >= MIN_PLANNED_CONTRAST;
   return isSustained ? assessSustained(profile, stretch, work.target) : null;
 }
 
-function assessFinish(profile: PaceProfile, work: PlannedWork, runKm: number): Assessment | null {
-  const finish = measureStretch(profile, Math.max(0, runKm - work.distanceKm));
-  if (!(computeContrast(profile, [finish]) >= MIN_FINISH_CONTRAST)) return null;
-  const params = {
-    workKm: work.distanceKm,
-    workPace: finish.pace,
-    easyPace: measurePaceOutside(profile, [finish]),
-  };
-  return applyTarget(
-    { finding: 'fastFinish', observations: [{ key: 'finish', params }], tip: 'recover' },
-    finish.pace,
-    work.target,
-  );
+/** Work near easy pace cannot be told from noise, so it is measured where the session puts it. */
+function assessAtPlannedDistance(
+  profile: PaceProfile,
+  work: PlannedWork,
+  runKm: number,
+): Assessment | null {
+  const startsKm = work.isFinish ? [Math.max(0, runKm - work.distanceKm)] : work.startsKm;
+  const stretches = startsKm
+    .map((startKm) => measureStretch(profile, startKm, startKm + work.distanceKm))
+    .filter(({ pace }) => Number.isFinite(pace));
+  const workPace = computeWorkPace(stretches);
+  const easyPace = measurePaceOutside(profile, stretches);
+  const isOnTarget = observeTarget(workPace, work.target).some(({ key }) => key === 'targetMet');
+  if (!Number.isFinite(easyPace) || !(isOnTarget || workPace < easyPace)) return null;
+
+  const params = { workKm: work.distanceKm, workPace, easyPace };
+  const assessment: Assessment = work.isFinish
+    ? { finding: 'fastFinish', observations: [{ key: 'finish', params }], tip: 'recover' }
+    : {
+        finding: 'sustainedEffort',
+        observations: [{ key: 'plannedWork', params }],
+        tip: 'recover',
+      };
+  return applyTarget(assessment, workPace, work.target);
 }
 
 function assessSustained(

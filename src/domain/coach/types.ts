@@ -62,6 +62,7 @@ export type ObservationKey =
   | 'repeatsRange'
   | 'repeatsFade'
   | 'sustained'
+  | 'plannedWork'
   | 'finish'
   | 'workNotFound'
   | 'targetMet'

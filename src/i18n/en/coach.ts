@@ -101,13 +101,13 @@ const observations: Record<ObservationKey, string> = {
   heartRateDrift:
     'Your heart rate rose from {{firstBpm}} to {{secondBpm}}, so each beat carried you {{driftPct}} less far in the second half.',
   easyTooFast:
-    'You averaged {{averagePace}}{{perUnit}}, which is {{paceGap}} quicker than your easy range of {{fastPace}}–{{slowPace}}.',
+    'You averaged {{averagePace}}{{perUnit}}, which is {{paceGap}} quicker than the planned {{fastPace}}–{{slowPace}}.',
   easyInRange:
-    'You averaged {{averagePace}}{{perUnit}}, inside your easy range of {{fastPace}}–{{slowPace}}.',
+    'You averaged {{averagePace}}{{perUnit}}, inside the planned {{fastPace}}–{{slowPace}}.',
   easyNearRange:
-    'You averaged {{averagePace}}{{perUnit}}, just ahead of your easy range of {{fastPace}}–{{slowPace}}.',
+    'You averaged {{averagePace}}{{perUnit}}, just ahead of the planned {{fastPace}}–{{slowPace}}.',
   easySlower:
-    'You averaged {{averagePace}}{{perUnit}}, gentler than your easy range of {{fastPace}}–{{slowPace}}, and that is fine.',
+    'You averaged {{averagePace}}{{perUnit}}, gentler than the planned {{fastPace}}–{{slowPace}}, and that is fine.',
   repeats: 'You ran {{repeatCount}} fast repeats at about {{workPace}}{{perUnit}}.',
   repeatsPlanned:
     'The recording shows {{repeatCount}} fast stretches at about {{workPace}}{{perUnit}}, where the plan had {{plannedCount}}.',
@@ -115,6 +115,8 @@ const observations: Record<ObservationKey, string> = {
   repeatsFade: 'The first was {{firstPace}} and the last {{lastPace}}.',
   sustained:
     'You held {{workPace}}{{perUnit}} for about {{workKm}}, and ran the rest at {{easyPace}}.',
+  plannedWork:
+    'Where the session asked for faster running, you averaged {{workPace}}{{perUnit}}, against {{easyPace}} for the rest.',
   finish: 'After cruising at {{easyPace}}{{perUnit}}, you ran the last {{workKm}} at {{workPace}}.',
   workNotFound:
     'The faster running in the session does not stand out from the rest. The distance still counts.',

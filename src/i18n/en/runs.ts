@@ -6,7 +6,7 @@ export const runs = {
     imported_other: '{{count}} runs from {{store}}',
     manual: 'Your running log',
   },
-  formCheck: { title: 'Check your form', subtitle: 'Cadence and balance from a 20 s clip' },
+  formCheckHint: 'Cadence and balance from a 20 s clip',
   week: {
     current: 'This week',
     previous: 'Last week',

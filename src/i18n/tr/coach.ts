@@ -96,13 +96,13 @@ export const coach: typeof en = {
     heartRateDrift:
       'Nabzın ilk yarıda {{firstBpm}} iken ikinci yarıda {{secondBpm}} oldu; yani her atımda {{driftPct}} daha az yol aldın.',
     easyTooFast:
-      'Ortalaman {{averagePace}}{{perUnit}}; hafif tempo aralığından ({{fastPace}}–{{slowPace}}) {{paceGap}} daha hızlı.',
+      'Ortalaman {{averagePace}}{{perUnit}}; planlanan aralıktan ({{fastPace}}–{{slowPace}}) {{paceGap}} daha hızlı.',
     easyInRange:
-      'Ortalaman {{averagePace}}{{perUnit}}; hafif tempo aralığının ({{fastPace}}–{{slowPace}}) içinde.',
+      'Ortalaman {{averagePace}}{{perUnit}}; planlanan aralığın ({{fastPace}}–{{slowPace}}) içinde.',
     easyNearRange:
-      'Ortalaman {{averagePace}}{{perUnit}}; hafif tempo aralığından ({{fastPace}}–{{slowPace}}) azıcık hızlı.',
+      'Ortalaman {{averagePace}}{{perUnit}}; planlanan aralıktan ({{fastPace}}–{{slowPace}}) azıcık hızlı.',
     easySlower:
-      'Ortalaman {{averagePace}}{{perUnit}}; hafif tempo aralığından ({{fastPace}}–{{slowPace}}) yavaş, hiç sorun değil.',
+      'Ortalaman {{averagePace}}{{perUnit}}; planlanan aralıktan ({{fastPace}}–{{slowPace}}) yavaş, hiç sorun değil.',
     repeats: 'Yaklaşık {{workPace}}{{perUnit}} tempoyla {{repeatCount}} hızlı tekrar koştun.',
     repeatsPlanned:
       'Kayıtta yaklaşık {{workPace}}{{perUnit}} tempolu {{repeatCount}} hızlı bölüm görünüyor; planda {{plannedCount}} tane vardı.',
@@ -110,6 +110,8 @@ export const coach: typeof en = {
     repeatsFade: 'İlki {{firstPace}}, sonuncusu {{lastPace}} oldu.',
     sustained:
       'Yaklaşık {{workKm}} boyunca {{workPace}}{{perUnit}} temposunu korudun, kalanını {{easyPace}} ile koştun.',
+    plannedWork:
+      'Antrenmanın hızlanmanı istediği yerde ortalaman {{workPace}}{{perUnit}}, geri kalanında {{easyPace}} oldu.',
     finish:
       '{{easyPace}}{{perUnit}} ile gittikten sonra son {{workKm}} boyunca {{workPace}} ile koştun.',
     workNotFound:

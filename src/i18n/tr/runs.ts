@@ -8,7 +8,7 @@ export const runs: typeof en = {
     imported_other: '{{store}} · {{count}} koşu',
     manual: 'Koşu günlüğün',
   },
-  formCheck: { title: 'Koşu formuna bak', subtitle: '20 saniyelik videodan kadans ve denge' },
+  formCheckHint: '20 saniyelik videodan kadans ve denge',
   week: {
     current: 'Bu hafta',
     previous: 'Geçen hafta',
