@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 
+import { SessionFuelLog } from '@/components/fueling/SessionFuelLog';
 import { LinkCandidates } from '@/components/sessionDetail/LinkCandidates';
 import { MatchedRuns } from '@/components/sessionDetail/MatchedRuns';
 import { SessionActions } from '@/components/sessionDetail/SessionActions';
@@ -31,6 +32,7 @@ export function SessionDetailScreen({
           <SessionOverview session={session} training={training} />
           <SessionChangeCard session={session} />
           <MatchedRuns session={session} training={training} />
+          <SessionFuelLog session={session} training={training} />
           <LinkCandidates session={session} training={training} />
           <WorkoutSteps session={session} paces={training.paces} />
           <SessionActions session={session} training={training} />

@@ -1,26 +1,25 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconNote } from './IconNote';
 import { colors } from '@/constants/theme';
-import { estimateWorkoutSec } from '@/domain/fitness/duration';
-import { getCarbRateGPerHour } from '@/domain/fueling/carbRate';
+import { findPracticeNote } from '@/domain/fueling/practice';
 import type { Session } from '@/domain/plan/types';
-import { useTraining } from '@/hooks/useTraining';
+import { useFueling } from '@/hooks/useFueling';
+import { useTextContext } from '@/hooks/useTextContext';
+import { describePracticeNote } from '@/i18n/describeFueling';
+import type { Training } from '@/services/plan/readTraining';
+
+interface FuelingNoteProps {
+  session: Session;
+  training: Training;
+}
 
 /** Renders nothing unless `session` is a long run that lasts long enough to need fuel. */
-export function FuelingNote({ session }: { session: Session }): ReactElement | null {
-  const { t } = useTranslation();
-  const paces = useTraining()?.paces ?? null;
-  const carbRate = getCarbRateGPerHour(estimateWorkoutSec(session.workout, paces));
-  if (session.type !== 'long' || carbRate === 0) return null;
+export function FuelingNote({ session, training }: FuelingNoteProps): ReactElement | null {
+  const text = useTextContext();
+  const note = findPracticeNote(session, useFueling(training).practiceContext);
   return (
-    <IconNote
-      icon={Zap}
-      color={colors.accent}
-      title={t('today.fueling.title', { carbRate })}
-      message={t('today.fueling.message')}
-    />
+    note && <IconNote icon={Zap} color={colors.accent} {...describePracticeNote(note, text)} />
   );
 }

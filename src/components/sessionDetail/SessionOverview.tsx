@@ -51,7 +51,7 @@ export function SessionOverview({ session, training }: SessionSectionProps): Rea
           ? t('session.missed')
           : describeWorkoutReason(workout, text)}
       </AppText>
-      {isOpenRun(session) && <FuelingNote session={session} />}
+      {isOpenRun(session) && <FuelingNote session={session} training={training} />}
     </Card>
   );
 }

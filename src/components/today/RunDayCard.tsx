@@ -73,7 +73,7 @@ export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
       {isGoalRace && <RaceTimes training={training} />}
       <Divider />
       <DayReason day={day}>
-        <FuelingNote session={session} />
+        <FuelingNote session={session} training={training} />
       </DayReason>
     </Card>
   );

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+
+import { getGutColor } from './appearance';
+import { FuelLogSheet } from './FuelLogSheet';
+import { PracticeChart } from './PracticeChart';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Chip } from '@/components/shared/Chip';
+import { ListRow } from '@/components/shared/ListRow';
+import { ListSection } from '@/components/shared/ListSection';
+import { colors } from '@/constants/theme';
+import { GUT_TRAINING_LOG_COUNT } from '@/domain/fueling/carbRate';
+import { computeIntake } from '@/domain/fueling/intake';
+import type { FuelLog, PracticeRun } from '@/domain/fueling/types';
+import { useFuelLogHistory } from '@/hooks/useFuelLogHistory';
+import { useTextContext } from '@/hooks/useTextContext';
+import { describeGutScore, describeQuantity } from '@/i18n/describeFueling';
+
+/** The chart, the latest long runs that still need a log, and the history. */
+export function PracticeLogs({ unloggedRuns }: { unloggedRuns: PracticeRun[] }): ReactElement {
+  const { t, formatter } = useTextContext();
+  const { logs, hasMore, loadMore } = useFuelLogHistory();
+  const [openRun, setOpenRun] = useState<PracticeRun | FuelLog | null>(null);
+  return (
+    <>
+      <PracticeChart logs={logs} />
+      {unloggedRuns.length > 0 && (
+        <ListSection title={t('fueling.practice.unlogged')}>
+          {unloggedRuns.slice(0, GUT_TRAINING_LOG_COUNT).map((run) => (
+            <ListRow
+              key={run.date}
+              icon={Plus}
+              iconColor={colors.accent}
+              title={formatter.formatDate(run.date, 'weekdayDayMonth')}
+              value={formatter.formatDuration(run.durationSec)}
+              onPress={() => setOpenRun(run)}
+            />
+          ))}
+        </ListSection>
+      )}
+      {logs.length > 0 && (
+        <ListSection title={t('fueling.practice.history')}>
+          {logs.map((log) => (
+            <FuelLogRow key={log.date} log={log} onPress={() => setOpenRun(log)} />
+          ))}
+        </ListSection>
+      )}
+      {logs.length === 0 && unloggedRuns.length === 0 && (
+        <AppText variant="bodySmall" align="center">
+          {t('fueling.practice.empty')}
+        </AppText>
+      )}
+      {hasMore && <Button label={t('fueling.practice.older')} variant="ghost" onPress={loadMore} />}
+      <FuelLogSheet run={openRun} onClose={() => setOpenRun(null)} />
+    </>
+  );
+}
+
+function FuelLogRow({ log, onPress }: { log: FuelLog; onPress: () => void }): ReactElement {
+  const text = useTextContext();
+  const { t, formatter } = text;
+  return (
+    <ListRow
+      title={describeQuantity(computeIntake(log).carbRateGPerHour, 'gramsPerHour', text)}
+      subtitle={t('fueling.log.run', {
+        date: formatter.formatDate(log.date, 'dayMonth'),
+        duration: formatter.formatDuration(log.durationSec),
+      })}
+      trailing={<Chip label={describeGutScore(log.gutScore, text)} color={getGutColor(log)} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import Scale from 'lucide-react-native/icons/scale';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WeightForm } from '@/components/settings/WeightForm';
+import { Banner } from '@/components/shared/Banner';
+import { Sheet } from '@/components/shared/Sheet';
+
+export function WeightPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <Banner
+        icon={Scale}
+        title={t('fueling.noWeight.title')}
+        message={t('fueling.noWeight.message')}
+        action={{ label: t('fueling.noWeight.action'), onPress: () => setIsOpen(true) }}
+      />
+      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('fueling.noWeight.title')}>
+        <WeightForm onSaved={closeSheet} />
+      </Sheet>
+    </>
+  );
+}

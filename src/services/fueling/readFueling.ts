@@ -1,0 +1,66 @@
+import type { AccountServices } from '../appServices';
+import type { Training } from '../plan/readTraining';
+import { findFuelSettings, listFuelLogsSince, listLatestFuelLogs } from '@/db/fuelingQueries';
+import { getProfile } from '@/db/profileQueries';
+import { estimateFinishSec, type FinishEstimate } from '@/domain/fitness/prediction';
+import { buildFuelPlan } from '@/domain/fueling/buildFuelPlan';
+import { GUT_TRAINING_LOG_COUNT } from '@/domain/fueling/carbRate';
+import { assessGutTraining, type GutTraining } from '@/domain/fueling/gutTraining';
+import { findPracticeRun, type PracticeContext } from '@/domain/fueling/practice';
+import { DEFAULT_FUEL_SETTINGS } from '@/domain/fueling/settings';
+import type { FuelLog, FuelPlan, FuelSettings, PracticeRun } from '@/domain/fueling/types';
+import type { Race } from '@/domain/plan/race';
+
+/** What is stored about fueling for one race. Both lists of logs are newest first. */
+export interface FuelingRecords {
+  settings: FuelSettings;
+  weightKg: number | null;
+  caffeineOk: boolean;
+  /** Those that decide the carbohydrate rate, including logs of an archived race. */
+  latestLogs: FuelLog[];
+  planLogs: FuelLog[];
+}
+
+export interface Fueling extends FuelingRecords {
+  race: Race;
+  finish: FinishEstimate;
+  fuelPlan: FuelPlan;
+  gutTraining: GutTraining;
+  practiceContext: PracticeContext;
+  /** Newest first. */
+  unloggedRuns: PracticeRun[];
+}
+
+export function readFuelingRecords(
+  { db }: Pick<AccountServices, 'db'>,
+  race: Race,
+): FuelingRecords {
+  const { weightKg, caffeineOk } = getProfile(db);
+  return {
+    settings: findFuelSettings(db, race.id) ?? DEFAULT_FUEL_SETTINGS,
+    weightKg,
+    caffeineOk,
+    latestLogs: listLatestFuelLogs(db, GUT_TRAINING_LOG_COUNT),
+    planLogs: listFuelLogsSince(db, race.startDate),
+  };
+}
+
+export function deriveFueling(training: Training, records: FuelingRecords): Fueling {
+  const { race, plan, fitness, paces, runs } = training;
+  const { settings, weightKg, caffeineOk, latestLogs: logs, planLogs } = records;
+  const finish = estimateFinishSec(race, fitness);
+  const { durationSec } = finish;
+  const practiceContext = { raceDurationSec: durationSec, gel: settings.gel, logs, paces, runs };
+  return {
+    ...records,
+    race,
+    finish,
+    fuelPlan: buildFuelPlan({ ...settings, durationSec, weightKg, caffeineOk, logs }),
+    gutTraining: assessGutTraining(logs, durationSec),
+    practiceContext,
+    unloggedRuns: plan.sessions
+      .filter(({ status, date }) => status === 'done' && !planLogs.some((log) => log.date === date))
+      .flatMap((session) => findPracticeRun(session, practiceContext) ?? [])
+      .reverse(),
+  };
+}
