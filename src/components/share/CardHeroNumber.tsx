@@ -16,14 +16,17 @@ interface CardHeroNumberProps {
 }
 
 // Upper bounds for Sora Bold, since SVG text cannot be measured before it is drawn.
-const DIGIT_WIDTH_EM = 0.72;
-const SEPARATOR_WIDTH_EM = 0.3;
+const DIGIT_WIDTH_EM = 0.74;
+const SEPARATOR_WIDTH_EM = 0.32;
 const DIGIT_HEIGHT_EM = 0.74;
-const COMMA_DESCENT_EM = 0.14;
+const DIGIT_DESCENT_EM = 0.12;
+const COMMA_DESCENT_EM = 0.25;
+/** Without it, pairs such as 44 touch. */
+const TRACKING_EM = 0.025;
 
 const GLOW_RADIUS = 24;
-const GLOW_LAYER_COUNT = 20;
-const GLOW_LAYER_OPACITY = 0.026;
+const GLOW_LAYER_COUNT = 32;
+const GLOW_LAYER_OPACITY = 0.016;
 
 function estimateWidthEm(value: string): number {
   const digitCount = value.replace(/\D/g, '').length;
@@ -41,17 +44,19 @@ export function CardHeroNumber({
 }: CardHeroNumberProps): ReactElement {
   const fontSize = Math.min(maxSize, width / estimateWidthEm(value));
   const baseline = fontSize * DIGIT_HEIGHT_EM;
+  const descent = fontSize * (value.includes(',') ? COMMA_DESCENT_EM : DIGIT_DESCENT_EM);
   const textProps = {
     x: isCentered ? width / 2 : 0,
     y: baseline,
     textAnchor: isCentered ? 'middle' : 'start',
     fontFamily: fontFamilies.bold,
     fontSize,
+    letterSpacing: fontSize * TRACKING_EM,
     children: value,
   } as const;
 
   return (
-    <CardSvg width={width} height={baseline + fontSize * COMMA_DESCENT_EM} bleed={GLOW_RADIUS}>
+    <CardSvg width={width} height={baseline + descent} bleed={GLOW_RADIUS}>
       {glowColor !== undefined && (
         <G fill="none" stroke={glowColor} strokeLinejoin="round">
           {Array.from({ length: GLOW_LAYER_COUNT }, (_, index) => (

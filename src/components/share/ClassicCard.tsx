@@ -51,7 +51,7 @@ export function ClassicCard({ content }: { content: RunCardContent }): ReactElem
       {chart && (
         <CardView style={styles.chart}>
           <ChartCaption chart={chart} color={colors.background} />
-          <SplitBars chart={chart} width={RUN_CARD_SIZE.width - 2 * MARGIN} height={90} />
+          <SplitBars chart={chart} width={RUN_CARD_SIZE.width - 2 * MARGIN} height={80} />
         </CardView>
       )}
     </CardView>

@@ -27,9 +27,12 @@ export function NeonCard({ content }: { content: RunCardContent }): ReactElement
       <NeonBackdrop />
       <CardView style={styles.content}>
         <CardView style={styles.heading}>
-          <CardText size={10} face="mono" color={colors.accent}>
-            {date}
-          </CardText>
+          <CardView style={styles.dateRow}>
+            <CardText size={9.5} face="mono" color={colors.accent}>
+              {date}
+            </CardText>
+            <CardBrand size={18} />
+          </CardView>
           <CardTitle title={title} />
         </CardView>
         <View>
@@ -49,25 +52,24 @@ export function NeonCard({ content }: { content: RunCardContent }): ReactElement
         </View>
         {chart ? (
           <CardView style={styles.chart}>
-            <PaceLine chart={chart} width={CONTENT_WIDTH} height={70} />
+            <PaceLine chart={chart} width={CONTENT_WIDTH} height={80} />
             <ChartCaption chart={chart} color={colors.secondary} fastestColor={PACE_LINE_COLOR} />
           </CardView>
         ) : (
-          <NeonTrack width={CONTENT_WIDTH} height={96} />
+          <NeonTrack width={CONTENT_WIDTH} height={108} />
         )}
-        <CardView style={styles.footer}>
-          <CardStats stats={stats} valueSize={20} labelSize={9} labelColor={colors.secondary} />
-          <CardBrand />
-        </CardView>
+        {stats.length > 0 && (
+          <CardStats stats={stats} valueSize={22} labelSize={9} labelColor={colors.secondary} />
+        )}
       </CardView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'space-between', padding: MARGIN, paddingBottom: 28 },
-  heading: { gap: 4 },
+  content: { flex: 1, justifyContent: 'space-between', padding: MARGIN },
+  heading: { gap: 8 },
+  dateRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   unitRow: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 4 },
   chart: { gap: 12 },
-  footer: { gap: 14 },
 });

@@ -18,7 +18,7 @@ import type { RunCardContent } from './describeRunCard';
 const GLOW_RADIUS = 12;
 const PADDING = GLOW_RADIUS + 22;
 const PLATE_PATH = createRoundedRectPath(STICKER_SIZE, GLOW_RADIUS, 28);
-const PLATE_OPACITY = 0.82;
+const PLATE_OPACITY = 0.88;
 const MAX_STAT_COUNT = 2;
 
 /** The sticker at its largest size. Its dark plate keeps the text legible on any photo. */
@@ -41,7 +41,7 @@ export function NeonSticker({ content }: { content: RunCardContent }): ReactElem
           <CardHeroNumber
             value={hero.value}
             width={STICKER_SIZE.width - 2 * PADDING}
-            maxSize={96}
+            maxSize={88}
             color={colors.text}
             glowColor={colors.accent}
             isCentered

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { GlowPath } from '@/components/shared/GlowPath';
 import { colors, sessionColors } from '@/constants/theme';
@@ -25,7 +25,15 @@ export function PaceLine({ chart, width, height }: PaceLineProps): ReactElement 
   const path = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   return (
     <CardSvg width={width} height={height} bleed={GLOW_RADIUS + 2}>
-      <GlowPath d={path} color={PACE_LINE_COLOR} strokeWidth={3} glowRadius={GLOW_RADIUS} />
+      <GlowPath d={path} color={PACE_LINE_COLOR} strokeWidth={3.5} glowRadius={GLOW_RADIUS} />
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors.text}
+        strokeOpacity={0.55}
+        strokeWidth={1}
+        strokeLinejoin="round"
+      />
       {fastest && (
         <Circle
           cx={fastest.x}

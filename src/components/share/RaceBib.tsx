@@ -14,7 +14,7 @@ import { CardView } from './CardView';
 import type { RunCardContent } from './describeRunCard';
 
 const WIDTH = 312;
-const HEIGHT = 268;
+const HEIGHT = 280;
 const HEADER_HEIGHT = 58;
 const RADIUS = 14;
 const OUTLINE = { width: WIDTH, height: HEIGHT, rx: RADIUS };
@@ -40,7 +40,7 @@ export function RaceBib({ content }: { content: RunCardContent }): ReactElement 
         <CardHeroNumber
           value={hero.value}
           width={WIDTH - 28}
-          maxSize={112}
+          maxSize={106}
           color={colors.background}
           isCentered
         />
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS,
     backgroundColor: colors.background,
   },
-  number: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 8 },
+  number: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 6 },
   unitRow: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 2 },
-  strip: { height: 58, justifyContent: 'center', paddingHorizontal: 8 },
+  strip: { height: 58, justifyContent: 'center', paddingHorizontal: 12 },
 });

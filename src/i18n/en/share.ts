@@ -24,8 +24,7 @@ export const share = {
   },
   photo: {
     promptTitle: 'Your photo goes here',
-    promptMessage:
-      'Pick one and put the sticker where you like. The photo’s location is never shared.',
+    promptMessage: 'Put the sticker where you like.\nThe photo’s location is never shared.',
     choose: 'Choose a photo',
     change: 'Change photo',
     failed: 'We couldn’t open that photo. Try another one.',

@@ -26,7 +26,7 @@ export const share: typeof en = {
   },
   photo: {
     promptTitle: 'Fotoğrafın buraya',
-    promptMessage: 'Birini seç, çıkartmayı istediğin yere koy. Fotoğrafın konumu asla paylaşılmaz.',
+    promptMessage: 'Çıkartmayı istediğin yere koy.\nFotoğrafın konumu asla paylaşılmaz.',
     choose: 'Fotoğraf seç',
     change: 'Fotoğrafı değiştir',
     failed: 'Bu fotoğrafı açamadık. Başka birini dene.',
