@@ -33,19 +33,23 @@ function SetBestRow({ best }: { best: Extract<BestEntry, { kind: 'set' }> }): Re
       onPress={() => navigation.navigate('RunDetail', { runId })}
       style={styles.row}
     >
-      <View style={styles.titles}>
-        <View style={styles.wrappingRow}>
+      <View style={styles.flexible}>
+        <View style={styles.line}>
           <AppText variant="strong">{name}</AppText>
           {newLabel && <Chip label={newLabel} color={colors.accent} />}
+          <AppText variant="figure" style={styles.time}>
+            {time}
+          </AppText>
         </View>
-        <AppText variant="caption">{[date, averagePaceLabel].filter(Boolean).join(' · ')}</AppText>
-      </View>
-      <View style={styles.figures}>
-        <AppText variant="figure">{time}</AppText>
-        <AppText variant="mono" color={colors.muted}>
-          {pace}
-          {formatter.paceUnitLabel}
-        </AppText>
+        <View style={styles.line}>
+          <AppText variant="caption" style={styles.flexible}>
+            {[date, averagePaceLabel].filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="mono" color={colors.muted}>
+            {pace}
+            {formatter.paceUnitLabel}
+          </AppText>
+        </View>
       </View>
       <ChevronRight color={colors.muted} size={iconSizes.sm} />
     </Touchable>
@@ -84,12 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   unsetRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
-  titles: { flex: 1, gap: spacing.xxs },
-  wrappingRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  figures: { alignItems: 'flex-end' },
+  flexible: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  time: { marginLeft: 'auto' },
 });

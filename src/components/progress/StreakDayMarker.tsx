@@ -9,13 +9,13 @@ import { colors, iconSizes, radii, spacing, withAlpha } from '@/constants/theme'
 import type { StreakDay } from '@/domain/progress/streakDays';
 import { useTextContext } from '@/hooks/useTextContext';
 
-const MARKER_SIZE = 30;
+const MARKER_SIZE = 28;
 /** Seven labels share one row. */
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 const APPEARANCES: Record<StreakDay['kind'], { icon?: LucideIcon; style: ViewStyle }> = {
-  run: { icon: Check, style: { backgroundColor: withAlpha(colors.warning, 0.18) } },
-  rest: { icon: Moon, style: { borderWidth: 1.5, borderColor: withAlpha(colors.warning, 0.3) } },
+  run: { icon: Check, style: { backgroundColor: colors.warning } },
+  rest: { icon: Moon, style: { borderWidth: 1.5, borderColor: withAlpha(colors.warning, 0.6) } },
   none: { style: { backgroundColor: colors.raised } },
   open: { style: { borderWidth: 1.5, borderColor: colors.muted, borderStyle: 'dashed' } },
 };
@@ -32,7 +32,13 @@ export function StreakDayMarker({ day }: { day: StreakDay }): ReactElement {
       style={styles.day}
     >
       <View style={[styles.marker, style]}>
-        {Icon && <Icon color={colors.warning} size={iconSizes.sm} strokeWidth={2.25} />}
+        {Icon && (
+          <Icon
+            color={day.kind === 'run' ? colors.onAccent : colors.warning}
+            size={iconSizes.sm}
+            strokeWidth={2.5}
+          />
+        )}
       </View>
       <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {formatter.formatDate(day.date, 'weekday')}

@@ -22,6 +22,7 @@ interface WeeklyDistanceCardProps {
 }
 
 const CHART_HEIGHT = 104;
+const MAX_FRACTIONAL_TOTAL_KM = 100;
 
 export function WeeklyDistanceCard({ weeks }: WeeklyDistanceCardProps): ReactElement {
   const text = useTextContext();
@@ -77,7 +78,10 @@ function PeriodStats({ weeks }: WeeklyDistanceCardProps): ReactElement {
   const longestRunKm = Math.max(...weeks.map((week) => week.longestRunKm));
   return (
     <StatRow>
-      <Stat label={t('progress.chart.total')} value={formatter.formatDistance(totalKm, 0)} />
+      <Stat
+        label={t('progress.chart.total', { weekCount: weeks.length })}
+        value={formatter.formatDistance(totalKm, totalKm < MAX_FRACTIONAL_TOTAL_KM ? 1 : 0)}
+      />
       {averageKm !== null && (
         <Stat label={t('progress.chart.average')} value={formatter.formatDistance(averageKm)} />
       )}
@@ -87,8 +91,8 @@ function PeriodStats({ weeks }: WeeklyDistanceCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The chart's readout is the hero figure's caption, so the card's gap between them is removed.
-  hero: { marginBottom: -spacing.lg },
+  // The chart's readout is the hero figure's caption, so the card's gap between them is reduced.
+  hero: { marginBottom: -spacing.sm },
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,8 +23,8 @@ interface WatchFaceProps {
 
 const PADDING = 14;
 const PROFILE_SCALE = 0.45;
-/** The figure's font size by its length, up to `1:51:08` and beyond. */
-const FIGURE_FONT_SIZES = [52, 52, 52, 50, 46, 38, 36, 33];
+/** Indexed by the figure's character count, so that the figure and its unit fit one line. */
+const FIGURE_FONT_SIZES = [52, 52, 52, 50, 44, 38, 36, 33];
 const MIN_FIGURE_FONT_SIZE = 28;
 
 export function WatchFace({ snapshot, today, size }: WatchFaceProps): ReactElement {
@@ -77,13 +77,14 @@ function FaceHero({ content, scale }: { content: FaceContent; scale: number }): 
         </FaceText>
       </View>
       <View style={styles.figure}>
+        <FigureGlow color={color} scale={scale} />
         <FaceText
           variant="hero"
           color={figure.isStruck ? colors.muted : colors.text}
           fontSize={fontSize}
           lineHeightRatio={1.1}
           isStruck={figure.isStruck}
-          style={[styles.value, { textShadowColor: withAlpha(color, 0.55) }]}
+          style={styles.value}
         >
           {figure.value}
         </FaceText>
@@ -97,9 +98,16 @@ function FaceHero({ content, scale }: { content: FaceContent; scale: number }): 
   );
 }
 
+/** Drawn as a box shadow, since a text shadow is clipped at the text's bounds on iOS. */
+function FigureGlow({ color, scale }: { color: string; scale: number }): ReactElement {
+  const boxShadow = `0 0 ${36 * scale}px ${20 * scale}px ${withAlpha(color, 0.28)}`;
+  return <View style={[styles.glow, { boxShadow, backgroundColor: withAlpha(color, 0.13) }]} />;
+}
+
 const styles = StyleSheet.create({
   face: { justifyContent: 'space-between', backgroundColor: colors.background },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  value: { letterSpacing: -1.2, textShadowRadius: 16 },
+  value: { letterSpacing: -1.2 },
+  glow: { position: 'absolute', top: '50%', left: '20%', width: 1, height: 1 },
 });

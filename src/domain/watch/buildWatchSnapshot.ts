@@ -33,12 +33,14 @@ export function buildWatchSnapshot(input: WatchInput): WatchSnapshot {
 
   const isRecovering = training !== null && isRunnerRecovering(training);
   const assessment = computeReadiness(dayChecks, today);
+  const badgeState = getBadgeState(assessment, { isRecovering, isHealthConnected });
+  const day: WatchDay = training ? buildTrainingDay(training) : { kind: 'noRace' };
   const daysToRace = training ? countDaysBetween(today, training.race.date) : 0;
   return {
     date: today,
-    readiness: getBadgeState(assessment, { isRecovering, isHealthConnected }).kind,
+    readiness: day.kind === 'afterRace' ? null : badgeState.kind,
     daysToRace: daysToRace > 0 ? daysToRace : null,
-    day: training ? buildTrainingDay(training) : { kind: 'noRace' },
+    day,
   };
 }
 
@@ -58,7 +60,7 @@ function buildPlanDay(state: PlanDayState, { race, paces }: WatchTraining): Watc
   // While the runner recovers, the date of the next run is not known.
   const nextSession =
     state.nextSession && !state.isRecovering ? toWatchSession(state.nextSession) : null;
-  if (state.run) return { kind: 'done', run: toWatchRun(state.run), nextSession };
+  if (state.run) return { kind: 'done', run: toWatchRun(state.run) };
   if (state.kind === 'rest') return { kind: 'rest', nextSession };
   if (state.kind === 'skipped') return { kind: 'skipped', session, nextSession };
 

@@ -20,7 +20,7 @@ export type WatchDay =
   | (WatchTarget & { kind: 'raceDay'; goalTimeSec: number | null })
   | { kind: 'rest'; nextSession: WatchSession | null }
   | { kind: 'skipped'; session: WatchSession; nextSession: WatchSession | null }
-  | { kind: 'done'; run: WatchRun; nextSession: WatchSession | null }
+  | { kind: 'done'; run: WatchRun }
   | { kind: 'afterRace'; finishSec: number | null; recoveryStage: RecoveryAdvice['stage'] }
   /** The plan has not been reshaped for this date, so its session can still change. */
   | { kind: 'outdated' }
@@ -32,7 +32,7 @@ export type WatchDay =
 export interface WatchSnapshot {
   /** The only date on which the snapshot may be shown. */
   date: LocalDate;
-  /** Null for a free runner. */
+  /** Null for a free runner, and after the race, where the recovery advice replaces it. */
   readiness: BadgeState['kind'] | null;
   /** Null without an upcoming race, on race day and for a free runner. */
   daysToRace: number | null;

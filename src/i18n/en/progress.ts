@@ -8,8 +8,8 @@ export const progress = {
     runs_other: '{{count}} runs · {{duration}}',
     noRuns: 'No runs',
     summary: 'Distance by week. {{weeks}}',
-    total: 'Total',
-    average: 'Weekly average',
+    total: '{{weekCount}} weeks',
+    average: 'Per week',
     longestRun: 'Longest run',
   },
   streaks: {
@@ -29,7 +29,7 @@ export const progress = {
     averagePaceNote: 'A run without splits counts at its average pace.',
     awaitingRace: 'Waiting for {{date}}',
     raceToday: 'Today’s the day',
-    unset: 'No time yet',
+    unset: 'None yet',
   },
   empty: {
     title: 'It starts with one run',

@@ -10,7 +10,7 @@ export const progress: typeof en = {
     runs_other: '{{count}} koşu · {{duration}}',
     noRuns: 'Koşu yok',
     summary: 'Haftalık mesafe. {{weeks}}',
-    total: 'Toplam',
+    total: '{{weekCount}} hafta',
     average: 'Haftalık ort.',
     longestRun: 'En uzun koşu',
   },

@@ -10,7 +10,7 @@ export const watch: typeof en = {
   },
   face: {
     daysToRace: '{{dayCount}} gün',
-    byFeel: 'Bölge {{zone}} · hisle',
+    byFeel: '{{zone}}. bölgede kal',
     painFree: 'Ağrın yoksa koş',
     goal: 'Hedef {{time}}',
     next: 'Sıradaki: {{day}}',
