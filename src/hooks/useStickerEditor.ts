@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { RUN_CARD_SIZE } from '@/domain/share/exportSize';
+import { RUN_CARD_SIZE } from '@/domain/share/cardSize';
 import {
   clampPlacement,
   getAnchorPlacement,

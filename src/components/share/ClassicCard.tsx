@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import { RUN_CARD_SIZE } from '@/domain/share/exportSize';
+import { RUN_CARD_SIZE } from '@/domain/share/cardSize';
 
 import { CardBrand } from './CardBrand';
 import { CardSvg } from './CardSvg';

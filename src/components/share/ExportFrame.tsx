@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { getExportWidthPt } from '@/domain/share/exportSize';
+import { getExportWidthPt } from '@/domain/share/cardSize';
 
 import { CardScaleContext } from './cardScale';
 

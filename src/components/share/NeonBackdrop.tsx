@@ -3,7 +3,7 @@ import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { GlowPath } from '@/components/shared/GlowPath';
 import { colors, sessionColors } from '@/constants/theme';
-import { RUN_CARD_SIZE } from '@/domain/share/exportSize';
+import { RUN_CARD_SIZE } from '@/domain/share/cardSize';
 
 import { CardSvg } from './CardSvg';
 import { createRoundedRectPath } from './createRoundedRectPath';

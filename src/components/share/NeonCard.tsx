@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { RUN_CARD_SIZE } from '@/domain/share/exportSize';
+import { RUN_CARD_SIZE } from '@/domain/share/cardSize';
 
 import { BestBadge } from './BestBadge';
 import { CardBrand } from './CardBrand';

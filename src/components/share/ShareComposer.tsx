@@ -10,7 +10,7 @@ import { Screen } from '@/components/shared/Screen';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { radii, spacing } from '@/constants/theme';
-import { getPreviewWidth, RUN_CARD_SIZE } from '@/domain/share/exportSize';
+import { getPreviewWidth, RUN_CARD_SIZE } from '@/domain/share/cardSize';
 import { useImageShare } from '@/hooks/useImageShare';
 import { useStickerEditor } from '@/hooks/useStickerEditor';
 import { useStickerPhoto } from '@/hooks/useStickerPhoto';

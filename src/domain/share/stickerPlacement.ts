@@ -1,4 +1,4 @@
-import { RUN_CARD_SIZE } from './exportSize';
+import { RUN_CARD_SIZE } from './cardSize';
 
 /** The centre is in the card's design units. */
 export interface StickerPlacement {

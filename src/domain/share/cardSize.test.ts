@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { getExportWidthPt, getPreviewWidth } from './exportSize';
+import { getExportWidthPt, getPreviewWidth } from './cardSize';
 
 it.each([
   [2, 540],
