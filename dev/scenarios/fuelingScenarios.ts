@@ -1,4 +1,5 @@
 import type { DevEnvironment } from '../devEnvironment';
+import { generateFakeNights } from '../nights-fake';
 import type { Scenario, ScenarioGroup } from './scenario';
 import { followPlan, seedTraining, type TrainingSeed } from './seedTraining';
 import { upsertFuelLog } from '@/db/fuelingQueries';
@@ -15,6 +16,8 @@ interface FuelingSeed extends TrainingSeed {
   /** The days for which the runner then follows the plan without logging. */
   laterDayCount?: number;
 }
+
+const NIGHT_COUNT = 15;
 
 export function readFueling(services: AccountServices): Fueling {
   const training = readTraining(services);
@@ -36,6 +39,7 @@ async function seedFueling(environment: DevEnvironment, seed: FuelingSeed): Prom
   const services = await seedTraining(environment, seed);
   seedFuelLogs(services, seed.gutScores ?? []);
   const endDate = addLocalDays(getToday(environment.clock), seed.laterDayCount ?? 0);
+  environment.health.addNights(generateFakeNights(endDate, NIGHT_COUNT));
   await followPlan(environment, services, endDate);
 }
 

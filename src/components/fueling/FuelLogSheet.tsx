@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FuelLogForm } from './FuelLogForm';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { Sheet } from '@/components/shared/Sheet';
-import { deleteFuelLog, upsertFuelLog } from '@/db/fuelingQueries';
-import type { LocalDate } from '@/domain/calendar/localDate';
 import type { FuelLog, PracticeRun } from '@/domain/fueling/types';
 import { playSuccessHaptic } from '@/hooks/haptics';
 import { showToast } from '@/hooks/showToast';
-import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { useDeleteFuelLog, useSaveFuelLog } from '@/hooks/useFuelMutations';
 
 interface FuelLogSheetProps {
   /** The run to log or the log to edit. Null closes the sheet. */
@@ -20,8 +18,8 @@ interface FuelLogSheetProps {
 export function FuelLogSheet({ run, onClose }: FuelLogSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const saveLog = useLocalMutation(({ db }, log: FuelLog) => upsertFuelLog(db, log));
-  const deleteLog = useLocalMutation(({ db }, date: LocalDate) => deleteFuelLog(db, date));
+  const saveLog = useSaveFuelLog();
+  const deleteLog = useDeleteFuelLog();
 
   function closeWithToast(message: string): void {
     setIsConfirmingDelete(false);

@@ -8,11 +8,10 @@ import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { TextField } from '@/components/shared/TextField';
 import { ToggleRow } from '@/components/shared/ToggleRow';
 import { spacing } from '@/constants/theme';
-import { upsertFuelSettings } from '@/db/fuelingQueries';
 import { GEL_RANGES, parseGelField } from '@/domain/fueling/settings';
-import { WEATHERS, type FuelSettings, type Gel } from '@/domain/fueling/types';
+import { WEATHERS, type Gel } from '@/domain/fueling/types';
 import { useEditProfile } from '@/hooks/useEditProfile';
-import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { useSaveFuelSettings } from '@/hooks/useFuelMutations';
 import { useTextContext } from '@/hooks/useTextContext';
 import type { Fueling } from '@/services/fueling/readFueling';
 
@@ -30,9 +29,7 @@ export function FuelSettingsForm({ fueling, onSaved }: FuelSettingsFormProps): R
   const [caffeineOk, setCaffeineOk] = useState(fueling.caffeineOk);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const editProfile = useEditProfile();
-  const saveSettings = useLocalMutation(({ db }, nextSettings: FuelSettings) =>
-    upsertFuelSettings(db, race.id, nextSettings),
-  );
+  const saveSettings = useSaveFuelSettings(race.id);
 
   function handleSubmit(): void {
     setIsSubmitted(true);

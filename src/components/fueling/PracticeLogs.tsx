@@ -22,12 +22,17 @@ export function PracticeLogs({ unloggedRuns }: { unloggedRuns: PracticeRun[] }):
   const { t, formatter } = useTextContext();
   const { logs, hasMore, loadMore } = useFuelLogHistory();
   const [openRun, setOpenRun] = useState<PracticeRun | FuelLog | null>(null);
+  // A log of an older run would not be among those that decide the race plan.
+  const oldestCountedDate = logs[GUT_TRAINING_LOG_COUNT - 1]?.date ?? '';
+  const dueRuns = unloggedRuns
+    .filter(({ date }) => date > oldestCountedDate)
+    .slice(0, GUT_TRAINING_LOG_COUNT);
   return (
     <>
       <PracticeChart logs={logs} />
-      {unloggedRuns.length > 0 && (
+      {dueRuns.length > 0 && (
         <ListSection title={t('fueling.practice.unlogged')}>
-          {unloggedRuns.slice(0, GUT_TRAINING_LOG_COUNT).map((run) => (
+          {dueRuns.map((run) => (
             <ListRow
               key={run.date}
               icon={Plus}
@@ -46,7 +51,7 @@ export function PracticeLogs({ unloggedRuns }: { unloggedRuns: PracticeRun[] }):
           ))}
         </ListSection>
       )}
-      {logs.length === 0 && unloggedRuns.length === 0 && (
+      {logs.length === 0 && dueRuns.length === 0 && (
         <AppText variant="bodySmall" align="center">
           {t('fueling.practice.empty')}
         </AppText>

@@ -31,7 +31,6 @@ function describeSalt(
       salt: formatter.formatNumber(convertSodiumToSaltG(sodiumMg)),
     }),
     ...(saltTabCount > 0 ? [t('fueling.notes.saltTab', { sodium: SALT_TAB_SODIUM_MG })] : []),
-    t('fueling.notes.saltCaution'),
   ].join(' ');
 }
 
@@ -48,15 +47,24 @@ function listNotes({ fuelPlan, finish }: Fueling, text: TextContext): Note[] {
   }
   if (rates) {
     const message = describeSalt(rates.sodiumMg, saltTabCount, text);
-    notes.push({ ...fuelAppearances.salt, title: t('fueling.notes.saltTitle'), message });
+    notes.push({
+      ...fuelAppearances.salt,
+      title: t('fueling.notes.saltTitle'),
+      message,
+      footnote: t('fueling.notes.saltCaution'),
+    });
   }
   if (caffeineMg > 0) {
     const message = [
       t('fueling.notes.caffeine', { caffeine: caffeineMg }),
       ...(rates ? [] : [t('fueling.notes.caffeineShort')]),
-      t('fueling.notes.caffeineCaution'),
     ].join(' ');
-    notes.push({ ...fuelAppearances.caffeine, title: t('fueling.notes.caffeineTitle'), message });
+    notes.push({
+      ...fuelAppearances.caffeine,
+      title: t('fueling.notes.caffeineTitle'),
+      message,
+      footnote: t('fueling.notes.caffeineCaution'),
+    });
   }
   if (finish.source !== 'goal') {
     const message = t(`fueling.notes.finish.${finish.source}`, {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { CONTROL_HEIGHT, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
 import { AppText } from './AppText';
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { flex: 1 },
-  value: { minWidth: MIN_TOUCH_SIZE },
+  value: { minWidth: 54 },
 });

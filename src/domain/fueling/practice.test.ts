@@ -29,6 +29,14 @@ it.each([
   expect(note?.carbRateGPerHour).toBe(expectedRate);
 });
 
+it.each([
+  [4, 5],
+  [3, 4],
+] as const)('after gutScore %i, carries %i gels for 102 minutes', (gutScore, gelCount) => {
+  const note = buildPracticeNote(102 * 60, { ...context, logs: [createFuelLog(60, gutScore)] });
+  expect(note?.gelTimesMin).toHaveLength(gelCount);
+});
+
 it('reaches 60 g/h on any run over 90 minutes, with gels at distinct times', () => {
   const durations = fc.integer({ min: 5401, max: 5 * 3600 });
   const property = fc.property(durations, fc.integer(GEL_RANGES.carbsG), (durationSec, carbsG) => {

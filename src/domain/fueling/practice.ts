@@ -6,6 +6,7 @@ import type { RunSummary } from '../runs/types';
 import { sumRuns } from '../today/sumRuns';
 import {
   getCarbRateGPerHour,
+  isComfortable,
   isLongEffort,
   requiresFuel,
   STANDARD_CARB_RATE_G_PER_HOUR,
@@ -37,7 +38,9 @@ export function buildPracticeNote(
     isLongEffort(raceDurationSec) ? logs : [],
   );
   // Rounding down would leave a runner who follows the note short of the rate that unlocks the next.
-  const minGelCount = isLongEffort(durationSec)
+  // After an uncomfortable run, a lighter load comes first.
+  const isRoundedUp = isLongEffort(durationSec) && logs.slice(0, 1).every(isComfortable);
+  const minGelCount = isRoundedUp
     ? Math.ceil((STANDARD_CARB_RATE_G_PER_HOUR * durationSec) / SECONDS_PER_HOUR / gel.carbsG)
     : 1;
   return {
@@ -62,7 +65,9 @@ export function findPracticeRun(session: Session, context: PracticeContext): Pra
   if (session.type !== 'long') return null;
   const run = sumRuns(context.runs.filter(({ id }) => session.runIds.includes(id)));
   if (!run) return null;
-  const note = findPracticeNote(session, context) ?? buildPracticeNote(run.durationSec, context);
+  const dayContext = { ...context, logs: context.logs.filter(({ date }) => date < session.date) };
+  const note =
+    findPracticeNote(session, dayContext) ?? buildPracticeNote(run.durationSec, dayContext);
   if (!note) return null;
   return {
     sessionId: session.id,

@@ -25,7 +25,7 @@ export const fueling = {
   },
   afterRace: {
     title: 'Race day is behind you',
-    message: 'Eat and drink well today. Your practice logs carry over to your next race.',
+    message: 'Set your next one for a new fuel plan. Your practice logs carry over.',
   },
   noWeight: {
     title: 'Add your weight',
@@ -52,7 +52,7 @@ export const fueling = {
     mealHint: '{{hours}} hours before: porridge, toast and honey, or a banana. Nothing new.',
     marker: '{{unit}} {{distance}}',
     finish: 'Finish',
-    finishHint: 'Eat and drink something within the hour',
+    finishHint: 'Eat and drink within the hour',
     stop: {
       gel: 'Gel {{number}}',
       water: 'Water',
@@ -154,7 +154,7 @@ export const fueling = {
     },
   },
   note: {
-    title: 'Carry {{gels}} and {{fluid}} ml',
+    title: 'Carry {{gels}} and {{fluid}} ml of water',
     times_one: 'Gel at {{times}} min',
     times_other: 'Gels at {{times}} min',
     message: '{{times}}, to practise {{rate}} g/h. Drink to thirst.',
@@ -200,7 +200,7 @@ export const fueling = {
       notStarted: 'Train your gut on long runs',
       upset: 'Ease back next time',
       unsettled: 'Nearly there',
-      shortRace: 'Your race needs no more',
+      shortRace: 'Nothing to build up for this race',
       lowIntake: 'Comfortable so far',
       building_one: 'One more comfortable long run unlocks {{maxRate}} g/h',
       building_other: '{{count}} more comfortable long runs unlock {{maxRate}} g/h',
@@ -210,9 +210,8 @@ export const fueling = {
       notStarted:
         'Each long run of an hour or more says what to carry. Three comfortable ones at {{rate}} g/h unlock {{maxRate}}.',
       upset:
-        'Take one gel fewer, each in small sips with water, and eat at least two hours before. If it happens again, try another brand.',
-      unsettled:
-        'Keep the amount and change one thing: more water with each gel, or a lighter breakfast.',
+        'Take each gel in small sips with water, and skip one if your stomach turns. Eat at least two hours before. If it happens again, try another brand.',
+      unsettled: 'Change one thing next time: more water with each gel, or a lighter breakfast.',
       shortRace: 'More carbs only help beyond 90 minutes. Long runs are still good practice.',
       lowIntake:
         'Runs over 90 minutes step up to {{rate}} g/h. Three comfortable ones at that rate unlock {{maxRate}}.',

@@ -27,7 +27,7 @@ export const fueling: typeof en = {
   },
   afterRace: {
     title: 'Yarış geride kaldı',
-    message: 'Bugün iyi ye, suyunu iç. Prova kayıtların bir sonraki yarışında da geçerli.',
+    message: 'Yeni bir plan için sıradaki yarışını seç. Prova kayıtların onda da geçerli.',
   },
   noWeight: {
     title: 'Kilonu ekle',
@@ -213,9 +213,9 @@ export const fueling: typeof en = {
       notStarted:
         'Bir saat ve üzeri her uzun koşuda yanına ne alacağın yazar. {{rate}} g/sa ile üç rahat koşudan sonra {{maxRate}} g/sa alabilirsin.',
       upset:
-        'Bir jel eksik al, her birini suyla yudum yudum tüket ve koşudan en az iki saat önce ye. Tekrarlarsa başka bir marka dene.',
+        'Jelleri suyla yudum yudum al, miden bulanırsa birini atla. Koşudan en az iki saat önce ye. Tekrarlarsa başka bir marka dene.',
       unsettled:
-        'Miktarı koru, tek bir şeyi değiştir: her jelle daha çok su iç ya da kahvaltını hafiflet.',
+        'Bir dahakine tek bir şeyi değiştir: her jelle daha çok su iç ya da kahvaltını hafiflet.',
       shortRace:
         'Daha çok karbonhidrat ancak 90 dakikadan sonra işe yarar. Uzun koşular yine de iyi bir provadır.',
       lowIntake:

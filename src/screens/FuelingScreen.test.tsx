@@ -1,0 +1,83 @@
+import { pressButton } from '@dev/testing/pressButton';
+import { renderApp } from '@dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function pressControl(role: 'tab' | 'radio', name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function expectText(text: string | RegExp) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+it('requires a stomach score, then saves the log from Today', async () => {
+  await renderApp({ scenario: 'fueling-prompt' });
+  await pressButton('Log my fuel');
+  await pressButton('Save');
+  await expectText('Choose how your stomach felt, from 1 to 5.');
+
+  await pressControl('radio', /^5 of 5/);
+  await pressButton('Save');
+
+  await expectText('Fuel log saved.');
+  expect(screen.queryByText('Log my fuel')).toBeNull();
+});
+
+it('edits a log, then deletes it after confirmation', async () => {
+  await renderApp({ scenario: 'fueling-upset' });
+  await pressControl('tab', 'Fueling');
+  await pressControl('tab', 'Practice log');
+  await expectText('Ease back next time');
+
+  await pressButton(/2 of 5 · Upset/);
+  await pressControl('radio', /^3 of 5/);
+  await pressButton('Save');
+  await expectText('Nearly there');
+
+  await pressButton(/3 of 5 · Unsettled/);
+  await pressButton('Delete log');
+  await pressButton('Delete');
+  await expectText(/more comfortable long runs? unlocks? 90 g\/h/);
+});
+
+it('rejects an out-of-range gel at its field, and replans for a valid one', async () => {
+  await renderApp({ scenario: 'fueling-caffeine' });
+  await pressControl('tab', 'Fueling');
+  await pressButton(/^Gel, weather and caffeine/);
+  fireEvent.changeText(screen.getByLabelText('Carbs in one gel'), '250');
+  await pressButton('Save');
+  await expectText('Enter an amount between 15 and 60 g.');
+
+  fireEvent.changeText(screen.getByLabelText('Carbs in one gel'), '40');
+  await pressControl('radio', 'Hot');
+  await pressButton('Save');
+
+  await expectText('Pack 6 gels, 6 salt tabs and 200 mg caffeine');
+  await expectText('800 ml/h');
+});
+
+it('tells a 5K runner that neither gels nor loading are needed', async () => {
+  await renderApp({ scenario: 'fueling-5k' });
+  await pressControl('tab', 'Fueling');
+  await expectText('No gels needed');
+  await expectText(/little time to act/);
+  await pressControl('tab', 'Carb-load');
+  await expectText('Loading not needed');
+});
+
+it('asks for a missing weight, then shows the carb-load with Turkish foods', async () => {
+  await renderApp({ scenario: 'fueling-no-weight', language: 'tr' });
+  await pressControl('tab', 'Beslenme');
+  await pressControl('tab', 'Yükleme');
+  await pressButton('Kilomu ekle');
+  fireEvent.changeText(screen.getByDisplayValue(''), '62,5');
+  await pressButton('Kaydet');
+  await expectText('500 g');
+  await expectText('1 simit');
+});
+
+it('links Today to the race plan on race day', async () => {
+  await renderApp({ scenario: 'today-race-day' });
+  await pressButton(/^Your race fuel plan/);
+  await expectText('Your stops');
+});
