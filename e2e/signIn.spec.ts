@@ -1,20 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getVisibleText, openApp, pressButton, readSignInCode } from './app';
-
-function createEmail(): string {
-  return `irmak-${randomUUID().slice(0, 8)}@example.com`;
-}
-
-async function requestCode(page: Page, email: string): Promise<void> {
-  await openApp(page);
-  await pressButton(page, 'Continue with e-mail');
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await pressButton(page, 'Send code');
-  await expect(getVisibleText(page, 'Check your inbox')).toBeVisible();
-}
+import { connectHealth, createEmail, requestCode, saveHalfMarathon } from './onboarding';
 
 test('a new runner goes from Welcome through onboarding and the trial to Today', async ({
   page,
@@ -28,16 +15,8 @@ test('a new runner goes from Welcome through onboarding and the trial to Today',
   await pressButton(page, 'Continue');
   expect(await (await userUpdate).json()).toMatchObject({ user: { email, weightKg: 70.5 } });
 
-  await pressButton(page, 'Connect Apple Health');
-  await expect(getVisibleText(page, /^Found \d+ runs$/)).toBeVisible();
-  await pressButton(page, 'Continue');
-
-  await page.getByRole('radio', { name: 'Half marathon' }).click();
-  await pressButton(page, /^Race date/);
-  await pressButton(page, 'Next month');
-  await pressButton(page, 'Next month');
-  await pressButton(page, /day,? 15 /);
-  await pressButton(page, 'Save race');
+  await connectHealth(page);
+  await saveHalfMarathon(page);
 
   await expect(
     getVisibleText(page, /^Your \d+ weeks to the half marathon are ready/),
@@ -64,6 +43,12 @@ test('an address and a code typed with spaces and capitals sign in, in Turkish',
   const code = await readSignInCode(email);
   await page.getByLabel('6 haneli kod').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(getVisibleText(page, 'Önce seni biraz tanıyalım')).toBeVisible();
+});
+
+test('Sign in with Apple leads to onboarding', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Sign in with Apple');
+  await expect(page.getByLabel('Body weight')).toBeVisible();
 });
 
 test('a wrong code gets a message at the field and stays typed', async ({ page }) => {

@@ -30,11 +30,11 @@ export const accountScenarios: ScenarioGroup = {
   },
   'trial-eligible': {
     description: 'A free runner who saved a marathon today and has not had the trial',
-    prepare: (env) => seedTraining(env, NEW_RACE),
+    prepare: (env) => seedTraining(env, { ...NEW_RACE, weeklyKm: 56 }),
   },
   'trial-underprepared': {
     description: 'The same runner on a low base, so that the paywall carries a warning',
-    prepare: (env) => seedTraining(env, { ...NEW_RACE, weeklyKm: 16 }),
+    prepare: (env) => seedTraining(env, { ...NEW_RACE, weeklyKm: 30 }),
   },
   'prices-unavailable': {
     description: 'A lapsed runner, with a store that fails to list its offers',

@@ -24,7 +24,7 @@ describe('useAccountSync', () => {
         env.fakeApi.revokeTokens();
       },
     });
-    expect(await screen.findByText(/^Please sign in again/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your sign-in has ended/)).toBeOnTheScreen();
     expect(getProfile(services.db)).toMatchObject({ weightKg: 64, isOnboarded: true });
   });
 

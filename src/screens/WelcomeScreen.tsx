@@ -25,9 +25,11 @@ export function WelcomeScreen(): ReactElement {
       <View style={styles.language}>
         <LanguageSwitch />
       </View>
-      <SignedOutNotice />
-      <View style={styles.art}>
-        <TrackArt />
+      <View style={styles.hero}>
+        <View style={styles.art}>
+          <TrackArt />
+        </View>
+        <SignedOutNotice />
       </View>
       <View style={styles.pitch}>
         <BrandMark hasWordmark />
@@ -53,7 +55,8 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   language: { alignItems: 'flex-end' },
-  art: { flexGrow: 1, marginHorizontal: -spacing.lg },
+  hero: { flexGrow: 1, minHeight: 120, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  art: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg },
   pitch: { gap: spacing.md, paddingHorizontal: spacing.sm },
   actions: {
     gap: spacing.md,

@@ -23,6 +23,8 @@ export function OptionList({
   onSelect,
 }: OptionListProps): ReactElement {
   const { t } = useTranslation();
+  // Under the trial, the offers share a row so that all three fit on the screen.
+  const hasTrial = options.length > offers.length;
   return (
     <>
       {options.length > 0 && (
@@ -32,6 +34,7 @@ export function OptionList({
               key={option.id}
               option={option}
               savingPercent={option.period === 'annual' ? computeAnnualSavingPercent(offers) : null}
+              isFullWidth={option.period === 'trial' || !hasTrial}
               isSelected={option.id === selectedId}
               onPress={() => onSelect(option.id)}
             />

@@ -13,6 +13,7 @@ import type { PaywallOption } from '@/hooks/usePaywallOptions';
 interface PaywallOptionCardProps {
   option: PaywallOption;
   savingPercent: number | null;
+  isFullWidth: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -20,6 +21,7 @@ interface PaywallOptionCardProps {
 export function PaywallOptionCard({
   option,
   savingPercent,
+  isFullWidth,
   ...cardProps
 }: PaywallOptionCardProps): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ export function PaywallOptionCard({
   const isTrial = option.period === 'trial';
 
   return (
-    <View style={isTrial ? styles.fullWidth : styles.halfWidth}>
+    <View style={isFullWidth ? styles.fullWidth : styles.halfWidth}>
       <OptionCard title={getOptionText(option, 'name')} style={styles.card} {...cardProps}>
         <AppText variant={isTrial ? 'bodySmall' : 'price'}>
           {getOptionText(option, 'detail')}

@@ -49,7 +49,7 @@ export const settings = {
       annual: 'Pro, annual',
     },
     free: 'Runs and progress are always free. Pro adds the plan and the coach.',
-    lapsed: 'Your race and plan are kept for when you come back.',
+    lapsed: 'Runs and progress stay free. Nothing has been deleted.',
     trialEnds: 'Free until {{date}}. Nothing is charged.',
     paidUntil: 'Paid until {{date}}',
     grace: 'Go online by {{date}} so that we can check your subscription.',

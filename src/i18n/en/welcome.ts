@@ -2,7 +2,8 @@ export const welcome = {
   headline: 'A race plan that bends with your life.',
   subline: 'Know what to run today, and why. Your runs and health data stay on your phone.',
   continueWithEmail: 'Continue with e-mail',
-  signedOut: 'Please sign in again. Your runs and plan are still on this phone.',
+  signedOut:
+    'Your sign-in has ended, so please sign in again. Your runs and plan are still on this phone.',
   signingIn: 'Signing in',
   deletion: {
     retrying: 'Trying again…',

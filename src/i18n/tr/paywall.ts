@@ -22,7 +22,7 @@ export const paywall: typeof en = {
     name: '{{dayCount}} gün ücretsiz dene',
     detail: 'Ödeme gerekmez',
     action: 'Ücretsiz denemeyi başlat',
-    terms: '{{date}} tarihine kadar ücretsiz. Kendiliğinden biter, ücret alınmaz.',
+    terms: '{{date}} günü kendiliğinden biter. Ücret alınmaz.',
   },
   annual: {
     name: 'Yıllık',

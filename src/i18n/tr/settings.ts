@@ -51,7 +51,7 @@ export const settings: typeof en = {
       annual: 'Pro, yıllık',
     },
     free: 'Koşuların ve gelişimin hep ücretsiz. Pro, planı ve koçu ekler.',
-    lapsed: 'Yarışın ve planın, döndüğünde seni bekliyor olacak.',
+    lapsed: 'Koşuların ve gelişimin ücretsiz kalır. Hiçbir şey silinmedi.',
     trialEnds: '{{date}} tarihine kadar ücretsiz. Ücret alınmaz.',
     paidUntil: '{{date}} tarihine kadar ödendi',
     grace: 'Aboneliğini kontrol edebilmemiz için {{date}} tarihine kadar internete bağlan.',

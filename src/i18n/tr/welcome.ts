@@ -4,7 +4,8 @@ export const welcome: typeof en = {
   headline: 'Hayatına ayak uyduran yarış planı.',
   subline: 'Bugün ne koşacağını ve nedenini bil. Koşuların ve sağlık verilerin telefonunda kalır.',
   continueWithEmail: 'E-posta ile devam et',
-  signedOut: 'Yeniden giriş yapman gerekiyor. Koşuların ve planın bu telefonda duruyor.',
+  signedOut:
+    'Oturumun sona erdi, yeniden giriş yapman gerekiyor. Koşuların ve planın bu telefonda duruyor.',
   signingIn: 'Giriş yapılıyor',
   deletion: {
     retrying: 'Yeniden deneniyor…',
