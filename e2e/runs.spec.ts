@@ -51,3 +51,16 @@ test('the list loads older weeks as it scrolls', async ({ page }) => {
     await expect(getVisibleText(page, '2–8 NOV 2026')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [100] });
 });
+
+test('deleting a run from Run Detail reopens its session', async ({ page }) => {
+  await openScenario(page, 'week-7', { api: 'memory' });
+  await openTab(page, 'Runs');
+  await pressButton(page, /Tuesday 16 February 2027, [\d.]+ km, .*\/km/);
+  await expect(getVisibleText(page, 'ONE THING TO TRY')).toBeVisible();
+  await pressButton(page, 'Delete run');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(getVisibleText(page, /^1 run · /)).toBeVisible();
+  await openTab(page, 'Plan');
+  await expect(getVisibleText(page, 'Missed')).toBeVisible();
+});

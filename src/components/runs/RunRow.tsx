@@ -16,6 +16,7 @@ import {
   withAlpha,
 } from '@/constants/theme';
 import type { Session } from '@/domain/plan/types';
+import { computePace } from '@/domain/runs/splits';
 import type { RunSummary } from '@/domain/runs/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeWorkoutName } from '@/i18n/describeWorkout';
@@ -41,7 +42,7 @@ export function RunRow({ run, session }: RunRowProps): ReactElement {
   const pace =
     hasDistance &&
     !run.isEstimate &&
-    `${formatter.formatPace(durationSec / distanceKm)}${formatter.paceUnitLabel}`;
+    `${formatter.formatPace(computePace(run))}${formatter.paceUnitLabel}`;
   const accessibilityLabel = [
     title,
     formatter.formatDate(run.date, 'full'),

@@ -19,10 +19,12 @@ export function assessSteadyRun(
   const { run } = input;
   const easyPace = isEasy ? observeEasyPace(input) : null;
   const [finding, tip] = selectConclusion(input, pacing, easyPace);
+  // Even halves add little to a note that already gives the pace and the heart rate.
+  const omitsHalves = pacing?.shape === 'even' && easyPace !== null && pacing.heartRate !== null;
   const observations: (Observation | null | undefined | false)[] = [
     easyPace ?? (!pacing && observeSummary(input)),
     pacing?.hasLongStops && { key: 'stops', params: { stoppedSec: run.analysis?.stoppedSec ?? 0 } },
-    ...(pacing?.observations ?? []),
+    ...(pacing && !omitsHalves ? pacing.observations : []),
     pacing?.heartRate,
     !pacing && observeAverageHr(input),
     finding === 'totalsOnly' && { key: 'totalsOnly' },

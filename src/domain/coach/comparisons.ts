@@ -5,7 +5,8 @@ import type { RunSummary } from '../runs/types';
 import type { CoachInput, Observation } from './types';
 
 const RECENT_DAY_COUNT = 28;
-const MIN_RECENT_RUN_COUNT = 3;
+const MIN_RECENT_RUN_COUNT = 5;
+const MIN_SIMILAR_RUN_COUNT = 3;
 const MIN_LONGEST_GAIN_KM = 0.5;
 const SIMILAR_PACE_RATIO = 0.03;
 const MIN_HEART_RATE_FALL_BPM = 4;
@@ -57,7 +58,7 @@ function observeLowerHeartRate({ run }: CoachInput, recentRuns: RunSummary[]): O
   const heartRates = recentRuns
     .filter((other) => Math.abs(computePace(other) / computePace(run) - 1) <= SIMILAR_PACE_RATIO)
     .flatMap(({ avgHr }) => avgHr ?? []);
-  if (run.avgHr === null || heartRates.length < MIN_RECENT_RUN_COUNT) return null;
+  if (run.avgHr === null || heartRates.length < MIN_SIMILAR_RUN_COUNT) return null;
   const differenceBpm = Math.round(computeMedian(heartRates)) - run.avgHr;
   return differenceBpm >= MIN_HEART_RATE_FALL_BPM
     ? { key: 'lowerHeartRate', params: { averageBpm: run.avgHr, differenceBpm } }

@@ -87,7 +87,7 @@ const observations: Record<ObservationKey, string> = {
   splitTrend: 'It went from {{firstPace}} early on to {{lastPace}} in the last third.',
   runWalk:
     'That includes any walk breaks, which are part of the session, so uneven splits are fine.',
-  stops: 'Stops added up to {{stoppedSec}}, and the paces here leave them out.',
+  stops: 'Stops added up to {{stoppedSec}}, and the paces that follow leave them out.',
   halves: 'You ran the first half at {{firstPace}}{{perUnit}} and the second at {{secondPace}}.',
   halvesFaster:
     'You went out at {{firstPace}}{{perUnit}} and ran the second half quicker, at {{secondPace}}.',
@@ -141,7 +141,7 @@ const observations: Record<ObservationKey, string> = {
 
 const tips: Record<TipTopic, Variants> = {
   record: [
-    'Record the next one with a watch or a running app, and you get your splits too.',
+    'Record the next one with a watch or app that shares splits, to see how you paced it.',
     'Next time, check your time at halfway and try to come home a touch quicker.',
     'On your next easy run, say a full sentence out loud. If you cannot, slow down.',
   ],

@@ -29,7 +29,7 @@ export const runDetail = {
     manual: 'You added it by hand, so it has totals only. It counts in full towards your week.',
     health: 'Your watch or app shared the totals only. The run counts in full towards your week.',
     noDistance:
-      'No distance was recorded, as often happens on a treadmill. Your time and streak still count.',
+      'With no distance, there is no pace or best. The run still counts towards your streak.',
   },
   efforts: {
     title: 'Best efforts',

@@ -6,7 +6,7 @@ export const runs = {
     imported_other: '{{count}} runs from {{store}}',
     manual: 'Your running log',
   },
-  formCheckHint: 'Cadence and balance from a 20 s clip',
+  formCheckHint: 'Film 20 seconds, get tips',
   week: {
     current: 'This week',
     previous: 'Last week',

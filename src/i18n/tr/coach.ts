@@ -12,11 +12,7 @@ export const coach: typeof en = {
   },
   headlines: {
     estimate: ['Yaptın, sayıldı', 'Bir antrenman daha tamam', 'Bunu da hallettin'],
-    noDistance: [
-      'Koştuğun her dakika sayılır',
-      'Dakikalar hanene yazıldı',
-      'Süreye karşı bir koşu',
-    ],
+    noDistance: ['Koştuğun her dakika sayılır', 'Dakikalar hanene yazıldı', 'Süre odaklı bir koşu'],
     gpsJump: ['GPS yolunu şaşırmış', 'Bu koşuda sinyal sıçramış', 'Kayıtta GPS hatası var'],
     totalsOnly: ['Bir koşu daha cepte', 'Emeğin kayda geçti', 'Günlüğe bir koşu daha'],
     shortRun: ['Kısa ama sayılır', 'Kısacık bir koşu', 'Önemli olan kapıdan çıkmak'],
@@ -63,7 +59,7 @@ export const coach: typeof en = {
       'Hızlı bölümü olmayan bir koşu',
       'Planlanandan daha düz',
     ],
-    raceGoalMet: ['Hedefine ulaştın', 'Hedef tamam', 'Bu gün için çalışmıştın'],
+    raceGoalMet: ['Hedefine ulaştın', 'Hedef tamam', 'İşte bunun için çalışmıştın'],
     raceWellPaced: ['Temposu iyi ayarlanmış bir yarış', 'Aklınla yarıştın', 'Sonuna kadar güçlü'],
     raceFade: ['Zorlaşınca da bırakmadın', 'Emekle koşulmuş bir yarış', 'Zorlu bir ikinci yarı'],
     raceFinished: ['Yarış günü geride kaldı', 'Yarışını koştun', 'Bacaklarında bir yarış var'],
@@ -82,7 +78,7 @@ export const coach: typeof en = {
     splitTrend: 'Başlarda {{firstPace}} olan tempon son üçte birde {{lastPace}} oldu.',
     runWalk:
       'Yürüme araları da buna dahil. Onlar antrenmanın parçası, temponun dalgalanması normal.',
-    stops: 'Toplam {{stoppedSec}} durdun; buradaki tempolara molalar dahil değil.',
+    stops: 'Toplam {{stoppedSec}} durdun; şu tempolara molalar dahil değil.',
     halves: 'İlk yarıyı {{firstPace}}{{perUnit}}, ikinci yarıyı {{secondPace}} tempoyla koştun.',
     halvesFaster:
       'İlk yarıyı {{firstPace}}{{perUnit}} ile geçtin, ikinci yarıda hızlanıp {{secondPace}} ile koştun.',
@@ -131,13 +127,13 @@ export const coach: typeof en = {
     lowerHeartRate:
       'Ortalama nabzın {{averageBpm}}; bu tempodaki son koşularından {{differenceBpm}} atım düşük.',
     fasterThanUsual:
-      'Genelde, son dört haftadaki alışılmış tempondan ({{usualPace}}) {{paceGap}} daha hızlıydın.',
+      'Ortalamada, son dört haftadaki alışılmış tempondan ({{usualPace}}) {{paceGap}} daha hızlıydın.',
     slowerThanUsual:
-      'Genelde, son dört haftadaki alışılmış tempondan ({{usualPace}}) {{paceGap}} daha sakindin.',
+      'Ortalamada, son dört haftadaki alışılmış tempondan ({{usualPace}}) {{paceGap}} daha sakindin.',
   },
   tips: {
     record: [
-      'Bir sonrakini saatle ya da koşu uygulamasıyla kaydet, ara sürelerini de gör.',
+      'Bir sonrakini ara süreleri paylaşan bir saat ya da uygulamayla kaydet, temponu gör.',
       'Bir dahaki sefere yarı yolda sürene bak, dönüşü biraz daha hızlı koşmaya çalış.',
       'Sıradaki hafif koşunda yüksek sesle tam bir cümle kur. Kuramıyorsan yavaşla.',
     ],

@@ -17,7 +17,7 @@ export const runDetail: typeof en = {
   splits: {
     title: 'Ara süreler',
     fastest: 'En hızlı {{pace}}',
-    caption: 'Tempo {{unit}} · uzun olan hızlı',
+    caption: 'Tempo {{unit}} · uzun çubuk hızlı',
     summary: 'Ara süre grafiği. En hızlı {{fastPace}}, en yavaş {{slowPace}}.',
     split: '{{distance}}: {{pace}}',
     pace: 'Tempo',
@@ -30,7 +30,7 @@ export const runDetail: typeof en = {
     title: 'Bu koşunun ara süreleri yok',
     manual: 'Elle eklediğin için yalnızca toplamları var. Haftana eksiksiz sayılır.',
     health: 'Saatin ya da uygulaman yalnızca toplamları paylaşmış. Koşu haftana eksiksiz sayılır.',
-    noDistance: 'Mesafe kaydedilmemiş; koşu bandında bu sık olur. Süren ve serin yine de sayılır.',
+    noDistance: 'Mesafe olmayınca tempo ve rekor da olmuyor. Koşu yine de serine sayılır.',
   },
   efforts: {
     title: 'En iyi dereceler',

@@ -8,7 +8,7 @@ export const runs: typeof en = {
     imported_other: '{{store}} · {{count}} koşu',
     manual: 'Koşu günlüğün',
   },
-  formCheckHint: '20 saniyelik videodan kadans ve denge',
+  formCheckHint: '20 saniye çek, ipuçlarını al',
   week: {
     current: 'Bu hafta',
     previous: 'Geçen hafta',
