@@ -8,6 +8,12 @@ import { createLogger } from './logger';
 const startServer = setUpTestServers();
 
 describe('createApp', () => {
+  it('forbids caching of its responses', async () => {
+    const server = await startServer();
+
+    expect((await server.send('GET /health')).headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('hides the cause of an unexpected error from the client and logs its code', async () => {
     const db = openDatabase(createTemporaryDatabaseUrl().href, createLogger('silent'));
     const server = await startServer({ production: { db } });

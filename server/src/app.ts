@@ -21,7 +21,8 @@ export function createApp(dependencies: Dependencies): Hono<AppEnvironment> {
   const app = new Hono<AppEnvironment>();
   app.use((context, next) => {
     context.set('services', services);
-    context.header('Cache-Control', 'no-store');
+    // Set on Node's response, because `context.header` allocates a slow `Headers` object.
+    context.env.outgoing.setHeader('Cache-Control', 'no-store');
     return next();
   });
   app.use(logRequest);

@@ -1,10 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database, QueryExecutor } from '../db/database';
 import { authSessions, entitlements, users } from '../db/schema';
-import type { AccountRows } from '../me/accounts';
+import { ACCOUNT_COLUMNS, type AccountRows } from '../me/accounts';
 import { addSeconds, DAY_SEC } from '../time';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -19,7 +19,7 @@ export interface AuthSession extends AccountRows {
 export type AuthSessionLookup = (token: string) => Promise<AuthSession | undefined>;
 
 function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 export function generateAuthSession(
@@ -45,18 +45,17 @@ export async function createAuthSession(
 /** Runs on every authenticated request, so it is one prepared statement with the account joined. */
 export function prepareAuthSessionLookup(db: Database): AuthSessionLookup {
   const statement = db
-    .select({
-      tokenHash: authSessions.tokenHash,
-      expiresAt: authSessions.expiresAt,
-      user: users,
-      entitlement: entitlements,
-    })
+    .select({ expiresAt: authSessions.expiresAt, ...ACCOUNT_COLUMNS })
     .from(authSessions)
     .innerJoin(users, eq(users.id, authSessions.userId))
     .innerJoin(entitlements, eq(entitlements.userId, authSessions.userId))
     .where(eq(authSessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('find_auth_session');
-  return async (token) => (await statement.execute({ tokenHash: hashToken(token) }))[0];
+  return async (token) => {
+    const tokenHash = hashToken(token);
+    const [row] = await statement.execute({ tokenHash });
+    return row && { tokenHash, ...row };
+  };
 }
 
 /** Slides the expiry forward, with at most one write per renewal interval. */

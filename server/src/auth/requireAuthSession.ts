@@ -8,7 +8,7 @@ export type AuthenticatedEnvironment = AppEnvironment & { Variables: { authSessi
 
 export const requireAuthSession = createMiddleware<AuthenticatedEnvironment>(
   async (context, next) => {
-    const { db, clock, findAuthSession } = context.var.services;
+    const { db, clock, findAuthSession } = context.get('services');
     const token = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     const authSession = token ? await findAuthSession(token) : undefined;
     const now = clock.now();

@@ -7,7 +7,7 @@ import type { AppEnvironment } from './environment';
 export const logRequest = createMiddleware<AppEnvironment>(async (context, next) => {
   const startTimeMs = performance.now();
   await next();
-  context.var.services.logger.info(
+  context.get('services').logger.info(
     {
       method: context.req.method,
       route: routePath(context),

@@ -6,13 +6,30 @@ import { ApiError } from '../http/errors';
 import type { Account, UserUpdate } from './schemas';
 
 export interface AccountRows {
-  user: typeof users.$inferSelect;
-  entitlement: typeof entitlements.$inferSelect;
+  user: Omit<typeof users.$inferSelect, 'authSubject'>;
+  entitlement: Omit<typeof entitlements.$inferSelect, 'userId'>;
 }
+
+export const ACCOUNT_COLUMNS = {
+  user: {
+    id: users.id,
+    email: users.email,
+    createdAt: users.createdAt,
+    locale: users.locale,
+    unit: users.unit,
+    weightKg: users.weightKg,
+    caffeineOk: users.caffeineOk,
+  },
+  entitlement: {
+    source: entitlements.source,
+    expiresAt: entitlements.expiresAt,
+    trialUsed: entitlements.trialUsed,
+  },
+};
 
 async function selectAccount(db: QueryExecutor, condition: SQL | undefined): Promise<AccountRows> {
   const [account] = await db
-    .select({ user: users, entitlement: entitlements })
+    .select(ACCOUNT_COLUMNS)
     .from(users)
     .innerJoin(entitlements, eq(entitlements.userId, users.id))
     .where(condition);

@@ -8,8 +8,8 @@ import type { deleteAccountRoute, getAccountRoute, updateUserRoute } from './rou
 export const handleGetAccount: RouteHandler<typeof getAccountRoute, AuthenticatedEnvironment> = (
   context,
 ) => {
-  const { services, authSession } = context.var;
-  return context.json(serializeAccount(authSession, services.clock.now()), 200);
+  const now = context.get('services').clock.now();
+  return context.json(serializeAccount(context.get('authSession'), now), 200);
 };
 
 export const handleUpdateUser: RouteHandler<
