@@ -21,6 +21,7 @@ export function ProgressScreen(): ReactElement {
   const navigation = useNavigation();
   const { hasRuns, weeks, streaks, streakDays, bests } = useProgress();
   const { sync, isSyncing } = useDailySync();
+  const hasChartRuns = weeks.some(({ runCount }) => runCount > 0);
 
   const header = (
     <TabHeader
@@ -36,27 +37,30 @@ export function ProgressScreen(): ReactElement {
 
   return (
     <Screen header={header} onRefresh={sync} isRefreshing={isSyncing}>
-      {hasRuns ? (
-        <>
-          <WeeklyDistanceCard weeks={weeks} />
-          <StreakCard streaks={streaks} days={streakDays} />
-        </>
-      ) : (
-        <>
-          <HealthBanner />
-          <EmptyState
-            icon={ChartColumn}
-            title={t('progress.empty.title')}
-            message={t('progress.empty.message')}
-            action={{
-              icon: Plus,
-              label: t('progress.empty.action'),
-              onPress: () => navigation.navigate('RunForm'),
-            }}
-          />
-        </>
-      )}
+      {hasChartRuns ? <WeeklyDistanceCard weeks={weeks} /> : <NoRecentRuns hasRuns={hasRuns} />}
+      {hasRuns && <StreakCard streaks={streaks} days={streakDays} />}
       <BestsCard bests={bests} />
     </Screen>
+  );
+}
+
+function NoRecentRuns({ hasRuns }: { hasRuns: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const textKey = hasRuns ? 'afterBreak' : 'empty';
+  return (
+    <>
+      <HealthBanner />
+      <EmptyState
+        icon={ChartColumn}
+        title={t(`progress.${textKey}.title`)}
+        message={t(`progress.${textKey}.message`)}
+        action={{
+          icon: Plus,
+          label: t(`progress.${textKey}.action`),
+          onPress: () => navigation.navigate('RunForm'),
+        }}
+      />
+    </>
   );
 }

@@ -13,7 +13,7 @@ import type { LocalDate } from '@/domain/calendar/localDate';
 import type { ProfileStep } from '@/domain/today/workoutShape';
 import type { WatchDay, WatchRun, WatchSession, WatchSnapshot } from '@/domain/watch/types';
 import { describeAmountParts, describeDay, describePrescription } from '@/i18n/describeSession';
-import type { TextContext } from '@/i18n/describeWorkout';
+import { describeWorkoutName, type TextContext } from '@/i18n/describeWorkout';
 
 /** The parts of the face below its header, from top to bottom. */
 export interface FaceContent {
@@ -37,7 +37,7 @@ export function describeWatchDay(snapshot: WatchSnapshot, text: TextContext): Fa
       return {
         icon: sessionIcons[day.session.type],
         color: sessionColors[day.session.type],
-        title: t(`today.types.${day.session.type}`),
+        title: describeRunTitle(day.session, text),
         figure: describeAmountParts(day.session, text),
         steps: day.steps,
         detail: readiness === 'recovering' ? t('watch.face.painFree') : describePace(day, text),
@@ -93,6 +93,13 @@ export function describeWatchDay(snapshot: WatchSnapshot, text: TextContext): Fa
     case 'free':
       return describeFreeDay(day, date, text);
   }
+}
+
+/** Repeats are named, since the pace is theirs. Other workout names do not fit one line. */
+function describeRunTitle({ type, workout }: WatchSession, text: TextContext): string {
+  return workout.name.key === 'repeats'
+    ? describeWorkoutName(workout, text)
+    : text.t(`today.types.${type}`);
 }
 
 function describePace(day: DayOfKind<'run' | 'raceDay'>, { t, formatter }: TextContext): string {

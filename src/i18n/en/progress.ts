@@ -31,6 +31,11 @@ export const progress = {
     raceToday: 'Today’s the day',
     unset: 'None yet',
   },
+  afterBreak: {
+    title: 'Ready when you are',
+    message: 'Your next run brings the weekly chart back. Your bests are still here.',
+    action: 'Add a run',
+  },
   empty: {
     title: 'It starts with one run',
     message: 'Your weekly distance, streaks and personal bests build up here.',

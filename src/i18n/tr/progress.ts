@@ -33,6 +33,11 @@ export const progress: typeof en = {
     raceToday: 'O gün bugün',
     unset: 'Henüz derece yok',
   },
+  afterBreak: {
+    title: 'Sen hazır olunca',
+    message: 'Sıradaki koşunla haftalık grafiğin geri gelir. Rekorların yerinde duruyor.',
+    action: 'Koşu ekle',
+  },
   empty: {
     title: 'Her şey bir koşuyla başlar',
     message: 'Haftalık mesafen, serilerin ve rekorların burada birikir.',
