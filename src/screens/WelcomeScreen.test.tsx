@@ -14,13 +14,13 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', measurementSystem: 'metric' }],
 }));
 
-async function renderWithApple(prepare = (_env) => undefined, options = {}) {
+async function renderWithApple(prepare = undefined, options = {}) {
   const appleSignIn = createFakeAppleSignIn();
   const env = await renderApp({
     ...options,
     prepare: (environment) => {
       environment.services.appleSignIn = appleSignIn;
-      return prepare(environment);
+      return prepare?.(environment);
     },
   });
   return { ...env, appleSignIn };
