@@ -2,13 +2,14 @@ import { computeMean, computeMedian } from '../math/statistics';
 import type { GrayFrame } from './types';
 
 const MIN_MEAN_LUMA = 25;
+const DIM_MEAN_LUMA = 60;
 /** A prime, so that the sampled pixels do not line up in columns. */
 const SPARSE_STRIDE = 37;
 const MIN_CONTRAST_SHARE = 0.12;
 /** About 3.3 standard deviations of Gaussian noise. */
 const NOISE_DEVIATION_FACTOR = 5;
 /** Saturation keeps the scenery behind a body from showing through it. */
-const FOREGROUND_SATURATION_FACTOR = 3;
+const FOREGROUND_SATURATION_FACTOR = 2;
 const MAX_LUMA = 255;
 
 export type Background = GrayFrame & {
@@ -35,7 +36,11 @@ export function buildBackground(frames: readonly GrayFrame[]): Background {
   return { ...image, meanLuma, changeThreshold };
 }
 
-export function isPoorlyLit(background: Background): boolean {
+export function isDim(background: Background): boolean {
+  return background.meanLuma < DIM_MEAN_LUMA;
+}
+
+export function isTooDark(background: Background): boolean {
   return background.meanLuma < MIN_MEAN_LUMA;
 }
 

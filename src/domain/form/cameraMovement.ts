@@ -1,56 +1,69 @@
+import { computeSum } from '../math/statistics';
 import type { Background } from './background';
 import type { GrayFrame } from './types';
 
 const CELL_SIZE_PX = 10;
-const MIN_LANDMARK_COUNT = 8;
+const MIN_LANDMARK_COUNT = 4;
+const STEADY_LANDMARK_SHARE = 0.2;
 /** A landmark is displaced when its luma has changed by this share of its edge's contrast. */
-const DISPLACED_CONTRAST_SHARE = 0.25;
-const MAX_DISPLACED_SHARE = 0.4;
+const DISPLACED_CONTRAST_SHARE = 0.2;
+const MAX_DISPLACED_SHARE = 0.7;
 
-/** A background pixel on an edge, whose luma changes when the camera moves. */
-export type Landmark = { index: number; contrast: number };
+/** A background pixel on an edge, whose luma changes when the camera moves across that edge. */
+type Landmark = { index: number; luma: number; contrast: number; tolerance: number };
 
-/** Returns the strongest edge of each grid cell that the runner is unlikely to occupy. */
-export function findLandmarks(background: Background): Landmark[] {
-  const landmarks: Landmark[] = [];
-  const { width, height } = background;
-  for (let top = 0; top < height; top += CELL_SIZE_PX) {
-    for (let left = 0; left < width; left += CELL_SIZE_PX) {
-      const isCentral = Math.abs(left + CELL_SIZE_PX / 2 - width / 2) < width / 4;
-      if (isCentral && top >= CELL_SIZE_PX && top + CELL_SIZE_PX < height) continue;
-      landmarks.push(findStrongestEdge(background, left, top));
-    }
-  }
-  return landmarks.filter(({ contrast }) => contrast > background.changeThreshold);
+/** Returns one list of landmarks for each axis along which the scenery has enough edges. */
+export function findLandmarks(frames: readonly GrayFrame[], background: Background): Landmark[][] {
+  return [1, background.width]
+    .map((axisStride) => selectSteadiest(findEdges(background, axisStride), frames))
+    .filter((landmarks) => landmarks.length >= MIN_LANDMARK_COUNT);
 }
 
-export function hasCameraMoved(
-  frame: GrayFrame,
-  background: Background,
-  landmarks: readonly Landmark[],
-): boolean {
-  const displaced = landmarks.filter(({ index, contrast }) => {
-    const change = Math.abs((frame.pixels[index] ?? 0) - (background.pixels[index] ?? 0));
-    return change > Math.max(DISPLACED_CONTRAST_SHARE * contrast, background.changeThreshold / 2);
+export function hasCameraMoved(frame: GrayFrame, landmarksByAxis: readonly Landmark[][]): boolean {
+  return landmarksByAxis.some((landmarks) => {
+    const displaced = landmarks.filter(
+      (landmark) => measureChange(frame, landmark) > landmark.tolerance,
+    );
+    return displaced.length > MAX_DISPLACED_SHARE * landmarks.length;
   });
-  return (
-    landmarks.length >= MIN_LANDMARK_COUNT &&
-    displaced.length > MAX_DISPLACED_SHARE * landmarks.length
-  );
 }
 
-function findStrongestEdge(image: GrayFrame, left: number, top: number): Landmark {
-  const { pixels, width, height } = image;
-  let strongest = { index: 0, contrast: 0 };
-  for (let y = Math.max(1, top); y < Math.min(height - 1, top + CELL_SIZE_PX); y++) {
-    for (let x = Math.max(1, left); x < Math.min(width - 1, left + CELL_SIZE_PX); x++) {
+function measureChange(frame: GrayFrame, { index, luma }: Landmark): number {
+  return Math.abs((frame.pixels[index] ?? 0) - luma);
+}
+
+/** A runner in place leaves edges in the background too. Those of the scenery change less. */
+function selectSteadiest(landmarks: Landmark[], frames: readonly GrayFrame[]): Landmark[] {
+  return landmarks
+    .map((landmark) => ({
+      landmark,
+      change: computeSum(frames.map((frame) => measureChange(frame, landmark))) / landmark.contrast,
+    }))
+    .sort((a, b) => a.change - b.change)
+    .slice(0, STEADY_LANDMARK_SHARE * landmarks.length)
+    .map(({ landmark }) => landmark);
+}
+
+/** Returns the strongest edge of each grid cell, between pixels `axisStride` indices apart. */
+function findEdges(background: Background, axisStride: number): Landmark[] {
+  const { pixels, width, height, changeThreshold } = background;
+  const strongestByCell = new Map<number, { index: number; contrast: number }>();
+  for (let y = 1; y < height - 1; y++) {
+    for (let x = 1; x < width - 1; x++) {
       const index = y * width + x;
-      const contrast = Math.hypot(
-        (pixels[index + 1] ?? 0) - (pixels[index - 1] ?? 0),
-        (pixels[index + width] ?? 0) - (pixels[index - width] ?? 0),
+      const contrast = Math.abs(
+        (pixels[index + axisStride] ?? 0) - (pixels[index - axisStride] ?? 0),
       );
-      if (contrast > strongest.contrast) strongest = { index, contrast };
+      const cell = Math.floor(y / CELL_SIZE_PX) * width + Math.floor(x / CELL_SIZE_PX);
+      if (contrast > (strongestByCell.get(cell)?.contrast ?? changeThreshold)) {
+        strongestByCell.set(cell, { index, contrast });
+      }
     }
   }
-  return strongest;
+  return [...strongestByCell.values()].map(({ index, contrast }) => ({
+    index,
+    contrast,
+    luma: pixels[index] ?? 0,
+    tolerance: Math.max(DISPLACED_CONTRAST_SHARE * contrast, changeThreshold / 2),
+  }));
 }

@@ -1,11 +1,12 @@
-import { buildBackground, isPoorlyLit, matchExposure } from './background';
+import { buildBackground, isDim, isTooDark, matchExposure } from './background';
 import { findLandmarks, hasCameraMoved } from './cameraMovement';
 import { measureGait } from './measureGait';
 import { createRunnerTracker, type MotionSample } from './runnerTracking';
 import { createSamplingPlan } from './samplingPlan';
 import type { FormAnalysis, FormAnalyzer, FrameSize, GrayFrame } from './types';
 
-const MAX_MOVED_FRAME_SHARE = 0.25;
+const MAX_MOVED_FRAME_SHARE = 0.15;
+const POOR_LIGHT: FormAnalysis = { status: 'refused', reason: 'poorLight' };
 
 type ClipTracker = Pick<FormAnalyzer, 'addFrame' | 'computeResult'>;
 
@@ -46,26 +47,29 @@ function assertFrameSize(frame: GrayFrame, { width, height }: FrameSize): void {
   throw new RangeError(`frame must be ${width}x${height}, received ${received}`);
 }
 
-function createClipTracker(backgroundFrames: readonly GrayFrame[]): ClipTracker {
-  const background = buildBackground(backgroundFrames);
-  const landmarks = findLandmarks(background);
-  const trackRunner = createRunnerTracker(backgroundFrames, background);
+function createClipTracker(rawFrames: readonly GrayFrame[]): ClipTracker {
+  const background = buildBackground(rawFrames);
+  const backgroundFrames = rawFrames.map((frame) => matchExposure(frame, background));
+  const landmarks = findLandmarks(backgroundFrames, background);
+  const { motion, trackFrame } = createRunnerTracker(backgroundFrames, background);
   const samples: (MotionSample | null)[] = [];
   let movedFrameCount = 0;
   return {
     addFrame(rawFrame) {
       const frame = matchExposure(rawFrame, background);
-      const hasMoved = hasCameraMoved(frame, background, landmarks);
+      const hasMoved = hasCameraMoved(frame, landmarks);
       if (hasMoved) movedFrameCount += 1;
-      const sample = trackRunner(frame);
+      const sample = trackFrame(frame);
       samples.push(hasMoved ? null : sample);
     },
     computeResult(): FormAnalysis {
-      if (isPoorlyLit(background)) return { status: 'refused', reason: 'poorLight' };
+      if (isTooDark(background)) return POOR_LIGHT;
       if (movedFrameCount > MAX_MOVED_FRAME_SHARE * samples.length) {
         return { status: 'refused', reason: 'movingCamera' };
       }
-      return measureGait(samples);
+      const result = measureGait(samples, motion);
+      // In dim light the lack of contrast is the likeliest cause of any other failure.
+      return result.status === 'refused' && isDim(background) ? POOR_LIGHT : result;
     },
   };
 }

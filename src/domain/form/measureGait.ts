@@ -1,6 +1,6 @@
 import { computeMedian, computeSum } from '../math/statistics';
 import { findBouts, fitStepOscillation, type Bout } from './footStrikes';
-import type { MotionSample } from './runnerTracking';
+import type { MotionSample, RunnerMotion } from './runnerTracking';
 import { SAMPLE_RATE_HZ } from './samplingPlan';
 import { splitAtGaps } from './sequences';
 import { findStepRate } from './stepRate';
@@ -14,7 +14,10 @@ const MIN_PASS_SAMPLE_COUNT = SAMPLE_RATE_HZ;
 const MIN_MOVING_SAMPLE_COUNT = 4;
 
 /** `samples` has one entry per frame, null where the runner was not tracked. */
-export function measureGait(samples: readonly (MotionSample | null)[]): FormAnalysis {
+export function measureGait(
+  samples: readonly (MotionSample | null)[],
+  motion: RunnerMotion,
+): FormAnalysis {
   if (samples.filter((sample) => sample?.descent).length < MIN_MOVING_SAMPLE_COUNT) {
     return { status: 'refused', reason: 'noRunner' };
   }
@@ -29,7 +32,7 @@ export function measureGait(samples: readonly (MotionSample | null)[]): FormAnal
   const bouncePct = Math.round(
     computeMedian(bouts.map((bout) => measureBouncePct(bout, stepRate))),
   );
-  const contact = estimateContactDifference(bouts);
+  const contact = estimateContactDifference(bouts, motion);
   return {
     status: 'measured',
     cadence,

@@ -9,7 +9,7 @@ import type { GrayFrame } from './types';
 /** The head and shoulders, as a share of body height. The arms swing mostly below them. */
 const UPPER_BODY_SHARE = 0.2;
 /** The search distance between two frames, as a share of body height. */
-const SEARCH_RADIUS_SHARE = 0.06;
+const SEARCH_RADIUS_SHARE = 0.07;
 const MIN_SEARCH_RADIUS_PX = 4;
 const MAX_TEMPLATE_PIXEL_COUNT = 250;
 const MIN_TEMPLATE_PIXEL_COUNT = 3;
@@ -25,7 +25,9 @@ const PADDING_SHARE = 0.08;
 export type MotionSample = { descent: number; legSpread: number };
 
 /** Takes consecutive frames. Returns null while the runner is not fully in view. */
-export type RunnerTracker = (frame: GrayFrame) => MotionSample | null;
+type TrackFrame = (frame: GrayFrame) => MotionSample | null;
+
+export type RunnerMotion = 'inPlace' | 'crossing';
 
 type Pose = { image: GrayFrame; legSpread: number };
 type CrossingPose = Pose & Silhouette & { upperBodyIndices: number[] };
@@ -33,9 +35,11 @@ type CrossingPose = Pose & Silhouette & { upperBodyIndices: number[] };
 export function createRunnerTracker(
   backgroundFrames: readonly GrayFrame[],
   background: Background,
-): RunnerTracker {
+): { motion: RunnerMotion; trackFrame: TrackFrame } {
   const body = locateInPlaceRunner(backgroundFrames, background);
-  return body ? createInPlaceTracker(background, body) : createCrossingTracker(background);
+  return body
+    ? { motion: 'inPlace', trackFrame: createInPlaceTracker(background, body) }
+    : { motion: 'crossing', trackFrame: createCrossingTracker(background) };
 }
 
 function locateInPlaceRunner(frames: readonly GrayFrame[], background: Background): Region | null {
@@ -59,7 +63,7 @@ function locateInPlaceRunner(frames: readonly GrayFrame[], background: Backgroun
 }
 
 /** The torso is part of the median background, so this tracker follows frame-to-frame change. */
-function createInPlaceTracker(background: Background, body: Region): RunnerTracker {
+function createInPlaceTracker(background: Background, body: Region): TrackFrame {
   const upperBody = getUpperBody(body);
   let latest: Pose | null = null;
   return (frame) => {
@@ -71,7 +75,7 @@ function createInPlaceTracker(background: Background, body: Region): RunnerTrack
   };
 }
 
-function createCrossingTracker(background: Background): RunnerTracker {
+function createCrossingTracker(background: Background): TrackFrame {
   let latest: CrossingPose | null = null;
   return (frame) => {
     const previous = latest;

@@ -1,18 +1,18 @@
 import { computeMean, computeSum } from '../math/statistics';
 import { fitStepOscillation, type Bout } from './footStrikes';
+import type { RunnerMotion } from './runnerTracking';
 import { splitEvenly } from './sequences';
 
 /** Recreational runners spend about this share of a step on the ground. */
 const CONTACT_SHARE_OF_STEP = 0.7;
 const MID_STANCE_PHASE = Math.PI / 2;
 const STRIDE_PHASE = 4 * Math.PI;
-/** Two standard errors: about 95 % coverage. */
-const STANDARD_ERROR_FACTOR = 2;
 /**
  * Sway towards the camera looks like a deeper step, repeats every stride and never averages out.
- * Real clips read up to this difference, while force plates rarely show over half of it.
+ * Close-up treadmill clips read up to 11 %, twice what force plates show. The effect shrinks with
+ * distance, and a crossing runner is farther away.
  */
-const SYSTEMATIC_MARGIN_PCT = 11;
+const SYSTEMATIC_MARGIN_PCT: Record<RunnerMotion, number> = { inPlace: 11, crossing: 7 };
 
 export type ContactDifference = { differencePct: number; marginPct: number };
 
@@ -21,20 +21,29 @@ export type ContactDifference = { differencePct: number; marginPct: number };
  * deeper, which adds an oscillation at half the step rate. For a spring-mass runner, its share of
  * the vertical speed equals the time difference as a share of one step.
  */
-export function estimateContactDifference(bouts: readonly Bout[]): ContactDifference {
+export function estimateContactDifference(
+  bouts: readonly Bout[],
+  motion: RunnerMotion,
+): ContactDifference {
   // Left and right cannot be matched between bouts, so each bout gives a magnitude.
   const estimatesByBout = bouts.map(listStrideEstimatesPct);
   const strideCount = estimatesByBout.flat().length;
   const magnitudes = estimatesByBout.map((estimates) => Math.abs(computeSum(estimates)));
   const deviations = estimatesByBout.flatMap(subtractMean);
-  const variance =
-    computeSum(deviations.map((value) => value ** 2)) / Math.max(1, strideCount - bouts.length);
+  const degreesOfFreedom = Math.max(1, strideCount - bouts.length);
+  const variance = computeSum(deviations.map((value) => value ** 2)) / degreesOfFreedom;
   // Errors in magnitudes do not cancel, so this is the standard error of one bout.
   const standardError = Math.sqrt((variance * bouts.length) / strideCount);
+  const randomMarginPct = approximateTQuantile(degreesOfFreedom) * standardError;
   return {
     differencePct: Math.min(100, Math.round(computeSum(magnitudes) / strideCount)),
-    marginPct: Math.ceil(Math.hypot(SYSTEMATIC_MARGIN_PCT, STANDARD_ERROR_FACTOR * standardError)),
+    marginPct: Math.ceil(Math.hypot(SYSTEMATIC_MARGIN_PCT[motion], randomMarginPct)),
   };
+}
+
+/** Student's t for 95 % coverage: within 10 % from two degrees of freedom upwards. */
+function approximateTQuantile(degreesOfFreedom: number): number {
+  return 2 + 4 / degreesOfFreedom;
 }
 
 function listStrideEstimatesPct({ samples }: Bout): number[] {
