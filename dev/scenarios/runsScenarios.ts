@@ -23,6 +23,13 @@ export const runsScenarios: ScenarioGroup = {
       await seedAccount(env, { tier: 'free' });
     },
   },
+  'health-long-history': {
+    description: 'The health store holds ten years of runs, and the app has not asked for access',
+    prepare: async (env) => {
+      seedHealthStore(env, { weekCount: 520 });
+      await seedAccount(env, { tier: 'free' });
+    },
+  },
   'health-denied': {
     description: 'Health access was denied, so runs are added by hand',
     prepare: async (env) => {

@@ -1,14 +1,13 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from './showToast';
 import { useAccountServices } from './useAccountServices';
+import { useImportProgress } from './useImportProgress';
 import { refreshLocalQueries } from './useLocalQuery';
 import { useToday } from './useToday';
 import { syncDay } from '@/services/syncDay';
-
-const PROGRESS_KEY = ['importedRunCount'];
 
 interface DailySync {
   /** Syncs now, for pull-to-refresh. */
@@ -25,15 +24,16 @@ export function useDailySync(): DailySync {
   const queryClient = useQueryClient();
   const today = useToday();
   const { t } = useTranslation();
+  const { readCount, setReadCount } = useImportProgress();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function runSync(): Promise<null> {
     try {
-      await syncDay(services, (readCount) => queryClient.setQueryData(PROGRESS_KEY, readCount));
+      await syncDay(services, setReadCount);
     } catch {
       showToast({ message: t('common.saveFailed'), tone: 'error' });
     }
-    queryClient.setQueryData(PROGRESS_KEY, null);
+    setReadCount(0);
     await refreshLocalQueries(queryClient);
     return null;
   }
@@ -43,10 +43,6 @@ export function useDailySync(): DailySync {
     queryFn: runSync,
     staleTime: Infinity,
     refetchOnWindowFocus: 'always',
-  });
-  const { data: readCount } = useQuery<number | null>({
-    queryKey: PROGRESS_KEY,
-    queryFn: skipToken,
   });
 
   return {

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { importNights } from '@/services/readiness/importNights';
@@ -7,6 +6,7 @@ import { connectHealth } from '@/services/runs/connectHealth';
 
 import { showToast } from './showToast';
 import { useAppServices } from './useAppServices';
+import { useImportProgress } from './useImportProgress';
 import { useLocalMutation } from './useLocalMutation';
 
 interface HealthConnection {
@@ -21,10 +21,14 @@ interface HealthConnection {
 export function useHealthConnection(): HealthConnection {
   const { t } = useTranslation();
   const { health } = useAppServices();
-  const [readCount, setReadCount] = useState(0);
+  const { readCount, setReadCount } = useImportProgress();
   const connection = useLocalMutation(async (services) => {
-    await connectHealth(services, setReadCount);
-    await importNights(services);
+    try {
+      await connectHealth(services, setReadCount);
+      await importNights(services);
+    } finally {
+      setReadCount(0);
+    }
   });
   const settingsLaunch = useMutation({
     mutationFn: () => health.openSettings(),

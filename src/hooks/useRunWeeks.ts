@@ -7,7 +7,7 @@ import type { Session } from '@/domain/plan/types';
 import type { RunWeek } from '@/domain/runs/groupRunsByWeek';
 
 import { useAccountServices } from './useAccountServices';
-import { useDailySync } from './useDailySync';
+import { useImportProgress } from './useImportProgress';
 import { useIsPro } from './useIsPro';
 import { LOCAL_QUERY_KEY } from './useLocalQuery';
 import { useTraining } from './useTraining';
@@ -37,10 +37,10 @@ export function useRunWeeks(): RunWeeks {
     throwOnError: true,
   });
   // A long first import stores the newest runs first, so the list can show them while it continues.
-  const { importedRunCount } = useDailySync();
+  const { readCount } = useImportProgress();
   useEffect(() => {
-    if (importedRunCount !== null) void refetch();
-  }, [importedRunCount, refetch]);
+    if (readCount > 0) void refetch();
+  }, [readCount, refetch]);
   const sessionsByRunId = useMemo(() => indexByRunId(isPro ? sessions : []), [isPro, sessions]);
 
   return {
