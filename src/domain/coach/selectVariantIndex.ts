@@ -1,7 +1,7 @@
 import type { Assessment, CoachNote } from './types';
 
 /** Every headline and tip has this many wordings. */
-export const VARIANT_COUNT = 3;
+const VARIANT_COUNT = 3;
 
 /**
  * Selects the wording that no note with the same finding or tip uses, else the one whose use is
