@@ -54,9 +54,11 @@ export function describeRaceTime(race: Race, finish: FinishEstimate, text: TextC
 
 export function describePackingList(plan: FuelPlan, text: TextContext): string {
   const { t } = text;
-  const { gelCount, saltTabCount, caffeineMg } = plan;
+  const { gelCount, saltFreeGelCount, saltTabCount, caffeineMg } = plan;
   if (gelCount === 0) return t('fueling.plan.shortTitle');
-  const items = [t('fueling.amounts.gels', { count: gelCount })];
+  const items = [t('fueling.amounts.gels', { count: gelCount - saltFreeGelCount })];
+  if (saltFreeGelCount > 0)
+    items.push(t('fueling.amounts.saltFreeGels', { count: saltFreeGelCount }));
   if (saltTabCount > 0) items.push(t('fueling.amounts.saltTabs', { count: saltTabCount }));
   if (caffeineMg > 0) items.push(t('fueling.amounts.caffeine', { value: caffeineMg }));
   return t('fueling.plan.pack', { items: joinItems(items, text) });
@@ -116,7 +118,9 @@ function describeStopTitle(stop: FuelStop, text: TextContext): string {
   const parts = [
     gelNumber === null
       ? t('fueling.plan.stop.water')
-      : t('fueling.plan.stop.gel', { number: gelNumber }),
+      : t(stop.isGelSaltFree ? 'fueling.plan.stop.saltFreeGel' : 'fueling.plan.stop.gel', {
+          number: gelNumber,
+        }),
     describeQuantity(fluidMl, 'millilitres', text),
   ];
   if (saltTabCount > 0) parts.push(t('fueling.plan.stop.saltTab', { count: saltTabCount }));

@@ -39,12 +39,13 @@ export function FuelingScreen({
   if (training && deriveTodayState(training).kind !== 'afterRace') {
     return <RaceFueling {...tabProps} training={training} />;
   }
+  const emptyState = <NoRaceState isAfterRace={training !== null} />;
   return (
     <FuelingLayout {...tabProps}>
       {tabProps.tab === 'practice' ? (
-        <PracticeLogs unloggedRuns={[]} />
+        <PracticeLogs unloggedRuns={[]} emptyState={emptyState} />
       ) : (
-        <NoRaceState isAfterRace={training !== null} />
+        emptyState
       )}
     </FuelingLayout>
   );

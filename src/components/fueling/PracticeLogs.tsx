@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { getGutColor } from './appearance';
 import { FuelLogSheet } from './FuelLogSheet';
 import { PracticeChart } from './PracticeChart';
-import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { ListRow } from '@/components/shared/ListRow';
@@ -17,8 +16,13 @@ import { useFuelLogHistory } from '@/hooks/useFuelLogHistory';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeGutScore, describeQuantity } from '@/i18n/describeFueling';
 
+interface PracticeLogsProps {
+  unloggedRuns: PracticeRun[];
+  emptyState: ReactElement;
+}
+
 /** The chart, the latest long runs that still need a log, and the history. */
-export function PracticeLogs({ unloggedRuns }: { unloggedRuns: PracticeRun[] }): ReactElement {
+export function PracticeLogs({ unloggedRuns, emptyState }: PracticeLogsProps): ReactElement {
   const { t, formatter } = useTextContext();
   const { logs, hasMore, loadMore } = useFuelLogHistory();
   const [openRun, setOpenRun] = useState<PracticeRun | FuelLog | null>(null);
@@ -51,11 +55,7 @@ export function PracticeLogs({ unloggedRuns }: { unloggedRuns: PracticeRun[] }):
           ))}
         </ListSection>
       )}
-      {logs.length === 0 && dueRuns.length === 0 && (
-        <AppText variant="bodySmall" align="center">
-          {t('fueling.practice.empty')}
-        </AppText>
-      )}
+      {logs.length === 0 && dueRuns.length === 0 && emptyState}
       {hasMore && <Button label={t('fueling.practice.older')} variant="ghost" onPress={loadMore} />}
       <FuelLogSheet run={openRun} onClose={() => setOpenRun(null)} />
     </>

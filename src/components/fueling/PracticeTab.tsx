@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { GutTrainingCard } from './GutTrainingCard';
 import { PracticeLogs } from './PracticeLogs';
+import { Banner } from '@/components/shared/Banner';
 import { ListRow } from '@/components/shared/ListRow';
 import { ListSection } from '@/components/shared/ListSection';
 import { sessionColors } from '@/constants/theme';
@@ -21,11 +22,15 @@ interface PracticeTabProps {
 }
 
 export function PracticeTab({ training, fueling }: PracticeTabProps): ReactElement {
+  const { t } = useTextContext();
   return (
     <>
       <GutTrainingCard fueling={fueling} />
       <NextPracticeRow training={training} fueling={fueling} />
-      <PracticeLogs unloggedRuns={fueling.unloggedRuns} />
+      <PracticeLogs
+        unloggedRuns={fueling.unloggedRuns}
+        emptyState={<Banner message={t('fueling.practice.empty')} />}
+      />
     </>
   );
 }

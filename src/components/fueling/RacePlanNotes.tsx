@@ -93,21 +93,12 @@ export function RacePlanNotes({ fueling }: { fueling: Fueling }): ReactElement |
   );
 }
 
-export function SodiumWarning({
-  sodiumMgPerHour,
-}: {
-  sodiumMgPerHour: number;
-}): ReactElement | null {
-  const { t, formatter } = useTextContext();
-  if (sodiumMgPerHour <= MAX_SODIUM_MG_PER_HOUR) return null;
+export function SaltFreeGelNotice(): ReactElement {
+  const { t } = useTextContext();
   return (
     <Banner
-      tone="warning"
-      title={t('fueling.notes.excessTitle')}
-      message={t('fueling.notes.excess', {
-        sodium: formatter.formatNumber(sodiumMgPerHour),
-        max: MAX_SODIUM_MG_PER_HOUR,
-      })}
+      title={t('fueling.notes.saltFreeTitle')}
+      message={t('fueling.notes.saltFree', { max: MAX_SODIUM_MG_PER_HOUR })}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FuelSettingsForm } from './FuelSettingsForm';
-import { RacePlanNotes, SodiumWarning } from './RacePlanNotes';
+import { RacePlanNotes, SaltFreeGelNotice } from './RacePlanNotes';
 import { Timeline } from './Timeline';
 import { WeightPrompt } from './WeightPrompt';
 import { AppText } from '@/components/shared/AppText';
@@ -41,7 +41,7 @@ export function RacePlanTab({ fueling }: { fueling: Fueling }): ReactElement {
         </AppText>
         <SettingsRow fueling={fueling} />
       </Card>
-      {rates && <SodiumWarning sodiumMgPerHour={rates.sodiumMg} />}
+      {fuelPlan.saltFreeGelCount > 0 && <SaltFreeGelNotice />}
       {fueling.weightKg === null && <WeightPrompt />}
       <Timeline fueling={fueling} />
       <RacePlanNotes fueling={fueling} />

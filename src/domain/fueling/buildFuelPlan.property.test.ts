@@ -31,12 +31,14 @@ function assertProperty(check: (plan: FuelPlan, input: FuelPlanInput) => void) {
 function sumStops({ stops, gel }: FuelPlan) {
   const gelCount = stops.filter(({ gelNumber }) => gelNumber !== null).length;
   const saltTabCount = computeSum(stops.map((stop) => stop.saltTabCount));
+  const saltFreeGelCount = stops.filter(({ isGelSaltFree }) => isGelSaltFree).length;
   return {
     gelCount,
+    saltFreeGelCount,
     saltTabCount,
     carbsG: gelCount * gel.carbsG,
     fluidMl: computeSum(stops.map((stop) => stop.fluidMl)),
-    sodiumMg: gelCount * gel.sodiumMg + saltTabCount * 250,
+    sodiumMg: (gelCount - saltFreeGelCount) * gel.sodiumMg + saltTabCount * 250,
   };
 }
 
@@ -60,6 +62,7 @@ it('packs exactly what the stops use', () => {
   assertProperty((plan) => {
     expect(sumStops(plan)).toMatchObject({
       gelCount: plan.gelCount,
+      saltFreeGelCount: plan.saltFreeGelCount,
       saltTabCount: plan.saltTabCount,
     });
   });
@@ -73,11 +76,11 @@ it('keeps fluid within 400-800 ml/h, as stated and as delivered', () => {
   });
 });
 
-it('keeps sodium within 300-600 mg/h, or adds no salt where the gels alone exceed that', () => {
+it('keeps sodium within 300-600 mg/h, as stated and as delivered', () => {
   assertProperty((plan) => {
     if (!plan.rates) return;
-    if (plan.rates.sodiumMg > 600) expect(plan.saltTabCount).toBe(0);
-    else expectWithin(Math.round((sumStops(plan).sodiumMg * 3600) / plan.durationSec), 300, 600);
+    expectWithin(plan.rates.sodiumMg, 300, 600);
+    expectWithin((sumStops(plan).sodiumMg * 3600) / plan.durationSec, 300, 600);
   });
 });
 

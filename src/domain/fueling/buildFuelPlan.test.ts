@@ -46,7 +46,7 @@ it.each([
   [0, 7, 450],
   [50, 5, 450],
   [200, 0, 450],
-  [400, 0, 900],
+  [240, 0, 540],
 ])('tops gels of %i mg sodium up with %i salt tabs, to %i mg/h', (sodiumMg, saltTabCount, rate) => {
   expect(buildPlan({ gel: { carbsG: 25, sodiumMg } })).toMatchObject({
     saltTabCount,
@@ -61,6 +61,15 @@ it.each([
   [1500, null, { carbsG: null, hoursBeforeStart: 2 }],
 ])('plans the meal before %i s at %s kg', (durationSec, weightKg, expectedMeal) => {
   expect(buildPlan({ durationSec, weightKg }).meal).toEqual(expectedMeal);
+});
+
+it('replaces the gels that would take sodium over 600 mg/h', () => {
+  expect(buildPlan({ gel: { carbsG: 25, sodiumMg: 400 } })).toMatchObject({
+    gelCount: 9,
+    saltFreeGelCount: 3,
+    saltTabCount: 0,
+    rates: { sodiumMg: 600 },
+  });
 });
 
 describe('caffeine', () => {

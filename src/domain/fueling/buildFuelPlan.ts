@@ -13,14 +13,23 @@ export interface FuelPlanInput extends FuelSettings {
   logs: readonly FuelLog[];
 }
 
-type Schedule = Pick<FuelPlan, 'rates' | 'stops' | 'gelCount' | 'saltTabCount'>;
+type Schedule = Pick<
+  FuelPlan,
+  'rates' | 'stops' | 'gelCount' | 'saltFreeGelCount' | 'saltTabCount'
+>;
 
 const CAFFEINE_MG_PER_KG = 3;
 const MAX_CAFFEINE_MG = 200;
 const LONG_RACE_MEAL = { carbsGPerKg: 2, hoursBeforeStart: 3 };
 const SHORT_RACE_MEAL = { carbsGPerKg: 1, hoursBeforeStart: 2 };
 const MAX_MEAL_CARBS_G = 200;
-const EMPTY_SCHEDULE: Schedule = { rates: null, stops: [], gelCount: 0, saltTabCount: 0 };
+const EMPTY_SCHEDULE: Schedule = {
+  rates: null,
+  stops: [],
+  gelCount: 0,
+  saltFreeGelCount: 0,
+  saltTabCount: 0,
+};
 
 export function buildFuelPlan(input: FuelPlanInput): FuelPlan {
   const { durationSec, weightKg, caffeineOk, gel } = input;
@@ -41,12 +50,12 @@ function buildSchedule({ durationSec, gel, weather, logs }: FuelPlanInput): Sche
   const gelTimesMin = listGelTimesMin({ durationSec, carbRateGPerHour, gelCarbsG: gel.carbsG });
   const timesMin = listDrinkTimesMin(gelTimesMin, durationSec);
   const fluidStepCount = computeFluidMl(durationSec, weather) / FLUID_STEP_ML;
-  const { rateMgPerHour, saltTabCount } = planSodium(
+  const gelCount = gelTimesMin.length;
+  const { rateMgPerHour, saltTabCount, saltFreeGelCount } = planSodium(
     durationSec,
-    gelTimesMin.length * gel.sodiumMg,
+    gelCount,
+    gel.sodiumMg,
   );
-  const countSaltTabsBefore = (index: number): number =>
-    Math.round((saltTabCount * index) / timesMin.length);
 
   return {
     rates: {
@@ -54,17 +63,30 @@ function buildSchedule({ durationSec, gel, weather, logs }: FuelPlanInput): Sche
       fluidMl: getFluidRateMlPerHour(durationSec, weather),
       sodiumMg: rateMgPerHour,
     },
-    gelCount: gelTimesMin.length,
+    gelCount,
+    saltFreeGelCount,
     saltTabCount,
-    stops: timesMin.map((atMin, index) => ({
-      atMin,
-      gelNumber: gelTimesMin.includes(atMin) ? gelTimesMin.indexOf(atMin) + 1 : null,
-      // The larger drinks come first, so that the amount changes at most once in the race.
-      fluidMl: Math.ceil((fluidStepCount - index) / timesMin.length) * FLUID_STEP_ML,
-      saltTabCount: countSaltTabsBefore(index + 1) - countSaltTabsBefore(index),
-      caffeineMg: 0,
-    })),
+    stops: timesMin.map((atMin, index) => {
+      const gelIndex = gelTimesMin.indexOf(atMin);
+      const hasGel = gelIndex !== -1;
+      return {
+        atMin,
+        gelNumber: hasGel ? gelIndex + 1 : null,
+        isGelSaltFree: hasGel && countEvenShare(saltFreeGelCount, gelCount, gelIndex) > 0,
+        // The larger drinks come first, so that the amount changes at most once in the race.
+        fluidMl: Math.ceil((fluidStepCount - index) / timesMin.length) * FLUID_STEP_ML,
+        saltTabCount: countEvenShare(saltTabCount, timesMin.length, index),
+        caffeineMg: 0,
+      };
+    }),
   };
+}
+
+/** Returns how many of `itemCount` items fall at `index` when spread evenly over `slotCount`. */
+function countEvenShare(itemCount: number, slotCount: number, index: number): number {
+  return (
+    Math.round((itemCount * (index + 1)) / slotCount) - Math.round((itemCount * index) / slotCount)
+  );
 }
 
 function computeCaffeineMg(weightKg: number): number {
@@ -80,7 +102,14 @@ function addCaffeine(stops: FuelStop[], durationSec: number, caffeineMg: number)
   if (nextStop && nextStop.atMin - atMin <= STOP_RESOLUTION_MIN) {
     return [...earlierStops, { ...nextStop, caffeineMg }, ...remainingStops];
   }
-  const caffeineStop = { atMin, gelNumber: null, fluidMl: 0, saltTabCount: 0, caffeineMg };
+  const caffeineStop = {
+    atMin,
+    gelNumber: null,
+    isGelSaltFree: false,
+    fluidMl: 0,
+    saltTabCount: 0,
+    caffeineMg,
+  };
   return [...earlierStops, caffeineStop, ...laterStops];
 }
 

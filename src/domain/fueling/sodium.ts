@@ -1,5 +1,11 @@
 import { SECONDS_PER_HOUR } from '../calendar/localDate';
 
+interface SodiumPlan {
+  rateMgPerHour: number;
+  saltTabCount: number;
+  saltFreeGelCount: number;
+}
+
 export const SALT_TAB_SODIUM_MG = 250;
 export const MAX_SODIUM_MG_PER_HOUR = 600;
 const TARGET_SODIUM_MG_PER_HOUR = 450;
@@ -9,15 +15,18 @@ export function convertSodiumToSaltG(sodiumMg: number): number {
   return sodiumMg * SALT_G_PER_SODIUM_MG;
 }
 
-/** Tops `gelSodiumMg` up to the target. `rateMgPerHour` exceeds it where the gels alone do. */
-export function planSodium(
-  durationSec: number,
-  gelSodiumMg: number,
-): { rateMgPerHour: number; saltTabCount: number } {
+/** Tops the gels' sodium up to the target, or replaces the gels that would exceed the maximum. */
+export function planSodium(durationSec: number, gelCount: number, gelSodiumMg: number): SodiumPlan {
   const hours = durationSec / SECONDS_PER_HOUR;
-  const shortfallMg = TARGET_SODIUM_MG_PER_HOUR * hours - gelSodiumMg;
+  const ownGelCount = Math.min(
+    gelCount,
+    Math.floor((MAX_SODIUM_MG_PER_HOUR * hours) / gelSodiumMg),
+  );
+  const fromGelsMg = ownGelCount * gelSodiumMg;
+  const shortfallMg = TARGET_SODIUM_MG_PER_HOUR * hours - fromGelsMg;
   return {
-    rateMgPerHour: Math.max(TARGET_SODIUM_MG_PER_HOUR, Math.round(gelSodiumMg / hours)),
+    rateMgPerHour: Math.max(TARGET_SODIUM_MG_PER_HOUR, Math.round(fromGelsMg / hours)),
     saltTabCount: Math.max(0, Math.round(shortfallMg / SALT_TAB_SODIUM_MG)),
+    saltFreeGelCount: gelCount - ownGelCount,
   };
 }

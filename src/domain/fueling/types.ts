@@ -45,6 +45,7 @@ export interface FuelStop {
   atMin: number;
   /** Counts from 1. Null at a stop without a gel. */
   gelNumber: number | null;
+  isGelSaltFree: boolean;
   fluidMl: number;
   saltTabCount: number;
   caffeineMg: number;
@@ -63,6 +64,8 @@ export interface FuelPlan {
   rates: HourlyRates | null;
   stops: FuelStop[];
   gelCount: number;
+  /** Those of `gelCount` that must be a gel without sodium, in place of `gel`. */
+  saltFreeGelCount: number;
   saltTabCount: number;
   caffeineMg: number;
   meal: { carbsG: number | null; hoursBeforeStart: number };

@@ -13,6 +13,8 @@ export const fueling = {
     milligramsPerHour: '{{value}} mg/h',
     gels_one: '{{count}} gel',
     gels_other: '{{count}} gels',
+    saltFreeGels_one: '{{count}} salt-free gel',
+    saltFreeGels_other: '{{count}} salt-free gels',
     saltTabs_one: '{{count}} salt tab',
     saltTabs_other: '{{count}} salt tabs',
     caffeine: '{{value}} mg caffeine',
@@ -55,6 +57,7 @@ export const fueling = {
     finishHint: 'Eat and drink within the hour',
     stop: {
       gel: 'Gel {{number}}',
+      saltFreeGel: 'Gel {{number}} (salt-free)',
       water: 'Water',
       saltTab_one: 'salt tab',
       saltTab_other: '{{count}} salt tabs',
@@ -77,9 +80,9 @@ export const fueling = {
     salt: '{{sodium}} mg of sodium an hour is {{salt}} g of salt, and counts what your gels hold.',
     saltTab: 'A tab here has {{sodium}} mg of sodium. Try them on a long run first.',
     saltCaution: 'High blood pressure or kidney trouble? Ask your doctor before adding salt.',
-    excessTitle: 'Your gels are too salty for this many',
-    excess:
-      'They alone give {{sodium}} mg of sodium an hour. Swap some for low-sodium gels to stay under {{max}} mg, and take no salt tabs.',
+    saltFreeTitle: 'Mix in salt-free gels',
+    saltFree:
+      'Yours alone would give over {{max}} mg of sodium an hour. For the marked stops, choose a gel of the same size with little or none.',
     caffeineTitle: 'Caffeine',
     caffeine: '{{caffeine}} mg in all, counting any in your gels. Try it in training first.',
     caffeineShort: 'In a race this short it has little time to act.',

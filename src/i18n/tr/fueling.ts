@@ -15,6 +15,8 @@ export const fueling: typeof en = {
     milligramsPerHour: '{{value}} mg/sa',
     gels_one: '{{count}} jel',
     gels_other: '{{count}} jel',
+    saltFreeGels_one: '{{count}} tuzsuz jel',
+    saltFreeGels_other: '{{count}} tuzsuz jel',
     saltTabs_one: '{{count}} tuz tableti',
     saltTabs_other: '{{count}} tuz tableti',
     caffeine: '{{value}} mg kafein',
@@ -57,6 +59,7 @@ export const fueling: typeof en = {
     finishHint: 'Bir saat içinde bir şeyler ye ve iç',
     stop: {
       gel: '{{number}}. jel',
+      saltFreeGel: '{{number}}. jel (tuzsuz)',
       water: 'Su',
       saltTab_one: 'tuz tableti',
       saltTab_other: '{{count}} tuz tableti',
@@ -79,9 +82,9 @@ export const fueling: typeof en = {
     salt: 'Saatte {{sodium}} mg sodyum, {{salt}} g tuz eder; jellerindeki sodyum buna dahil.',
     saltTab: 'Buradaki bir tablette {{sodium}} mg sodyum var. Önce bir uzun koşuda dene.',
     saltCaution: 'Yüksek tansiyonun ya da böbrek sorunun varsa tuz almadan önce doktoruna danış.',
-    excessTitle: 'Bu kadar jel fazla tuzlu gelir',
-    excess:
-      'Yalnızca jellerin saatte {{sodium}} mg sodyum veriyor. {{max}} mg’ın altında kalmak için birkaçını az sodyumlu jelle değiştir, tuz tableti alma.',
+    saltFreeTitle: 'Araya tuzsuz jel kat',
+    saltFree:
+      'Yalnızca kendi jellerinle saatte {{max}} mg sodyumu aşarsın. İşaretli duraklarda aynı boyda, sodyumu yok denecek kadar az bir jel seç.',
     caffeineTitle: 'Kafein',
     caffeine: 'Jellerindeki dahil toplam {{caffeine}} mg. Önce antrenmanda dene.',
     caffeineShort: 'Bu kadar kısa bir yarışta etkisini göstermeye pek vakti olmaz.',
