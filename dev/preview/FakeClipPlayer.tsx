@@ -2,23 +2,28 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { parseFakeClipUri } from '../fakeClip';
 import { renderRunnerFrame } from '../form/renderRunnerFrame';
-import { createRunnerScene } from '../form/runnerScene';
+import { createRunnerScene, type RunnerScene } from '../form/runnerScene';
 import { MS_PER_SECOND } from '@/domain/calendar/localDate';
-import type { GrayFrame } from '@/domain/form/types';
 import type { VideoPlayerProps } from '@/types/videoPlayer';
 
-const FRAME_SIZE = { width: 480, height: 270 };
+const MAX_SIDE_PX = 560;
 const FRAME_INTERVAL_MS = 40;
 const OPAQUE_BLACK = 0xff000000;
 const GRAY_MULTIPLIER = 0x010101;
 
-function drawFrame(canvas: HTMLCanvasElement | null, { width, height, pixels }: GrayFrame): void {
+/** Draws in the canvas's own aspect ratio, as a camera held that way would film. */
+function drawFrame(canvas: HTMLCanvasElement, scene: RunnerScene, timeSec: number): void {
+  const scale = MAX_SIDE_PX / Math.max(canvas.clientWidth, canvas.clientHeight);
+  const width = Math.round(canvas.clientWidth * scale);
+  const height = Math.round(canvas.clientHeight * scale);
   const image = new ImageData(width, height);
   const colors = new Uint32Array(image.data.buffer);
-  pixels.forEach((luma, index) => {
+  renderRunnerFrame(scene, timeSec, { width, height }).pixels.forEach((luma, index) => {
     colors[index] = OPAQUE_BLACK | (luma * GRAY_MULTIPLIER);
   });
-  canvas?.getContext('2d')?.putImageData(image, 0, 0);
+  canvas.width = width;
+  canvas.height = height;
+  canvas.getContext('2d')?.putImageData(image, 0, 0);
 }
 
 /** Plays a fake clip with the renderer that also supplies the frames for its analysis. */
@@ -36,7 +41,8 @@ export function FakeClipPlayer({ uri, isPlaying, playbackRate }: VideoPlayerProp
     function drawNextFrame(): void {
       const playedSec = ((performance.now() - startMs) / MS_PER_SECOND) * playbackRate;
       timeSecRef.current = (startSec + playedSec) % clip.durationSec;
-      drawFrame(canvasRef.current, renderRunnerFrame(scene, timeSecRef.current, FRAME_SIZE));
+      // A screen that is lower in the stack has no size.
+      if (canvasRef.current?.clientHeight) drawFrame(canvasRef.current, scene, timeSecRef.current);
       if (isPlaying) timer = setTimeout(drawNextFrame, FRAME_INTERVAL_MS);
     }
 
@@ -44,11 +50,5 @@ export function FakeClipPlayer({ uri, isPlaying, playbackRate }: VideoPlayerProp
     return () => clearTimeout(timer);
   }, [uri, isPlaying, playbackRate]);
 
-  return (
-    <canvas
-      ref={canvasRef}
-      {...FRAME_SIZE}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
-    />
-  );
+  return <canvas ref={canvasRef} style={{ position: 'absolute', width: '100%', height: '100%' }} />;
 }

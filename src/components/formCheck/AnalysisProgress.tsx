@@ -27,21 +27,27 @@ export function AnalysisProgress({ progress }: { progress: number }): ReactEleme
         </Svg>
         <AppText variant="subtitle">{percent}</AppText>
       </ProgressRing>
-      <AppText variant="title" role="heading" align="center" style={styles.title}>
-        {t('formCheck.analysis.title')}
-      </AppText>
-      <AppText align="center">{t('formCheck.analysis.message')}</AppText>
+      <View style={styles.texts}>
+        <AppText variant="title" role="heading" align="center">
+          {t('formCheck.analysis.title')}
+        </AppText>
+        <AppText align="center">{t('formCheck.analysis.message')}</AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The texts wrap below the ring in portrait, and fit beside it in landscape.
   container: {
     flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
+    gap: spacing.xxl,
+    paddingTop: spacing.sm,
   },
-  title: { marginTop: spacing.xl },
+  texts: { flexBasis: 320, flexShrink: 1, gap: spacing.sm },
 });

@@ -39,6 +39,7 @@ export function CadenceTrendCard(): ReactElement | null {
           description: `${formatDate(date, 'dayMonth')} · ${cadence} ${unit}`,
         }))}
         summary={t('formCheck.history.trendSummary', { values: cadences.join(', ') })}
+        caption={t('formCheck.history.trendCaption', { total: checks.length })}
         formatAxisValue={String}
         axisLabels={[
           { index: 0, label: formatDate(firstCheck.date, 'dayMonth') },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { ProgressRing } from '@/components/shared/ProgressRing';
@@ -11,18 +10,15 @@ import { useCountdownSec } from '@/hooks/useCountdownSec';
 interface CaptureTimerProps {
   name: 'countdown' | 'recording';
   endsAt: number;
+  size: number;
 }
 
-const SIZE_TO_WINDOW_RATIO = 0.66;
 const RING_DIGIT_RATIO = 0.46;
 const RING_STROKE_WIDTH = 16;
 
-/** Sized from the window, so that the runner can read it from several metres. */
-export function CaptureTimer({ name, endsAt }: CaptureTimerProps): ReactElement {
+export function CaptureTimer({ name, endsAt, size }: CaptureTimerProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const remainingSec = useCountdownSec(endsAt);
-  const size = Math.min(width, height) * SIZE_TO_WINDOW_RATIO;
 
   return (
     <>

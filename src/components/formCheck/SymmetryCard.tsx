@@ -12,12 +12,13 @@ import type { FormMeasurement } from '@/domain/form/types';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const SCALE_RANGE = { min: 60, max: 100 };
-const WIDE_MARGIN_PCT = 8;
+/** A runner who is in view for the whole clip takes more steps than this. */
+const LOW_STEP_COUNT = 40;
 
 export function SymmetryCard({ measurement }: { measurement: FormMeasurement }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
-  const { symmetryPct, symmetryMarginPct } = measurement;
+  const { symmetryPct, symmetryMarginPct, stepCount } = measurement;
   return (
     <Card>
       <CardHeader title={t('formCheck.result.symmetry')}>
@@ -40,7 +41,7 @@ export function SymmetryCard({ measurement }: { measurement: FormMeasurement }):
           low: formatPercent(Math.max(0, symmetryPct - symmetryMarginPct)),
           high: formatPercent(Math.min(SCALE_RANGE.max, symmetryPct + symmetryMarginPct)),
         })}
-        {symmetryMarginPct >= WIDE_MARGIN_PCT && ` ${t('formCheck.result.wideMargin')}`}
+        {stepCount < LOW_STEP_COUNT && ` ${t('formCheck.result.fewSteps')}`}
       </AppText>
     </Card>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type Ref, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +23,9 @@ interface ViewfinderProps {
   onCameraError: () => void;
 }
 
-const LANDSCAPE_PANEL_WIDTH = 220;
+const SIDE_COLUMN_WIDTH = 180;
+/** Large enough to read from several metres. */
+const TIMER_SIZE_RATIO = 0.66;
 
 export function Viewfinder({
   phase,
@@ -36,14 +37,16 @@ export function Viewfinder({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { CameraView } = useAppServices().camera;
-  const { width, height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const [{ width, height }, setSize] = useState<{ width: number; height: number }>(windowSize);
   const [isReady, setIsReady] = useState(false);
   const markReady = useCallback(() => setIsReady(true), []);
   const isLandscape = width > height;
   const isFraming = phase.name === 'framing';
+  const timerSize = Math.min(width, height) * TIMER_SIZE_RATIO;
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {/* Android fixes a video's rotation when the camera mounts, so a rotation remounts it. */}
       <CameraView
         key={String(isLandscape)}
@@ -53,28 +56,21 @@ export function Viewfinder({
       />
       <SafeAreaView style={[styles.overlay, !isFraming && styles.dimmed]}>
         <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
-          <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
-          <FramingGuide color={isFraming ? colors.accent : colors.strongBorder}>
-            {!isFraming && <CaptureTimer key={phase.name} {...phase} />}
+          <View style={styles.header}>
+            <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
+            {isFraming && !isLandscape && <FramingHint textKey="rotateHint" />}
+          </View>
+          <FramingGuide color={isFraming ? colors.accent : colors.secondary}>
+            {!isFraming && <CaptureTimer key={phase.name} {...phase} size={timerSize} />}
           </FramingGuide>
-          <View style={[isFraming && styles.panel, isLandscape && styles.landscapePanel]}>
+          <View style={isLandscape && styles.sideColumn}>
+            {isFraming && isLandscape && <FramingHint textKey="framingHint" />}
             {isFraming ? (
-              <>
-                <AppText variant="heading" role="heading">
-                  {t('formCheck.capture.framingTitle')}
-                </AppText>
-                <AppText variant="bodySmall" style={styles.hint}>
-                  {t(
-                    isLandscape ? 'formCheck.capture.framingHint' : 'formCheck.capture.rotateHint',
-                  )}
-                </AppText>
-                <Button
-                  icon={isLandscape ? undefined : Timer}
-                  label={t('formCheck.capture.start', { seconds: COUNTDOWN_SEC })}
-                  isLoading={!isReady}
-                  onPress={onStart}
-                />
-              </>
+              <Button
+                label={t('formCheck.capture.start', { seconds: COUNTDOWN_SEC })}
+                isLoading={!isReady}
+                onPress={onStart}
+              />
             ) : (
               <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
             )}
@@ -85,18 +81,36 @@ export function Viewfinder({
   );
 }
 
+function FramingHint({ textKey }: { textKey: 'framingHint' | 'rotateHint' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hint}>
+      <AppText variant="strong" role="heading">
+        {t('formCheck.capture.framingTitle')}
+      </AppText>
+      <AppText variant="captionStrong">{t(`formCheck.capture.${textKey}`)}</AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   overlay: { flex: 1 },
-  dimmed: { backgroundColor: withAlpha(colors.background, 0.72) },
+  dimmed: { backgroundColor: withAlpha(colors.background, 0.6) },
   layout: { flex: 1, gap: spacing.lg, padding: spacing.lg },
   landscapeLayout: { flexDirection: 'row' },
-  panel: {
-    gap: spacing.xs,
-    padding: spacing.lg,
-    borderRadius: radii.sheet,
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  sideColumn: { alignSelf: 'flex-end', gap: spacing.sm, maxWidth: SIDE_COLUMN_WIDTH },
+  hint: {
+    flexShrink: 1,
+    gap: spacing.xxs,
+    padding: spacing.md,
+    borderRadius: radii.control,
     backgroundColor: withAlpha(colors.surface, 0.94),
   },
-  landscapePanel: { alignSelf: 'flex-end', maxWidth: LANDSCAPE_PANEL_WIDTH },
-  hint: { marginBottom: spacing.sm },
 });

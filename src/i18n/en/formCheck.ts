@@ -1,7 +1,7 @@
 export const formCheck = {
   title: 'Form check',
   cadenceUnit: 'steps/min',
-  privacy: 'Analysed on this phone. Your clips are never uploaded.',
+  privacy: 'Analysed on this phone, never uploaded.',
   guide: {
     title: 'See how you run',
     intro:
@@ -39,10 +39,11 @@ export const formCheck = {
   denied: {
     title: 'Camera access is off',
     message:
-      'A form check films {{seconds}} seconds of your running, without sound. Allow the camera for Pacelight in Settings, then come back here.',
+      'A form check films {{seconds}} seconds of your running, without sound. Allow the camera for Pacelight in Settings.',
   },
   history: {
     trendTitle: 'Cadence trend',
+    trendCaption: 'Your last {{total}} checks',
     trendSummary: 'Cadence in steps per minute, oldest check first: {{values}}.',
     title: 'Your checks',
     symmetry: 'Symmetry {{value}} ± {{margin}}',
@@ -111,7 +112,7 @@ export const formCheck = {
     estimate: 'Estimate',
     symmetryRange:
       'Probably between {{low}} and {{high}}. At 100%, both feet stay on the ground equally long.',
-    wideMargin: 'A treadmill, or more passes, narrows this range.',
+    fewSteps: 'A treadmill, or more passes, narrows this range.',
     tipsTitle: 'For your next run',
     play: 'Play',
     pause: 'Pause',

@@ -3,7 +3,7 @@ import type { formCheck as en } from '../en/formCheck';
 export const formCheck: typeof en = {
   title: 'Form kontrolü',
   cadenceUnit: 'adım/dk',
-  privacy: 'Analiz bu telefonda yapılır. Videoların hiçbir yere yüklenmez.',
+  privacy: 'Bu telefonda incelenir, hiçbir yere yüklenmez.',
   guide: {
     title: 'Nasıl koştuğunu gör',
     intro: 'Yandan {{seconds}} saniye çek; kadansını, simetrini ve neyi deneyebileceğini öğren.',
@@ -44,6 +44,7 @@ export const formCheck: typeof en = {
   },
   history: {
     trendTitle: 'Kadans değişimi',
+    trendCaption: 'Son {{total}} kontrolün',
     trendSummary: 'Dakikadaki adım sayısı, en eski kontrolden başlayarak: {{values}}.',
     title: 'Kontrollerin',
     symmetry: 'Simetri {{value}} ± {{margin}}',
@@ -112,7 +113,7 @@ export const formCheck: typeof en = {
     estimate: 'Tahmini',
     symmetryRange:
       'Büyük olasılıkla {{low}} ile {{high}} arasında. %100, iki ayağın yerde eşit süre kalması demek.',
-    wideMargin: 'Koşu bandı ya da daha çok geçiş bu aralığı daraltır.',
+    fewSteps: 'Koşu bandı ya da daha çok geçiş bu aralığı daraltır.',
     tipsTitle: 'Bir sonraki koşun için',
     play: 'Oynat',
     pause: 'Duraklat',
