@@ -3,21 +3,17 @@ import { decode } from 'jpeg-js';
 import type { GrayFrame } from '@/domain/form/types';
 
 const CHANNEL_COUNT = 3;
-// ITU-R BT.601 luma weights, scaled so that they sum to 256.
-const RED_WEIGHT = 77;
-const GREEN_WEIGHT = 150;
-const BLUE_WEIGHT = 29;
 
 export function decodeFrame(jpegBytes: Uint8Array): GrayFrame {
-  const { width, height, data } = decode(jpegBytes, { useTArray: true, formatAsRGBA: false });
+  // Without the colour transform the channels stay YCbCr, and the first one is the luma.
+  const { width, height, data } = decode(jpegBytes, {
+    useTArray: true,
+    formatAsRGBA: false,
+    colorTransform: false,
+  });
   const pixels = new Uint8Array(width * height);
   for (let index = 0; index < pixels.length; index++) {
-    const offset = index * CHANNEL_COUNT;
-    const weightedSum =
-      RED_WEIGHT * (data[offset] ?? 0) +
-      GREEN_WEIGHT * (data[offset + 1] ?? 0) +
-      BLUE_WEIGHT * (data[offset + 2] ?? 0);
-    pixels[index] = weightedSum >> 8;
+    pixels[index] = data[index * CHANNEL_COUNT] ?? 0;
   }
   return { width, height, pixels };
 }

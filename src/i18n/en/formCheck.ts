@@ -17,7 +17,7 @@ export const formCheck = {
       label: 'Run past',
       position: {
         title: 'Go {{distance}} away',
-        detail: 'Your whole body has to fit, with nobody else in the picture.',
+        detail: 'You have to fit from head to feet, with nobody else in the picture.',
       },
       run: {
         title: 'Run past, again and again',
@@ -28,7 +28,7 @@ export const formCheck = {
       label: 'Treadmill',
       position: {
         title: 'Film the treadmill side-on',
-        detail: 'Your whole body has to fit, with nobody else in the picture.',
+        detail: 'You have to fit from head to feet, with nobody else in the picture.',
       },
       run: {
         title: 'Run at your easy pace',

@@ -18,7 +18,7 @@ export const formCheck: typeof en = {
       label: 'Önünden geç',
       position: {
         title: '{{distance}} uzaklaş',
-        detail: 'Tüm vücudun kadraja sığsın, görüntüde başka kimse olmasın.',
+        detail: 'Baştan ayağa kadraja sığ, görüntüde başka kimse olmasın.',
       },
       run: {
         title: 'Önünden birkaç kez koş',
@@ -29,7 +29,7 @@ export const formCheck: typeof en = {
       label: 'Koşu bandı',
       position: {
         title: 'Bandı yandan çek',
-        detail: 'Tüm vücudun kadraja sığsın, görüntüde başka kimse olmasın.',
+        detail: 'Baştan ayağa kadraja sığ, görüntüde başka kimse olmasın.',
       },
       run: {
         title: 'Rahat temponda koş',
