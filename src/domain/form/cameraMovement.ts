@@ -8,6 +8,8 @@ const STEADY_LANDMARK_SHARE = 0.2;
 /** A landmark is displaced when its luma has changed by this share of its edge's contrast. */
 const DISPLACED_CONTRAST_SHARE = 0.2;
 const MAX_DISPLACED_SHARE = 0.7;
+const MAX_MOVED_FRAME_SHARE = 0.15;
+const MAX_MOVEMENT_COUNT = 2;
 
 /** A background pixel on an edge, whose luma changes when the camera moves across that edge. */
 type Landmark = { index: number; luma: number; contrast: number; tolerance: number };
@@ -26,6 +28,21 @@ export function hasCameraMoved(frame: GrayFrame, landmarksByAxis: readonly Landm
     );
     return displaced.length > MAX_DISPLACED_SHARE * landmarks.length;
   });
+}
+
+/**
+ * A bump or two only costs those frames. Repeated movement is a tremor, which also distorts the
+ * frames in which it is too small to detect.
+ */
+export function isCameraUnsteady(hasMovedByFrame: readonly boolean[]): boolean {
+  const movedFrameCount = hasMovedByFrame.filter(Boolean).length;
+  const movementCount = hasMovedByFrame.filter(
+    (hasMoved, index) => hasMoved && !hasMovedByFrame[index - 1],
+  ).length;
+  return (
+    movedFrameCount > MAX_MOVED_FRAME_SHARE * hasMovedByFrame.length ||
+    movementCount > MAX_MOVEMENT_COUNT
+  );
 }
 
 function measureChange(frame: GrayFrame, { index, luma }: Landmark): number {

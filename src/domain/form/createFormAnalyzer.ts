@@ -1,11 +1,10 @@
 import { buildBackground, isDim, isTooDark, matchExposure } from './background';
-import { findLandmarks, hasCameraMoved } from './cameraMovement';
+import { findLandmarks, hasCameraMoved, isCameraUnsteady } from './cameraMovement';
 import { measureGait } from './measureGait';
 import { createRunnerTracker, type MotionSample } from './runnerTracking';
 import { createSamplingPlan } from './samplingPlan';
 import type { FormAnalysis, FormAnalyzer, FrameSize, GrayFrame } from './types';
 
-const MAX_MOVED_FRAME_SHARE = 0.15;
 const POOR_LIGHT: FormAnalysis = { status: 'refused', reason: 'poorLight' };
 
 type ClipTracker = Pick<FormAnalyzer, 'addFrame' | 'computeResult'>;
@@ -53,18 +52,18 @@ function createClipTracker(rawFrames: readonly GrayFrame[]): ClipTracker {
   const landmarks = findLandmarks(backgroundFrames, background);
   const { motion, trackFrame } = createRunnerTracker(backgroundFrames, background);
   const samples: (MotionSample | null)[] = [];
-  let movedFrameCount = 0;
+  const hasMovedByFrame: boolean[] = [];
   return {
     addFrame(rawFrame) {
       const frame = matchExposure(rawFrame, background);
       const hasMoved = hasCameraMoved(frame, landmarks);
-      if (hasMoved) movedFrameCount += 1;
+      hasMovedByFrame.push(hasMoved);
       const sample = trackFrame(frame);
       samples.push(hasMoved ? null : sample);
     },
     computeResult(): FormAnalysis {
       if (isTooDark(background)) return POOR_LIGHT;
-      if (movedFrameCount > MAX_MOVED_FRAME_SHARE * samples.length) {
+      if (isCameraUnsteady(hasMovedByFrame)) {
         return { status: 'refused', reason: 'movingCamera' };
       }
       const result = measureGait(samples, motion);

@@ -11,7 +11,7 @@ const UPPER_BODY_SHARE = 0.2;
 /** The search distance between two frames, as a share of body height. */
 const SEARCH_RADIUS_SHARE = 0.07;
 const MIN_SEARCH_RADIUS_PX = 4;
-const MAX_TEMPLATE_PIXEL_COUNT = 250;
+const MAX_TEMPLATE_PIXEL_COUNT = 160;
 const MIN_TEMPLATE_PIXEL_COUNT = 3;
 /** A template needs the pixels on both sides of an edge. */
 const TEMPLATE_DILATION_PX = 2;

@@ -9,10 +9,10 @@ const MID_STANCE_PHASE = Math.PI / 2;
 const STRIDE_PHASE = 4 * Math.PI;
 /**
  * Sway towards the camera looks like a deeper step, repeats every stride and never averages out.
- * Close-up treadmill clips read up to 11 %, twice what force plates show. The effect shrinks with
+ * Close-up treadmill clips read about 10 %, twice what force plates show. The effect shrinks with
  * distance, and a crossing runner is farther away.
  */
-const SYSTEMATIC_MARGIN_PCT: Record<RunnerMotion, number> = { inPlace: 11, crossing: 7 };
+const SYSTEMATIC_MARGIN_PCT: Record<RunnerMotion, number> = { inPlace: 11, crossing: 8 };
 
 export type ContactDifference = { differencePct: number; marginPct: number };
 

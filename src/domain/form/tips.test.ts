@@ -21,6 +21,7 @@ it('keeps a cadence of 165 and a bounce of 6 %', () => {
 it.each([
   [10, 8, undefined],
   [14, 14, undefined],
+  [29, 16, undefined],
   [11, 8, { key: 'unevenContact', differencePct: 11 }],
 ])('gives a difference of %d ± %d the symmetry tip %j', (differencePct, marginPct, expected) => {
   const contact = { differencePct, marginPct };
