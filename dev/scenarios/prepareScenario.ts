@@ -1,6 +1,7 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { accountScenarios } from './accountScenarios';
 import { coachScenarios } from './coachScenarios';
+import { historyScenarios } from './historyScenarios';
 import { progressScenarios } from './progressScenarios';
 import { shareScenarios } from './shareScenarios';
 import { fuelingScenarios } from './fuelingScenarios';
@@ -26,6 +27,7 @@ export const SCENARIOS: ScenarioGroup = {
   ...formCheckScenarios,
   ...watchScenarios,
   ...accountScenarios,
+  ...historyScenarios,
 };
 
 export async function prepareScenario(name: string, environment: DevEnvironment): Promise<void> {
