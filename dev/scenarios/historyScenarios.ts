@@ -1,7 +1,8 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { generateRunHistory } from '../runs/generateRunHistory';
 import type { ScenarioGroup } from './scenario';
-import { seedTraining } from './seedTraining';
+import { seedAccount } from './seedAccount';
+import { seedRace } from './seedTraining';
 import { countImportedRuns } from '@/db/runQueries';
 import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar/localDate';
 import type { AccountServices } from '@/services/appServices';
@@ -16,10 +17,11 @@ const SEEDED_WEEK_COUNT = 7 + HISTORY_WEEK_COUNT;
 /** Seeds week 7 of a marathon plan, then imports older runs until there are `runCount`. */
 export async function seedRunCount(
   environment: DevEnvironment,
+  services: AccountServices,
   runCount: number,
-): Promise<AccountServices> {
+): Promise<void> {
   const { clock, health } = environment;
-  const services = await seedTraining(environment, { historyWeekCount: HISTORY_WEEK_COUNT });
+  await seedRace(environment, services, { historyWeekCount: HISTORY_WEEK_COUNT });
   const missingCount = runCount - countImportedRuns(services.db);
   const olderRuns = generateRunHistory({
     endDate: addLocalDays(getToday(clock), -SEEDED_WEEK_COUNT * DAYS_PER_WEEK),
@@ -30,16 +32,15 @@ export async function seedRunCount(
   // Samples are slow to generate, and only Run Detail reads those of an older run.
   health.addRuns(olderRuns.slice(0, missingCount).map((run) => ({ ...run, recipe: undefined })));
   await syncDay(services);
-  return services;
 }
 
 export const historyScenarios: ScenarioGroup = {
   'history-50': {
     description: 'Week 7 with 50 runs, for the benchmarks',
-    prepare: (environment) => seedRunCount(environment, 50),
+    prepare: async (environment) => seedRunCount(environment, await seedAccount(environment), 50),
   },
   'history-5000': {
     description: 'Week 7 with 5,000 runs, for the benchmarks. It loads slowly',
-    prepare: (environment) => seedRunCount(environment, 5000),
+    prepare: async (environment) => seedRunCount(environment, await seedAccount(environment), 5000),
   },
 };

@@ -63,9 +63,19 @@ export async function seedTraining(
   environment: DevEnvironment,
   seed: TrainingSeed = {},
 ): Promise<AccountServices> {
+  const services = await seedAccount(environment, seed.account);
+  await seedRace(environment, services, seed);
+  return services;
+}
+
+/** The part of `seedTraining` that follows the sign-in, and needs no API. */
+export async function seedRace(
+  environment: DevEnvironment,
+  services: AccountServices,
+  seed: TrainingSeed,
+): Promise<void> {
   const { daysToRace = 67, leadDayCount = 16 * DAYS_PER_WEEK - 1, weeklyKm = 44 } = seed;
   const { clock, health } = environment;
-  const services = await seedAccount(environment, seed.account);
   const today = getToday(clock);
   const raceDate = addLocalDays(today, daysToRace);
 
@@ -99,5 +109,4 @@ export async function seedTraining(
 
   health.addNights(generateFakeNights(today, seed.nightCount ?? 21));
   await syncDay(services);
-  return services;
 }
