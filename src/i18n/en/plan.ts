@@ -30,7 +30,7 @@ export const plan = {
   menu: {
     title: 'Adjust your plan',
     editRace: 'Edit race and run days',
-    editRaceHint: 'Date, goal, run days and weekly limit',
+    editRaceHint: 'Date, goal, run days and weekly maximum',
     nextRace: 'Set your next race',
     away: 'Plan time away',
     awayHint: 'Rest or keep it easy while you travel',

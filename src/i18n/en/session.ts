@@ -1,5 +1,5 @@
 export const session = {
-  steps: { title: 'The workout', repeat: 'Repeat {{count}} times' },
+  steps: { title: 'The session', repeat: 'Repeat {{count}} times' },
   change: { title: 'Changed from {{original}}' },
   missed: 'This one didn’t happen, and that’s fine. It is never added to a later day.',
   runs: {

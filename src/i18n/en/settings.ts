@@ -29,7 +29,7 @@ export const settings = {
     delete: 'Delete race',
     deleteTitle: 'Delete this race?',
     deleteText:
-      'Its training plan, fueling plan and fuel logs go with it, and this can’t be undone. Your runs stay.',
+      'Its training plan, fuel plan and fuel logs go with it, and this can’t be undone. Your runs stay.',
     deleted: 'Race deleted',
   },
   health: {

@@ -14,7 +14,7 @@ export const app: typeof en = {
   },
   locked: {
     title: 'Bu özellik Pro’ya dahil',
-    message: 'Kurduğun her şey saklanıyor; Pro’ya geçtiğin anda geri gelir.',
-    action: 'Pro’ya göz at',
+    message: 'Hiçbir şey silinmedi; Pro’ya geçtiğin anda hepsi geri gelir.',
+    action: 'Pro’yu incele',
   },
 };

@@ -8,7 +8,7 @@ export const coach: typeof en = {
     badge: 'Pro',
     title: 'Bu koşu ne anlatıyor?',
     message: 'Koç tempona ve nabzına bakar, bir sonraki koşun için tek bir öneri verir.',
-    action: 'Koçun kilidini aç',
+    action: 'Koç notlarını aç',
   },
   headlines: {
     estimate: ['Yaptın, sayıldı', 'Bir antrenman daha tamam', 'Bunu da hallettin'],
@@ -23,7 +23,11 @@ export const coach: typeof en = {
       'Hafif koşuda gaza gelmişsin',
       'Gerekenden hızlıydın',
     ],
-    easyControlled: ['Tam planlandığı gibi hafif', 'Rahat koşmayı bildin', 'Hafif gün böyle olur'],
+    easyControlled: [
+      'Tam planlandığı gibi hafif',
+      'Kendini tutmayı bildin',
+      'Hafif gün böyle olur',
+    ],
     longSteady: ['Uzun ve dengeli', 'Sonuna kadar korudun', 'Gerçek bir dayanıklılık koşusu'],
     evenPace: ['Baştan sona dengeli', 'Ritmini buldun, bırakmadın', 'Gayet düzenli bir tempo'],
     unevenPace: ['Tempon dalgalandı', 'Bir hızlandın, bir yavaşladın', 'Ritim gidip geldi'],
@@ -45,7 +49,7 @@ export const coach: typeof en = {
       'Tekrar temponu arıyorsun',
       'Tekrarlar birbirini tutmadı',
     ],
-    sustainedEffort: ['Güçlü bir orta bölüm', 'Hızlandın ve korudun', 'Sağlam bir tempo bölümü'],
+    sustainedEffort: ['Güçlü bir orta bölüm', 'Hızlandın ve korudun', 'Sağlam bir hızlı bölüm'],
     fastFinish: [
       'Yorgun bacakla hızlı bitirdin',
       'Güçlü bir kapanış',
@@ -57,17 +61,17 @@ export const coach: typeof en = {
     workNotFound: [
       'Tek viteste bir koşu',
       'Hızlı bölümü olmayan bir koşu',
-      'Planlanandan daha düz',
+      'Planlanandan daha sakin',
     ],
     raceGoalMet: ['Hedefine ulaştın', 'Hedef tamam', 'İşte bunun için çalışmıştın'],
     raceWellPaced: ['Temposu iyi ayarlanmış bir yarış', 'Aklınla yarıştın', 'Sonuna kadar güçlü'],
     raceFade: ['Zorlaşınca da bırakmadın', 'Emekle koşulmuş bir yarış', 'Zorlu bir ikinci yarı'],
-    raceFinished: ['Yarış günü geride kaldı', 'Yarışını koştun', 'Bacaklarında bir yarış var'],
+    raceFinished: ['Yarış günü geride kaldı', 'Yarışını koştun', 'Bir yarış daha cepte'],
   },
   observations: {
     summary: '{{distanceKm}} koştun: süren {{durationSec}}, tempon {{averagePace}}{{perUnit}}.',
     estimate:
-      'Planlanan {{distanceKm}} haftana sayıldı. Rakamlar plandan geldiği için yorumlanacak gerçek bir tempo yok.',
+      'Planlanan {{distanceKm}} haftalık mesafene eklendi. Rakamlar plandan geldiği için yorumlanacak gerçek bir tempo yok.',
     noDistance:
       '{{durationSec}} boyunca koştun ama mesafe kaydedilmemiş. Koşu bandında bu sık olur; yorumlanacak bir tempo yok.',
     averageHr: 'Ortalama nabzın {{averageBpm}} oldu.',
@@ -77,8 +81,8 @@ export const coach: typeof en = {
     typicalSplit: 'Geri kalanında tipik tempon {{typicalPace}}{{perUnit}} oldu.',
     splitTrend: 'Başlarda {{firstPace}} olan tempon son üçte birde {{lastPace}} oldu.',
     runWalk:
-      'Yürüme araları da buna dahil. Onlar antrenmanın parçası, temponun dalgalanması normal.',
-    stops: 'Toplam {{stoppedSec}} durdun; şu tempolara molalar dahil değil.',
+      'Yürüyüş molaları da buna dahil. Onlar antrenmanın parçası, temponun dalgalanması normal.',
+    stops: 'Toplam {{stoppedSec}} durdun; buradaki tempolara molalar dahil değil.',
     halves: 'İlk yarıyı {{firstPace}}{{perUnit}}, ikinci yarıyı {{secondPace}} tempoyla koştun.',
     halvesFaster:
       'İlk yarıyı {{firstPace}}{{perUnit}} ile geçtin, ikinci yarıda hızlanıp {{secondPace}} ile koştun.',
@@ -150,12 +154,12 @@ export const coach: typeof en = {
     build: [
       'Bir dahaki sefere konuşabildiğin tempoda beş rahat dakika ekle.',
       'Sıradaki koşunun gününü şimdiden seç. Düzenli koşmak, uzun koşmaktan önemli.',
-      'Bir sonrakine birkaç dakika tempolu yürüyüşle başla.',
+      'Bir sonrakine birkaç dakika canlı yürüyüşle başla.',
     ],
     runWalk: [
-      'Yürüme aralarını yorulmayı beklemeden, zamanında ver.',
+      'Yürüyüş molalarını yorulmayı beklemeden, zamanında ver.',
       'Koşu bölümlerini konuşabileceğin kadar yavaş tut.',
-      'Aralarda canlı yürü; yeniden koşuya geçmek kolaylaşır.',
+      'Molalarda canlı yürü; yeniden koşuya geçmek kolaylaşır.',
     ],
     stops: [
       'Nefeslenmek için durduysan daha yavaş başla, durmadan nereye kadar gittiğine bak.',
@@ -163,9 +167,9 @@ export const coach: typeof en = {
       'Mola gerektiğinde durmak yerine bir dakika yürümeyi dene.',
     ],
     slowDown: [
-      'Sıradaki hafif günde tam cümle kurabilene kadar yavaşla. Gücün zor günlere kalsın.',
+      'Sıradaki hafif günde tam cümle kurabilene kadar yavaşla. Gücün zorlu günlere kalsın.',
       'İlk on dakikayı içinden gelenden yavaş koş ve o tempoda kal.',
-      'Saatine hafif aralığının hızlı ucunda bir uyarı kur, onu sınır say.',
+      'Saatine bir tempo uyarısı kur; hafif temponun üstüne çıkınca yavaşla.',
     ],
     form: [
       'Bir dahaki sefere on dakikada bir omuzlarını ve ellerini yokla, gevşet.',
@@ -189,7 +193,7 @@ export const coach: typeof en = {
     ],
     drift: [
       'Sıcak, susuzluk ve yorgunluk buna yol açabilir. Biraz daha yavaş başla, susadıkça iç.',
-      'Bir dahaki sefere nabzın tırmanmaya başlayınca tempoyu biraz bırak.',
+      'Bir dahaki sefere nabzın tırmanmaya başlayınca tempoyu biraz düşür.',
       'Daha serin bir saatte ya da bir kat ince giyinerek koş, ikinci yarını karşılaştır.',
     ],
     recover: [
@@ -210,7 +214,7 @@ export const coach: typeof en = {
     byEffort: [
       'Ağır günlerde hissine göre koş: ancak birkaç kelime söyleyebileceğin kadar zorlu.',
       'Çıkmadan önce antrenmanın adımlarına bak, hızlı bölüm için düz bir yer seç.',
-      'Sıradaki zor antrenmandan önceki günü çok hafif geçir.',
+      'Sıradaki zorlu antrenmandan önceki günü çok hafif geçir.',
     ],
     afterRace: [
       'Yeniden zorlanmadan önce birkaç gün dinlen ya da yürü.',

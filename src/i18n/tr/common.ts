@@ -16,7 +16,7 @@ export const common: typeof en = {
   loading: 'Yükleniyor…',
   optional: 'İsteğe bağlı',
   settings: 'Ayarlar',
-  openSettings: 'Ayarları aç',
+  openSettings: 'Ayarlar’ı aç',
   today: 'Bugün',
   yesterday: 'Dün',
   tomorrow: 'Yarın',

@@ -1,7 +1,7 @@
 import type { formCheck as en } from '../en/formCheck';
 
 export const formCheck: typeof en = {
-  title: 'Form kontrolü',
+  title: 'Koşu analizi',
   cadenceUnit: 'adım/dk',
   privacy: 'Bu telefonda incelenir, hiçbir yere yüklenmez.',
   guide: {
@@ -15,14 +15,14 @@ export const formCheck: typeof en = {
       detail: 'Aydınlık bir yerde, kalça hizasında, yatay ve ekranı sana dönük dursun.',
     },
     outdoors: {
-      label: 'Önünden geç',
+      label: 'Açık alan',
       position: {
         title: '{{distance}} uzaklaş',
         detail: 'Baştan ayağa kadraja sığ, görüntüde başka kimse olmasın.',
       },
       run: {
-        title: 'Önünden birkaç kez koş',
-        detail: 'Rahat temponda, yandan görünerek geç. Dönüşü kadrajın dışında yap.',
+        title: 'Telefonun önünden birkaç kez geç',
+        detail: 'Yandan görünecek şekilde, hafif tempoda koş. Dönüşü kadrajın dışında yap.',
       },
     },
     treadmill: {
@@ -32,7 +32,7 @@ export const formCheck: typeof en = {
         detail: 'Baştan ayağa kadraja sığ, görüntüde başka kimse olmasın.',
       },
       run: {
-        title: 'Rahat temponda koş',
+        title: 'Hafif tempoda koş',
         detail: 'Önce geri sayımı başlat, sonra banda çıkıp hızlan.',
       },
     },
@@ -40,15 +40,15 @@ export const formCheck: typeof en = {
   denied: {
     title: 'Kamera izni kapalı',
     message:
-      'Form kontrolü, koşunun {{seconds}} saniyesini sessiz olarak kaydeder. Ayarlar’dan Pacelight’a kamera izni ver, sonra buraya dön.',
+      'Koşu analizi, koşunun {{seconds}} saniyesini sessiz olarak kaydeder. Ayarlar’dan Pacelight’a kamera izni ver, sonra buraya dön.',
   },
   history: {
     trendTitle: 'Kadans değişimi',
-    trendCaption: 'Son {{total}} kontrolün',
-    trendSummary: 'Dakikadaki adım sayısı, en eski kontrolden başlayarak: {{values}}.',
-    title: 'Kontrollerin',
+    trendCaption: 'Son {{total}} analizin',
+    trendSummary: 'Dakikadaki adım sayısı, en eski analizden başlayarak: {{values}}.',
+    title: 'Analizlerin',
     symmetry: 'Simetri {{value}} ± {{margin}}',
-    showMore: 'Önceki kontrolleri göster',
+    showMore: 'Önceki analizleri göster',
   },
   change: {
     up: '{{date}} ölçümünden {{difference}} fazla',
@@ -93,14 +93,14 @@ export const formCheck: typeof en = {
     interrupted: {
       title: 'Kayıt yarıda kaldı',
       message:
-        'Kontrol için {{seconds}} saniyenin tamamı gerekiyor. Halka dolana kadar Pacelight açık kalsın, telefona dokunma.',
+        'Analiz için {{seconds}} saniyenin tamamı gerekiyor. Halka dolana kadar Pacelight açık kalsın, telefona dokunma.',
     },
     cameraUnavailable: {
       title: 'Kamera açılmadı',
       message: 'Kamerayı kullanan başka bir uygulama varsa kapat, sonra tekrar dene.',
     },
     processingFailed: {
-      title: 'Kontrolü tamamlayamadık',
+      title: 'Analizi tamamlayamadık',
       message:
         'Video okunamadı ya da kaydedilemedi. Telefonunda boş yer olduğundan emin ol, sonra yeniden çek.',
     },
@@ -120,10 +120,10 @@ export const formCheck: typeof en = {
     slowMotion: 'Ağır çekim',
     normalSpeed: 'Normal hız',
     clipMissing: 'Bu video artık telefonda yok. Sonuçların duruyor.',
-    delete: 'Kontrolü sil',
-    deleteTitle: 'Bu kontrol silinsin mi?',
+    delete: 'Analizi sil',
+    deleteTitle: 'Bu analiz silinsin mi?',
     deleteMessage: 'Sonuçlar ve video bu telefondan silinir. Bunu geri alamazsın.',
-    deleted: 'Kontrol ve video silindi',
+    deleted: 'Analiz ve video silindi',
   },
   tips: {
     raiseCadence: {
@@ -138,12 +138,12 @@ export const formCheck: typeof en = {
     reduceBounce: {
       title: 'Yukarı değil, ileri koş',
       message:
-        'Her adımda boyunun yaklaşık {{percent}} kadarı yükselip alçalıyorsun. Alçak bir tavan hayal et, yere sessiz bas.',
+        'Her adımda gövden, boyuna oranla yaklaşık {{percent}} yükselip alçalıyor. Alçak bir tavan hayal et, yere sessiz bas.',
     },
     keepBounce: {
       title: 'Böyle akıcı kal',
       message:
-        'Boyunun yalnızca {{percent}} kadarı yükselip alçalıyorsun; gücün seni ileri taşıyor.',
+        'Gövden, boyuna oranla yalnızca {{percent}} yükselip alçalıyor; gücün seni ileri taşıyor.',
     },
     unevenContact: {
       title: 'Dengene bir daha bak',

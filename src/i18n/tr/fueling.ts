@@ -29,7 +29,7 @@ export const fueling: typeof en = {
   },
   afterRace: {
     title: 'Yarış geride kaldı',
-    message: 'Yeni bir plan için sıradaki yarışını seç. Prova kayıtların onda da geçerli.',
+    message: 'Yeni bir plan için sıradaki yarışını seç. Prova kayıtların korunur.',
   },
   noWeight: {
     title: 'Kilonu ekle',
@@ -89,11 +89,11 @@ export const fueling: typeof en = {
     caffeine: 'Jellerindeki dahil toplam {{caffeine}} mg. Önce antrenmanda dene.',
     caffeineShort: 'Bu kadar kısa bir yarışta etkisini göstermeye pek vakti olmaz.',
     caffeineCaution: 'Hamileysen ya da kalp rahatsızlığın varsa kafein alma.',
-    finishTitle: 'Bitiş süren bir tahmin',
+    finishTitle: 'Bitiş süren tahmini',
     finish: {
-      prediction: 'Son koşularına göre {{time}}. Hedef süre girersen plan ona göre yapılır.',
+      prediction: 'Son koşularına göre {{time}}. Hedef süre yazarsan plan ona göre yapılır.',
       default:
-        '{{pace}} tempoyla {{time}}. Sana uyması için hedef süre gir ya da birkaç koşu ekle.',
+        '{{pace}} tempoyla {{time}}. Sana uyması için hedef süre yaz ya da birkaç koşu ekle.',
     },
   },
   settings: {
@@ -101,14 +101,14 @@ export const fueling: typeof en = {
     units: { carbsG: 'g', sodiumMg: 'mg' },
     sodiumHint: 'Etikette tuz mu yazıyor? 0,1 g tuz, yaklaşık 40 mg sodyumdur.',
     errors: {
-      empty: 'Jelinin etiketindeki miktarı gir.',
-      notNumber: '25 gibi bir sayı gir.',
-      outOfRange: '{{min}} ile {{max}} {{unit}} arasında bir miktar gir.',
-      saltGrams: 'Bu gram gibi görünüyor. Sodyumu mg olarak gir: 0,1 g tuz yaklaşık 40 mg eder.',
+      empty: 'Jelinin etiketindeki miktarı yaz.',
+      notNumber: '25 gibi bir sayı yaz.',
+      outOfRange: '{{min}} ile {{max}} {{unit}} arasında bir miktar yaz.',
+      saltGrams: 'Bu gram gibi görünüyor. Sodyumu mg olarak yaz: 0,1 g tuz yaklaşık 40 mg eder.',
     },
     weather: 'Beklenen hava',
     weathers: { mild: 'Serin', warm: 'Ilık', hot: 'Sıcak' },
-    weatherHint: '18 °C’den itibaren ılık, 25 °C’den itibaren sıcak sayılır.',
+    weatherHint: '18 °C ve üstü ılık, 25 °C ve üstü sıcak sayılır.',
     caffeine: 'Kafein bana dokunmuyor',
   },
   carbLoad: {
@@ -133,7 +133,7 @@ export const fueling: typeof en = {
       dinner: 'Akşam yemeği',
     },
     foods: {
-      oats_other: '{{count}} g yulaftan lapa',
+      oats_other: 'Yulaf lapası ({{count}} g yulaf)',
       jamToast_one: '{{count}} dilim reçelli ekmek',
       jamToast_other: '{{count}} dilim reçelli ekmek',
       honeyBread_one: '{{count}} dilim ballı ekmek',
@@ -240,7 +240,7 @@ export const fueling: typeof en = {
     beforeMessage: 'O güne kadar her zamanki gibi ye',
     loadTitle: 'Bugün {{carbs}} g karbonhidrat al',
     loadTitleNoWeight: 'Bugünkü hedef için kilonu ekle',
-    loadMessage: 'Karbonhidrat yükleme · {{number}}/{{count}}. gün',
+    loadMessage: 'Karbonhidrat yükleme · gün {{number}}/{{count}}',
     raceDayTitle: 'Yarış beslenme planın',
   },
 };

@@ -9,7 +9,7 @@ export const legal: typeof en = {
     },
     free: {
       heading: 'Ücretsiz ve Pro',
-      text: 'Koşuların ve gelişimin ücretsizdir. Yarış planı ve koçluk özellikleri için Pro gerekir. Pro bittiğinde yarışın ve planın silinmez; sen dönene kadar gizlenir.',
+      text: 'Koşuların ve ilerlemen ücretsizdir. Yarış planı ve koçluk özellikleri için Pro gerekir. Pro bittiğinde yarışın ve planın silinmez; sen dönene kadar gizlenir.',
     },
     trial: {
       heading: 'Ücretsiz deneme',
@@ -24,7 +24,7 @@ export const legal: typeof en = {
     title: 'Gizlilik',
     phone: {
       heading: 'Telefonunda kalanlar',
-      text: 'Koşuların, nabzın, uykun, yarışın, planın, beslenme kayıtların ve form videoların bu telefonda saklanır ve hesaplanır. Bize hiç gönderilmez; bu yüzden onları başka bir telefona geri yükleyemeyiz.',
+      text: 'Koşuların, nabzın, uykun, yarışın, planın, beslenme kayıtların ve analiz videoların bu telefonda saklanır ve hesaplanır. Bize hiç gönderilmez; bu yüzden onları başka bir telefona geri yükleyemeyiz.',
     },
     server: {
       heading: 'Sunucumuzda tutulanlar',
@@ -36,7 +36,7 @@ export const legal: typeof en = {
     },
     backups: {
       heading: 'Telefon yedekleri',
-      text: 'Android’de Pacelight verileri yedeklere girmez. iPhone’da form videoların girmez; koşuların, nabzın, uykun ve planın ise telefonun kendi iCloud ya da bilgisayar yedeğine girer; biz bu yedeği göremeyiz. iCloud’a girmesini istemiyorsan iPhone’unun iCloud Yedekleme ayarlarında Pacelight’ı kapat.',
+      text: 'Android’de Pacelight verileri yedeklere girmez. iPhone’da analiz videoların girmez; koşuların, nabzın, uykun ve planın ise telefonun kendi iCloud ya da bilgisayar yedeğine girer; biz bu yedeği göremeyiz. iCloud’a girmesini istemiyorsan iPhone’unun iCloud Yedekleme ayarlarında Pacelight’ı kapat.',
     },
     deletion: {
       heading: 'Hesabını silmek',

@@ -15,17 +15,17 @@ export const onboarding: typeof en = {
     reads: {
       runs: {
         title: 'Antrenman ve mesafe',
-        text: 'Gerçek formundan başlamak ve koşularını işaretlemek için',
+        text: 'Planını sana göre kurmak ve antrenmanlarını işaretlemek için',
       },
       heart: { title: 'Nabız', text: 'Her koşunun seni ne kadar zorladığını görmek için' },
       nights: {
-        title: 'Uyku, dinlenik nabız ve değişkenliği',
-        text: 'Ne zaman hafiften alman gerektiğini anlamak için',
+        title: 'Uyku, dinlenik nabız ve nabız değişkenliği',
+        text: 'Ne zaman ağırdan alman gerektiğini anlamak için',
       },
     },
     found_one: '{{count}} koşu bulundu',
     found_other: '{{count}} koşu bulundu',
-    foundText: 'Planın, şu an koştuğun yerden başlayacak. Yeni koşuların kendiliğinden gelir.',
+    foundText: 'Planın şu anki seviyenden başlayacak. Yeni koşuların kendiliğinden gelir.',
     emptyTitle: '{{store}} içinde henüz koşu yok',
     emptyText: 'Saatle koşuyorsan, saatinin uygulaması antrenmanlarını {{store}} ile paylaşmalı.',
     watchSteps: {
@@ -35,6 +35,6 @@ export const onboarding: typeof en = {
     },
     manualTitle: 'Yine de başlayabilirsin',
     manualText: 'Planın sağlık verisi olmadan da çalışır. Şu an ne kadar koştuğunu sana soracağız.',
-    checkAgain: 'Yeniden bak',
+    checkAgain: 'Tekrar kontrol et',
   },
 };

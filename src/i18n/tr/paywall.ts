@@ -14,9 +14,9 @@ export const paywall: typeof en = {
   },
   features: {
     plan: 'Sana göre şekillenen günlük plan',
-    readiness: 'Sabah durumun ve koç notları',
+    readiness: 'Toparlanma takibi ve koç notları',
     fueling: 'Yarış beslenmesi ve karbonhidrat yükleme',
-    form: 'Telefonunda koşu formu analizi',
+    form: 'Telefonunla koşu analizi',
   },
   trial: {
     name: '{{dayCount}} gün ücretsiz dene',
@@ -41,7 +41,7 @@ export const paywall: typeof en = {
   loadingOffers: 'Fiyatlar yükleniyor',
   offersFailed: 'Fiyatlar yüklenemedi. Bağlantını kontrol et.',
   noOffers:
-    'Abonelikler henüz açılmadı. Koşuların ve gelişimin ücretsiz kalır, planın da saklanır.',
+    'Abonelikler henüz açılmadı. Koşuların ve ilerlemen ücretsiz kalır, planın da saklanır.',
   storeIsSlow: 'Mağazadan yanıt bekleniyor. Burayı kapatabilirsin; onay gelince Pro açılır.',
   results: {
     trialStarted: 'Denemen başladı. Pro’nun tadını çıkar!',
@@ -51,20 +51,20 @@ export const paywall: typeof en = {
     notFound: 'Mağazada etkin bir aboneliğin görünmüyor.',
   },
   refusal: {
-    title: 'Satın almanı doğrulayamadık',
+    title: 'Satın alma işlemini doğrulayamadık',
     invalidReceipt:
       'Mağaza bu işlemi onaylamadı. Ücret alındıysa Pro ekranında Geri yükle’ye dokun ya da mağazadan iade iste.',
     otherAccount:
       'Bu abonelik başka bir Pacelight hesabına ait. Kullanmak için o hesaba giriş yap.',
   },
   errors: {
-    unreachable: 'İnternete bağlanıp yeniden dene.',
+    unreachable: 'İnternete bağlanıp tekrar dene.',
     trialUsed: 'Bu hesap ücretsiz denemesini kullanmış.',
     alreadySubscribed: 'Bu hesapta Pro zaten açık.',
     otherAccount: 'Bu abonelik başka bir Pacelight hesabına ait.',
     invalidReceipt: 'Bu aboneliği mağazadan doğrulayamadık.',
     billingUnavailable: 'Abonelikler henüz açılmadı.',
-    server: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden dene.',
-    store: 'Mağaza işlemi tamamlayamadı. Birazdan yeniden dene.',
+    server: 'Bizim tarafta bir sorun çıktı. Birazdan tekrar dene.',
+    store: 'Mağaza işlemi tamamlayamadı. Birazdan tekrar dene.',
   },
 };

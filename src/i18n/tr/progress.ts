@@ -29,8 +29,8 @@ export const progress: typeof en = {
     new: 'Yeni',
     averagePace: 'Ortalama tempodan',
     averagePaceNote: 'Ara süreleri olmayan koşu, ortalama temposuyla sayılır.',
-    awaitingRace: '{{date}} bekleniyor',
-    raceToday: 'O gün bugün',
+    awaitingRace: 'Yarışın: {{date}}',
+    raceToday: 'Büyük gün bugün',
     unset: 'Henüz derece yok',
   },
   afterBreak: {

@@ -2,7 +2,7 @@ import type { raceSetup as en } from '../en/raceSetup';
 
 export const raceSetup: typeof en = {
   title: {
-    create: 'Yarışını belirle',
+    create: 'Yarışını seç',
     edit: 'Yarışı düzenle',
   },
   save: {
@@ -39,7 +39,7 @@ export const raceSetup: typeof en = {
       regular: 'Düzenli',
       experienced: 'Çoğu gün',
     },
-    newDescription: 'Koşu ve yürüyüşü karıştırarak başla',
+    newDescription: 'Biraz koşup biraz yürüyerek başla',
     description: 'Haftada {{weekly}}, en uzunu {{longest}}',
   },
   sections: {
@@ -51,7 +51,7 @@ export const raceSetup: typeof en = {
     value: 'Haftada {{distance}}',
     longest: 'En uzun koşu {{distance}}',
     longestImported: 'En uzun koşu {{distance}} · son koşularından',
-    intro: 'Planın buradan büyüyecek; umduğunu değil, gerçekten koştuğunu yaz.',
+    intro: 'Planın bunun üstüne kurulacak; umduğunu değil, gerçekten koştuğunu yaz.',
     weekly: 'Sıradan bir haftadaki mesafe',
     longestField: 'Son bir aydaki en uzun koşu',
   },
@@ -60,8 +60,8 @@ export const raceSetup: typeof en = {
     longRunDay: 'Uzun koşu günü',
     summary: 'Uzun koşu: {{day}}',
     recommended: 'Haftalık mesafen için {{dayCount}} gün öneriyoruz.',
-    threeDays: 'Üç günde koşuların birbirine yakın uzunlukta olur.',
-    beginner: 'Aralarında birer boş gün olan üç günle başlarsın.',
+    threeDays: 'Haftada üç gün koşarsan koşuların birbirine yakın uzunlukta olur.',
+    beginner: 'Haftada üç günle, gün aşırı koşarak başlarsın.',
   },
   name: {
     title: 'Yarışın adı',
@@ -72,7 +72,7 @@ export const raceSetup: typeof en = {
     hint: 'Örneğin {{example}}. Amacın bitirmekse boş bırak.',
     pace: '{{time}}, yani {{pace}}',
     ambitious:
-      'Bugünkü formunun gösterdiğinden hızlı. Antrenman tempoların formun geliştikçe hızlanacak.',
+      'Şu anki formuna göre iddialı bir hedef. Antrenman tempoların formun geliştikçe hızlanacak.',
   },
   result: {
     title: 'Son yarış sonucun',
@@ -86,7 +86,7 @@ export const raceSetup: typeof en = {
   },
   weeklyMax: {
     title: 'Haftalık üst sınır',
-    hint: 'Hiçbir hafta bunu aşmaz. Plana bırakmak için boş bırak.',
+    hint: 'Hiçbir hafta bunu aşmaz. Boş bırakırsan plan karar verir.',
   },
   runWalk: {
     title: 'Koş-yürü',
@@ -95,7 +95,7 @@ export const raceSetup: typeof en = {
   doctor: {
     title: 'Başlamadan önce',
     message:
-      'Kalp, akciğer ya da böbrek hastalığın, diyabetin veya yüksek tansiyonun varsa ya da hamileysen önce doktora danış. Göğüs ağrısı, bayılma hissi veya olağandışı nefes darlığında dur ve yardım al.',
+      'Kalp, akciğer ya da böbrek hastalığın, diyabetin veya yüksek tansiyonun varsa ya da hamileysen önce doktora danış. Göğüs ağrısı, bayılma hissi veya olağan dışı nefes darlığında dur ve yardım al.',
   },
   projection: {
     title: 'Planın',
@@ -103,18 +103,18 @@ export const raceSetup: typeof en = {
     invalid: 'Planını görmek için işaretli alanı düzelt.',
     caption: 'haftalık {{unit}}',
     bar: '{{number}}. hafta · {{distance}}',
-    summary: '{{weeks}} boyunca haftalık mesafe; en yüksek hafta {{peak}}.',
+    summary: '{{weeks}} boyunca haftalık mesafe; en yoğun hafta {{peak}}.',
     peakWeek: 'En yoğun hafta',
     longestRun: 'En uzun koşu',
-    likelyFinish: 'Olası bitiş',
+    likelyFinish: 'Tahmini bitiş',
     firstWorkout: 'İlk koşu · {{date}}',
   },
   warning: {
     title: 'En uzun koşun kısa kalıyor',
     message:
-      'Güvenle artırınca yarıştan önce {{longest}} koşabiliyorsun. Bu mesafe en az {{sufficient}} ister; son bölümün zor geçmesini bekle.',
+      'Mesafeyi güvenli artırırsak yarıştan önce en fazla {{longest}} koşabilirsin. Bu mesafe en az {{sufficient}} ister; son bölümün zor geçeceğini bil.',
     runWalkMessage:
-      'En uzun koşun {{longest}} oluyor; bu mesafe ise en az {{sufficient}} ister. Yürüyüş molaları yardım eder ama son bölümün zor geçmesini bekle.',
+      'En uzun koşun {{longest}} oluyor; bu mesafe ise en az {{sufficient}} ister. Yürüyüş molaları yardım eder ama son bölümün zor geçeceğini bil.',
   },
   alternatives: {
     title: 'Diğer seçeneklerin',
@@ -130,7 +130,7 @@ export const raceSetup: typeof en = {
     title: 'Neler değişiyor',
     footer: 'Geçmiş antrenmanların olduğu gibi kalır.',
     length: 'Plan süresi',
-    was: 'önceki {{before}}',
+    was: 'önceden {{before}}',
   },
   errors: {
     distanceRequired: 'Bir yarış mesafesi seç.',
@@ -144,8 +144,8 @@ export const raceSetup: typeof en = {
     longRunDayNotRunDay: 'Uzun koşu günün, koşu günlerinden biri olmalı.',
     nameTooLong: 'En fazla {{maxLength}} karakter kullan.',
     notATime: '52:30 ya da 3:45:00 gibi bir süre yaz.',
-    timeTooFast: 'Bu süre, bu mesafenin dünya rekorundan hızlı. Süreyi kontrol et.',
-    timeTooSlow: 'Bu süre, bu mesafe için yürüyüş temposu. Süreyi kontrol et.',
+    timeTooFast: 'Bu, dünya rekorundan hızlı. Süreyi kontrol et.',
+    timeTooSlow: 'Bu, yürüyüş temposuna denk geliyor. Süreyi kontrol et.',
     resultDateRequired: 'O yarışın tarihini seç.',
   },
 };

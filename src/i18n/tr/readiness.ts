@@ -4,7 +4,7 @@ export const readiness: typeof en = {
   title: 'Toparlanma',
   badgeLabel: 'Toparlanma: {{title}}. {{reason}}',
   titles: {
-    go: 'Koşmaya hazırsın',
+    go: 'İyi toparlandın',
     restingHrHigh: 'Bugün ağırdan al',
     hrvLow: 'Bugün ağırdan al',
     revised: 'Bugün ağırdan al',
@@ -17,9 +17,9 @@ export const readiness: typeof en = {
     go: 'Gece değerlerin normal görünüyor',
     restingHrHigh: 'Dinlenik nabzın {{rise}} atım yüksek',
     hrvLow: 'Nabız değişkenliğin {{drop}} düşük',
-    revised: 'Önceki ölçüm aralığının dışındaydı',
+    revised: 'İlk ölçüm normalinin dışındaydı',
     recovering: 'Sayılara değil, bedenine kulak ver',
-    noReading: 'Bugün hissine göre koş',
+    noReading: 'Bugün hissine güven',
     notEnoughData: '{{nightCount}}/{{minNightCount}} gece kaydedildi',
     notConnected: 'Ne kadar dinlendiğini her sabah gör',
   },
@@ -32,9 +32,9 @@ export const readiness: typeof en = {
     recovering:
       'Saat ağrıyı ya da hastalığı hissedemez. Sayılar ne derse desin kendine zaman tanı.',
     noReading:
-      'Saatini taktıysan uygulamasını açıp eşitle, sonra bu ekranı aşağı çek. O zamana kadar hissine göre koş.',
+      'Saatini taktıysan uygulamasını açıp eşitle, sonra bu ekranı aşağı çek. O zamana kadar hissine güven.',
     notEnoughData:
-      'Saatinle uyu. {{minNightCount}} gece sonra senin normalini öğrenmiş oluruz. O zamana kadar hissine göre koş.',
+      'Yatarken saatini çıkarma. {{minNightCount}} gece sonra senin normalini öğrenmiş oluruz. O zamana kadar hissine güven.',
     notConnected:
       'Nabız ve uyku verilerine izin ver, her sabah geceni normalinle karşılaştıralım. Hepsi bu telefonda kalır.',
   },
@@ -44,16 +44,16 @@ export const readiness: typeof en = {
   patterns: {
     singleNight: {
       title: 'Yalnızca bir gece',
-      message: 'Geç yemek, alkol ya da sert bir koşu buna yol açabilir. Genelde bir günde geçer.',
+      message: 'Geç yemek, alkol ya da zorlu bir koşu buna yol açabilir. Genelde bir günde geçer.',
     },
     repeated: {
       title: 'Son {{dayCount}} gecede {{nightCount}} kez',
-      message: 'Eğilim demek için erken. Bugünü rahat geçir, iyi beslen ve erken yat.',
+      message: 'Eğilim demek için erken. Bugünü hafif geçir, iyi beslen ve erken yat.',
     },
     trend: {
       title: 'Bir eğilim var: son {{dayCount}} gecede {{nightCount}} kez',
       message:
-        'Yorgunluk ya da stres birikiyor, belki de üşütüyor olabilirsin. Birkaç gün uykuyu öne al. Sürerse ya da kendini kötü hissedersen bir doktora danış.',
+        'Yorgunluk ya da stres birikmiş olabilir; belki de hastalanıyorsun. Birkaç gün uykuyu öne al. Sürerse ya da kendini kötü hissedersen bir doktora danış.',
     },
   },
   metrics: {

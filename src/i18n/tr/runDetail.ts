@@ -11,13 +11,13 @@ export const runDetail: typeof en = {
     secondHalf: 'İkinci yarı',
   },
   session: {
-    counts: '{{session}} olarak sayıldı',
+    counts: 'Plandaki karşılığı: {{session}}',
     week: '{{name}} · {{week}}. hafta',
   },
   splits: {
     title: 'Ara süreler',
     fastest: 'En hızlı {{pace}}',
-    caption: 'Tempo {{unit}} · uzun çubuk hızlı',
+    caption: 'Tempo {{unit}} · uzun çubuk daha hızlı',
     summary: 'Ara süre grafiği. En hızlı {{fastPace}}, en yavaş {{slowPace}}.',
     split: '{{distance}}: {{pace}}',
     pace: 'Tempo',
@@ -28,9 +28,10 @@ export const runDetail: typeof en = {
   },
   noSplits: {
     title: 'Bu koşunun ara süreleri yok',
-    manual: 'Elle eklediğin için yalnızca toplamları var. Haftana eksiksiz sayılır.',
-    health: 'Saatin ya da uygulaman yalnızca toplamları paylaşmış. Koşu haftana eksiksiz sayılır.',
-    noDistance: 'Mesafe olmayınca tempo ve rekor da olmuyor. Koşu yine de serine sayılır.',
+    manual: 'Elle eklediğin için yalnızca toplamları var. Haftalık mesafene tam olarak eklenir.',
+    health:
+      'Saatin ya da uygulaman yalnızca toplamları paylaşmış. Koşu haftalık mesafene tam olarak eklenir.',
+    noDistance: 'Mesafe olmayınca tempo ve rekor da olmuyor. Koşu yine de seriyi sürdürür.',
   },
   efforts: {
     title: 'En iyi dereceler',

@@ -17,7 +17,7 @@ export const runs: typeof en = {
   },
   row: {
     morning: 'Sabah koşusu',
-    afternoon: 'Öğle koşusu',
+    afternoon: 'Gündüz koşusu',
     evening: 'Akşam koşusu',
     night: 'Gece koşusu',
     manual: 'Eklenen koşu',
@@ -36,8 +36,8 @@ export const runs: typeof en = {
     stores: { appleHealth: 'Apple Sağlık', healthConnect: 'Health Connect' },
     notAsked: {
       title: 'Koşuların kendiliğinden gelsin',
-      message: '{{store}} ile bağlan, saatindeki koşuları alalım. Hepsi bu telefonda kalır.',
-      action: '{{store}} ile bağlan',
+      message: '{{store}} bağlantısını kur, saatindeki koşuları alalım. Hepsi bu telefonda kalır.',
+      action: '{{store}} bağlantısını kur',
     },
     denied: {
       title: '{{store}} erişimi kapalı',
@@ -69,7 +69,7 @@ export const runs: typeof en = {
     avgHr: 'Ortalama nabız',
     bpm: 'atım/dk',
     pace: 'Ortalama tempo',
-    paceHint: 'Mesafeyi ve süreyi gir',
+    paceHint: 'Mesafeyi ve süreyi yaz',
     paceDetail: '{{distance}}, süre {{duration}}',
     estimate:
       'Planından dolduruldu. Böyle kaydedersen tahmini sayılır, kişisel rekorlarına girmez.',

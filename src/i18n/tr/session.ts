@@ -2,8 +2,8 @@ import type { session as en } from '../en/session';
 
 export const session: typeof en = {
   steps: { title: 'Antrenman', repeat: '{{count}} tekrar' },
-  change: { title: 'Öncesi: {{original}}' },
-  missed: 'Bu antrenman olmadı, dert etme. Sonraki günlere asla eklenmez.',
+  change: { title: 'Önceden: {{original}}' },
+  missed: 'Bu antrenman kaçtı, dert etme. Sonraki günlere asla eklenmez.',
   runs: {
     title: 'Koşun',
     unlink: 'Bu antrenmana sayma',
@@ -21,7 +21,7 @@ export const session: typeof en = {
   move: {
     title: 'Taşı ya da yer değiştir',
     days: 'Gün',
-    reassurance: 'Zor günler yan yana gelmez, yarış tarihin değişmez.',
+    reassurance: 'Zorlu günler yan yana gelmez, yarış tarihin değişmez.',
     freeDay: 'Boş gün',
     swapWith: '{{session}} ile yer değiştir',
   },
@@ -32,7 +32,7 @@ export const session: typeof en = {
     invalidDistance: 'Mesafeyi sayı olarak yaz; örneğin 10 ya da 6,2.',
   },
   notFound: {
-    title: 'Bu gün için antrenman yok',
+    title: 'O gün antrenman yok',
     message: 'Sen açtıktan sonra planın değişti.',
   },
 };

@@ -2,7 +2,7 @@ import type { settings as en } from '../en/settings';
 
 export const settings: typeof en = {
   preferences: {
-    title: 'Sen',
+    title: 'Tercihlerin',
     language: 'Dil',
     languageNames: { en: 'English', tr: 'Türkçe' },
     units: 'Birim',
@@ -24,7 +24,7 @@ export const settings: typeof en = {
   caffeine: 'Yarış günü kafein',
   race: {
     title: 'Yarış',
-    set: 'Yarış belirle',
+    set: 'Yarış seç',
     setHint: 'Mesafeyi ve tarihi seç, planın hazır olsun',
     hidden: 'Yarışın ve planın duruyor',
     hiddenHint: 'Görmek ve düzenlemek için Pro’yu yenile',
@@ -39,7 +39,7 @@ export const settings: typeof en = {
     granted_one: 'Bağlı · {{count}} koşu',
     granted_other: 'Bağlı · {{count}} koşu',
     watchView: 'Saat görünümü',
-    watchViewHint: 'Bugünkü koşun ve durumun tek bakışta',
+    watchViewHint: 'Bugünkü koşun ve toparlanman tek bakışta',
     notConnected: 'Bağlı değil',
   },
   subscription: {
@@ -50,9 +50,9 @@ export const settings: typeof en = {
       monthly: 'Pro, aylık',
       annual: 'Pro, yıllık',
     },
-    free: 'Koşuların ve gelişimin hep ücretsiz. Pro, planı ve koçu ekler.',
-    lapsed: 'Koşuların ve gelişimin ücretsiz kalır. Hiçbir şey silinmedi.',
-    trialEnds: '{{date}} tarihine kadar ücretsiz. Ücret alınmaz.',
+    free: 'Koşuların ve ilerlemen hep ücretsiz. Pro, planı ve koçu ekler.',
+    lapsed: 'Koşuların ve ilerlemen ücretsiz kalır. Hiçbir şey silinmedi.',
+    trialEnds: '{{date}} tarihine kadar ücretsiz. Sonra kendiliğinden biter.',
     paidUntil: '{{date}} tarihine kadar ödendi',
     grace: 'Aboneliğini kontrol edebilmemiz için {{date}} tarihine kadar internete bağlan.',
     getPro: 'Pro’ya geç',
@@ -62,18 +62,18 @@ export const settings: typeof en = {
   data: {
     title: 'Verilerin',
     phone:
-      'Koşuların, nabzın, uykun, planın, beslenme kayıtların ve form videoların. Bunlar bize hiç gelmez.',
+      'Koşuların, nabzın, uykun, planın, beslenme kayıtların ve analiz videoların. Bunlar bize hiç gelmez.',
     server: 'E-posta ya da Apple girişin, dilin, birimin, kilon, kafein tercihin ve Pro durumun.',
   },
   deletion: {
     action: 'Hesabı sil',
     title: 'Hesabın silinsin mi?',
-    text: 'Hesabın sunucumuzdan; koşuların, planın, beslenme kayıtların ve form videoların da bu telefondaki Pacelight’tan silinir. Bu geri alınamaz.',
+    text: 'Hesabın sunucumuzdan; koşuların, planın, beslenme kayıtların ve analiz videoların da bu telefondaki Pacelight’tan silinir. Bu geri alınamaz.',
     healthStoreText: 'Telefonunun sağlık uygulamasındaki antrenmanların olduğu gibi kalır.',
     subscriptionText:
       'Hesabı silmek aboneliğini iptal etmez. Önce mağazadan iptal et, yoksa yenilenmeye devam eder.',
     confirm: 'Her şeyi sil',
-    failed: 'Hesabını silme işlemi başlatılamadı. Yeniden dene.',
+    failed: 'Hesabını silme işlemi başlatılamadı. Tekrar dene.',
   },
   account: {
     title: 'Hesap',

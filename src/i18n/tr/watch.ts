@@ -25,6 +25,6 @@ export const watch: typeof en = {
     outdated: { title: 'Güncelleniyor', message: 'Telefon eşitlenince bugünkü koşun görünür.' },
     beforePlan: 'Planın başlıyor',
     noRace: { title: 'Henüz yarış yok', message: 'Plan için telefondan bir yarış seç.' },
-    pro: 'Plan ve hazırlık durumu Pro’da.',
+    pro: 'Plan ve toparlanma takibi Pro’da.',
   },
 };
