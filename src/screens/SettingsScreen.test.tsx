@@ -50,7 +50,7 @@ describe('SettingsScreen', () => {
     await screen.findByText('Your race and plan are kept');
     expect(screen.queryByText(/Spring Marathon/)).toBeNull();
     await pressButton('Delete race');
-    await screen.findByText(/fueling plan and fuel logs go with it/);
+    await screen.findByText(/fuel plan and fuel logs go with it/);
     await pressButton('Delete race');
     expect(await screen.findByRole('button', { name: /Set a race/ })).toBeOnTheScreen();
   });
