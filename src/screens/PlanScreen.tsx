@@ -38,13 +38,15 @@ export function PlanScreen(): ReactElement {
   }
 
   const { race } = training;
-  const raceName = race.name ?? t(`raceSetup.distances.${race.distance}`);
+  const raceDate = formatter.formatDate(race.date, 'weekdayDayMonth');
+  const distance = t(`raceSetup.distances.${race.distance}`);
   return (
     <Screen
       isScrollable={false}
       header={
         <TabHeader
-          eyebrow={`${raceName} · ${formatter.formatDate(race.date, 'weekdayDayMonth')}`}
+          typedName={race.name}
+          eyebrow={race.name ? raceDate : `${distance} · ${raceDate}`}
           title={t('plan.title')}
           action={{
             icon: SlidersHorizontal,

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -8,16 +8,25 @@ import { IconButton, type IconButtonProps } from './IconButton';
 
 interface TabHeaderProps extends PropsWithChildren {
   eyebrow?: string;
+  /** Shown before `eyebrow` as typed: its language, and so its upper case, is unknown. */
+  typedName?: string | null;
   title: string;
   action?: IconButtonProps;
 }
 
-export function TabHeader({ eyebrow, title, action, children }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  eyebrow,
+  typedName,
+  title,
+  action,
+  children,
+}: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         {eyebrow !== undefined && (
           <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {typedName ? <Text>{`${typedName} · `}</Text> : null}
             {eyebrow}
           </AppText>
         )}
