@@ -10,7 +10,9 @@ import { colors, MIN_TOUCH_SIZE, radii, sessionColors, spacing } from '@/constan
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
 import type { PaceGuide } from '@/domain/fitness/types';
 import type { Session } from '@/domain/plan/types';
+import { isTimedWorkout } from '@/domain/today/workoutShape';
 import { useTextContext } from '@/hooks/useTextContext';
+import { describeAmount } from '@/i18n/describeSession';
 import { describeWorkoutName } from '@/i18n/describeWorkout';
 
 interface SessionRowProps {
@@ -54,11 +56,13 @@ export function SessionRow({ session, paces, isToday }: SessionRowProps): ReactE
       {!isRest && (
         <View style={styles.figures}>
           <AppText variant="mono" color={isDropped ? colors.muted : colors.text}>
-            {formatter.formatDistance(session.targetKm)}
+            {describeAmount(session, text)}
           </AppText>
-          <AppText variant="caption">
-            {formatter.formatDuration(estimateWorkoutSec(workout, paces))}
-          </AppText>
+          {!isTimedWorkout(workout) && (
+            <AppText variant="caption">
+              {formatter.formatDuration(estimateWorkoutSec(workout, paces))}
+            </AppText>
+          )}
         </View>
       )}
     </Touchable>

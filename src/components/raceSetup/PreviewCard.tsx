@@ -15,6 +15,7 @@ import { ProjectionStats } from './ProjectionStats';
 import { colors, sessionColors, spacing } from '@/constants/theme';
 import type { Session } from '@/domain/plan/types';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeAmount } from '@/i18n/describeSession';
 import { describeFinishRange, describeWorkoutName } from '@/i18n/describeWorkout';
 import type { RacePreview } from '@/services/raceSetup/previewRaceSetup';
 
@@ -66,7 +67,7 @@ function FirstRun({ session }: { session: Session }): ReactElement {
             {describeWorkoutName(session.workout, { t, formatter })}
           </AppText>
         </View>
-        <AppText variant="mono">{formatter.formatDistance(session.targetKm)}</AppText>
+        <AppText variant="mono">{describeAmount(session, { t, formatter })}</AppText>
       </View>
     </>
   );

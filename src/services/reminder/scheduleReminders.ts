@@ -1,4 +1,5 @@
 import type { Reminder } from '@/domain/reminder/reminderSchedule';
+import { describeAmount } from '@/i18n/describeSession';
 import {
   describeWorkoutName,
   describeWorkoutReason,
@@ -25,8 +26,8 @@ export async function scheduleReminders(
 }
 
 function toNotification({ session, triggerAtMs }: Reminder, text: TextContext): LocalNotification {
-  const { t, formatter } = text;
-  const { date, type, targetKm, workout, changeReason } = session;
+  const { t } = text;
+  const { date, type, workout, changeReason } = session;
   const name = describeWorkoutName(workout, text);
   return {
     id: date,
@@ -34,7 +35,7 @@ function toNotification({ session, triggerAtMs }: Reminder, text: TextContext): 
     title:
       type === 'rest'
         ? t('reminder.restTitle', { name })
-        : t('reminder.runTitle', { name, amount: formatter.formatDistance(targetKm) }),
+        : t('reminder.runTitle', { name, amount: describeAmount(session, text) }),
     // The text is fixed when it is scheduled, so it never states readiness.
     body:
       changeReason === null || changeReason === 'readiness'
