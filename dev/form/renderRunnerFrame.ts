@@ -1,4 +1,5 @@
 import type { FrameSize, GrayFrame } from '@/domain/form/types';
+import { clamp } from '@/domain/math/clamp';
 
 import { createRandom } from '../runs/createRandom';
 import { BODY_HEIGHT_METERS, computeRunnerPose, type Limb, type Point } from './runnerPose';
@@ -115,7 +116,7 @@ function blendArea(
 }
 
 function clampUnit(value: number): number {
-  return Math.min(1, Math.max(0, value));
+  return clamp(value, 0, 1);
 }
 
 function exposeCanvas(canvas: Canvas, scene: RunnerScene, timeSec: number): GrayFrame {

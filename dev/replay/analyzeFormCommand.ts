@@ -14,7 +14,7 @@ export function addAnalyzeFormCommand(program: Command): void {
     .action(({ videoFile }: { videoFile: string }) => printJson(analyzeVideo(videoFile)));
 }
 
-export function analyzeVideo(videoFile: string): FormAnalysis {
+function analyzeVideo(videoFile: string): FormAnalysis {
   const frames = readClipFrames(videoFile);
   const analyzer = createFormAnalyzer(frames.length / DECODED_FRAME_RATE);
   for (const timeSec of analyzer.sampleTimesSec) {

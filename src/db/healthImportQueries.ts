@@ -1,9 +1,8 @@
-import type { AppDatabase } from './database';
+import { SINGLE_ROW_ID, type AppDatabase } from './database';
 import { healthImport } from './schema/runs';
 
 export type HealthImportState = Omit<typeof healthImport.$inferSelect, 'id'>;
 
-const ROW_ID = 1;
 const INITIAL_STATE: HealthImportState = {
   access: 'notAsked',
   cursor: null,
@@ -17,7 +16,7 @@ export function readHealthImportState(db: AppDatabase): HealthImportState {
 
 export function updateHealthImportState(db: AppDatabase, values: Partial<HealthImportState>): void {
   db.insert(healthImport)
-    .values({ id: ROW_ID, ...values })
+    .values({ id: SINGLE_ROW_ID, ...values })
     .onConflictDoUpdate({ target: healthImport.id, set: values })
     .run();
 }

@@ -2,7 +2,7 @@ import type { Profile, ProfileEdits } from '@/domain/account/types';
 import type { TimeAnchor } from '@/domain/entitlement/trustedTime';
 import type { Entitlement, Purchase, ReceiptRefusal } from '@/domain/entitlement/types';
 
-import type { AppDatabase } from './database';
+import { SINGLE_ROW_ID, type AppDatabase } from './database';
 import { entitlement, profile } from './schema/profile';
 
 export interface ProfileRecord extends Profile {
@@ -14,8 +14,6 @@ export interface EntitlementRecord extends Entitlement, TimeAnchor {
   unreportedPurchase: Purchase | null;
   receiptRefusal: ReceiptRefusal | null;
 }
-
-const SINGLE_ROW_ID = 1;
 
 const DEFAULT_PROFILE: ProfileRecord = {
   weightKg: null,

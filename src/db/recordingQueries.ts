@@ -15,7 +15,7 @@ export type RecordingRow = typeof runRecordings.$inferSelect;
 /** A recording whose run the runner has not deleted. */
 export type LiveRecordingRow = RecordingRow & { content: AnalyzedRecording };
 
-export function isLiveRecording(row: RecordingRow): row is LiveRecordingRow {
+function isLiveRecording(row: RecordingRow): row is LiveRecordingRow {
   return row.content !== null;
 }
 

@@ -3,10 +3,8 @@ import {
   type ReminderPreference,
 } from '@/domain/reminder/reminderSchedule';
 
-import type { AppDatabase } from './database';
+import { SINGLE_ROW_ID, type AppDatabase } from './database';
 import { reminderPreference } from './schema/reminder';
-
-const SINGLE_ROW_ID = 1;
 
 export function getReminderPreference(db: AppDatabase): ReminderPreference {
   return db.select().from(reminderPreference).get() ?? DEFAULT_REMINDER_PREFERENCE;

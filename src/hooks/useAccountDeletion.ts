@@ -5,13 +5,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { clearAuthSession } from './authSessionActions';
 import { showToast } from './showToast';
 import { useAppServices } from './useAppServices';
 import { useAuthSession } from './useAuthSession';
+import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import {
   completeAccountDeletions,
   type DeletionStatus,
@@ -19,7 +19,7 @@ import {
 import { requestAccountDeletion } from '@/services/account/requestAccountDeletion';
 
 const QUERY_KEY = ['accountDeletions'];
-const RETRY_INTERVAL_MS = millisecondsInMinute;
+const RETRY_INTERVAL_MS = MS_PER_MINUTE;
 
 function isUnfinished(state: { data?: DeletionStatus | null; error: Error | null }): boolean {
   return state.data === 'pending' || state.error !== null;

@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,15 +7,16 @@ import { useAuthSession } from './useAuthSession';
 import { refreshLocalQueries } from './useLocalQuery';
 import { useSignOut } from './useSignOut';
 import { useSubscription } from './useSubscription';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { hasErrorCode } from '@/services/account/accountRequest';
 import { syncAccount } from '@/services/account/syncAccount';
 import { readSubscription } from '@/services/billing/readSubscription';
 import { recordElapsedTime } from '@/services/billing/recordElapsedTime';
 
 const ACCOUNT_QUERY_KEY = 'account';
-const SYNC_INTERVAL_MS = millisecondsInHour;
-const RETRY_INTERVAL_MS = millisecondsInMinute;
-const EXPIRY_CHECK_INTERVAL_MS = millisecondsInMinute;
+const SYNC_INTERVAL_MS = MS_PER_HOUR;
+const RETRY_INTERVAL_MS = MS_PER_MINUTE;
+const EXPIRY_CHECK_INTERVAL_MS = MS_PER_MINUTE;
 
 /** Starts a sync in place of the one in flight, whose answer would predate a local change. */
 export async function restartAccountSync(queryClient: QueryClient): Promise<void> {

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { playSuccessHaptic } from './haptics';
@@ -9,6 +8,7 @@ import { restartAccountSync } from './useAccountSync';
 import { useAuthSession } from './useAuthSession';
 import { refreshLocalQueries } from './useLocalQuery';
 import type { PaywallOption } from './usePaywallOptions';
+import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 import type { paywall } from '@/i18n/en/paywall';
 import { AccountRequestError, type AccountErrorCode } from '@/services/account/accountRequest';
 import { purchaseOffer } from '@/services/billing/purchaseOffer';
@@ -45,7 +45,7 @@ export function useCheckout(): UseMutationResult<CheckoutResult, Error, Checkout
 
   return useMutation({
     // React Query polls an unobserved pending mutation at this interval, so 0 would spin.
-    gcTime: millisecondsInSecond,
+    gcTime: MS_PER_SECOND,
     mutationFn: async (request: CheckoutRequest): Promise<CheckoutResult> => {
       if (request === 'restore') return restorePurchase(services, token);
       if (request.period !== 'trial') return purchaseOffer(services, request.id);

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { millisecondsInSecond } from 'date-fns/constants';
 
 import { activateAuthSession } from './authSessionActions';
 import { useFlushDeletions } from './useAccountDeletion';
 import { useAppServices } from './useAppServices';
+import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 import { requestEmailCode } from '@/services/account/requestEmailCode';
 import { signInWithEmailCode } from '@/services/account/signInWithEmailCode';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -23,7 +23,7 @@ export function useRequestEmailCode(): UseMutationResult<SentCode, Error, string
     mutationFn: async (email: string) => {
       await flushDeletions();
       const response = await requestEmailCode(services, { email, locale: language });
-      const resendAt = services.clock.now() + response.resendAfterSec * millisecondsInSecond;
+      const resendAt = services.clock.now() + response.resendAfterSec * MS_PER_SECOND;
       return { email, lifetimeSec: response.expiresInSec, resendAt };
     },
   });

@@ -4,6 +4,7 @@ import type { Formatter } from './formatter';
 import { estimateStepSec } from '@/domain/fitness/duration';
 import { getStepPaceRange } from '@/domain/fitness/paces';
 import type { FinishRange, PaceGuide } from '@/domain/fitness/types';
+import { roundToStep } from '@/domain/math/rounding';
 import { LONG_RUN_WALK_CYCLE } from '@/domain/workouts/runWalkWorkouts';
 import type { PaceZone, StoredText, Workout, WorkoutStep } from '@/domain/workouts/types';
 import { METERS_PER_KM } from '@/domain/units/distance';
@@ -82,8 +83,7 @@ export function describeFinishRange(
 ): string {
   const format =
     fastSec < SECONDS_PER_HOUR ? formatter.formatElapsedTime : formatter.formatHoursMinutes;
-  const roundSec = (seconds: number): number =>
-    Math.round(seconds / FINISH_INCREMENT_SEC) * FINISH_INCREMENT_SEC;
+  const roundSec = (seconds: number): number => roundToStep(seconds, FINISH_INCREMENT_SEC);
   return `${format(roundSec(fastSec))}–${format(roundSec(slowSec))}`;
 }
 

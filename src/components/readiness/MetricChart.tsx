@@ -4,6 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { colors, spacing } from '@/constants/theme';
+import { clamp } from '@/domain/math/clamp';
 import type { MetricAssessment } from '@/domain/readiness/assessMetric';
 import { playSelectionHaptic } from '@/hooks/haptics';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -42,7 +43,7 @@ export function MetricChart({
   function selectPointAt({ nativeEvent }: GestureResponderEvent): void {
     const index = Math.floor((nativeEvent.locationX / width) * points.length);
     playSelectionHaptic();
-    onSelect(Math.max(0, Math.min(points.length - 1, index)));
+    onSelect(clamp(index, 0, points.length - 1));
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { clamp } from '@/domain/math/clamp';
 
 export interface BarAxisLabel {
   /** The bar that the label is centred under. May be fractional, to centre on a range. */
@@ -32,7 +33,7 @@ function layOutLabels({
   return labels.map((label, labelIndex) => {
     const width = widths[labelIndex] ?? 0;
     const centeredLeft = ((label.index + 0.5) / barCount) * plotWidth - (width - MIN_LABEL_GAP) / 2;
-    const left = Math.max(minLeft, Math.min(centeredLeft, plotWidth - remainingWidth));
+    const left = clamp(centeredLeft, minLeft, plotWidth - remainingWidth);
     minLeft = left + width;
     remainingWidth -= width;
     return { ...label, left };

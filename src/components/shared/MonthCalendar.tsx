@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
-import { WEEKDAYS_FROM_MONDAY, type LocalDate } from '@/domain/calendar/localDate';
+import { MONTHS_PER_YEAR, WEEKDAYS_FROM_MONDAY, type LocalDate } from '@/domain/calendar/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { AppText } from './AppText';
@@ -18,7 +18,6 @@ import {
   type DateBounds,
   getMonthStart,
   listMonthRows,
-  MONTHS_PER_YEAR,
   MAX_WEEK_ROW_COUNT,
 } from './calendarGrid';
 import { IconButton } from './IconButton';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, spacing } from '@/constants/theme';
+import { clamp } from '@/domain/math/clamp';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
 import { AppText } from './AppText';
@@ -17,7 +18,6 @@ interface StepperProps {
   max: number;
   step?: number;
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
 }
 
 export function Stepper({
@@ -27,13 +27,12 @@ export function Stepper({
   max,
   step = 1,
   onChange,
-  formatValue = String,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
 
-  function changeBy(delta: number): void {
+  function changeValue(delta: number): void {
     playSelectionHaptic();
-    onChange(Math.min(max, Math.max(min, value + delta)));
+    onChange(clamp(value + delta, min, max));
   }
 
   return (
@@ -45,16 +44,16 @@ export function Stepper({
         icon={Minus}
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => changeBy(-step)}
+        onPress={() => changeValue(-step)}
       />
       <AppText variant="figure" align="center" aria-live="polite" style={styles.value}>
-        {formatValue(value)}
+        {value}
       </AppText>
       <IconButton
         icon={Plus}
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => changeBy(step)}
+        onPress={() => changeValue(step)}
       />
     </View>
   );

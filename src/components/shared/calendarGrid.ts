@@ -15,7 +15,6 @@ export interface DateBounds {
   maxDate?: LocalDate;
 }
 
-export const MONTHS_PER_YEAR = 12;
 export const MAX_WEEK_ROW_COUNT = 6;
 
 export function getMonthStart(date: LocalDate): LocalDate {

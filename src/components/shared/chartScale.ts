@@ -1,3 +1,5 @@
+import { ceilToStep } from '@/domain/math/rounding';
+
 const TICK_STEP_FACTORS = [1, 2, 3, 5, 10];
 const MAX_TICK_INTERVAL_COUNT = 3;
 
@@ -10,7 +12,7 @@ export function listAxisTicks(minValue: number, maxValue: number): number[] {
       (candidate) => candidate >= minStep,
     ),
   );
-  const firstTick = Math.ceil(minValue / step) * step;
+  const firstTick = ceilToStep(minValue, step);
   const tickCount = Math.floor((maxValue - firstTick) / step) + 1;
   return Array.from({ length: tickCount }, (_, index) => firstTick + index * step);
 }

@@ -1,4 +1,3 @@
-import { secondsInMinute } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { useSignInErrorMessage } from './useSignInErrorMessage';
 import { fontFamilies } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '@/domain/account/credentials';
+import { SECONDS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { showToast } from '@/hooks/showToast';
 import { useRequestEmailCode, useVerifyEmailCode, type SentCode } from '@/hooks/useEmailSignIn';
 
@@ -76,7 +76,7 @@ export function CodeStep({ sentCode, onCodeSent }: CodeStepProps): ReactElement 
         title={t('welcome.code.title')}
         text={t('welcome.code.body', {
           email: sentCode.email,
-          minuteCount: Math.round(sentCode.lifetimeSec / secondsInMinute),
+          minuteCount: Math.round(sentCode.lifetimeSec / SECONDS_PER_MINUTE),
         })}
       />
       <TextField

@@ -1,6 +1,6 @@
-import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
+import { SECONDS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { welcome } from '@/i18n/en/welcome';
 import { AccountRequestError, type AccountErrorCode } from '@/services/account/accountRequest';
@@ -29,8 +29,8 @@ export function useSignInErrorMessage(
   const { formatDuration } = useFormatter();
   if (!error) return undefined;
   if (!(error instanceof AccountRequestError)) return t(`welcome.errors.${deviceErrorKey}`);
-  const retryAfterMin = Math.max(1, Math.ceil(error.retryAfterSec / secondsInMinute));
+  const retryAfterMin = Math.max(1, Math.ceil(error.retryAfterSec / SECONDS_PER_MINUTE));
   return t(`welcome.errors.${MESSAGE_KEYS[error.code] ?? 'unexpected'}`, {
-    duration: formatDuration(retryAfterMin * secondsInMinute),
+    duration: formatDuration(retryAfterMin * SECONDS_PER_MINUTE),
   });
 }

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../input/parseDecimal';
+import { roundToDecimals } from '../math/rounding';
 
 export const MIN_WEIGHT_KG = 30;
 export const MAX_WEIGHT_KG = 200;
@@ -13,7 +14,7 @@ export function parseWeightKg(text: string): ParsedWeight {
   const weightKg = parseDecimal(text.replace(/kg\s*$/i, ''));
   if (weightKg === null) return { error: 'notNumber' };
   if (weightKg < MIN_WEIGHT_KG || weightKg > MAX_WEIGHT_KG) return { error: 'outOfRange' };
-  return { weightKg: Math.round(weightKg * 10) / 10, error: null };
+  return { weightKg: roundToDecimals(weightKg, 1), error: null };
 }
 
 export function convertKgToPounds(weightKg: number): number {

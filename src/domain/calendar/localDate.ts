@@ -6,13 +6,16 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 export const WEEKDAYS_FROM_MONDAY: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
+export const MONTHS_PER_YEAR = 12;
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
+export const NOON_MINUTE_OF_DAY = 12 * MINUTES_PER_HOUR;
 
 // Arithmetic runs on UTC midnights, where every day has 24 hours whatever the daylight saving rules.
 

@@ -1,9 +1,8 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
+import { MS_PER_HOUR } from '../calendar/localDate';
 import type { Entitlement, EntitlementSource, Purchase } from './types';
 
 export const TRIAL_DAY_COUNT = 7;
-const OFFLINE_GRACE_MS = 72 * millisecondsInHour;
+const OFFLINE_GRACE_MS = 72 * MS_PER_HOUR;
 
 interface ProSubscription {
   /** `grace` is past `expiresAt`, with no answer from the server about a renewal. */

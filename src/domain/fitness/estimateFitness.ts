@@ -1,12 +1,8 @@
-import {
-  addLocalDays,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  type LocalDate,
-} from '../calendar/localDate';
+import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
 import { computeMedian } from '../math/statistics';
 import type { RaceResult } from '../plan/race';
 import type { RunSummary } from '../runs/types';
+import { computeMeanWeeklyKm } from '../runs/weeklyMean';
 import { computeOxygenCost, computeVdot } from './danielsGilbert';
 import { computeDetrainingFactor } from './detraining';
 import type { Fitness } from './types';
@@ -22,7 +18,6 @@ interface FitnessEvidence {
 export const FITNESS_WINDOW_DAYS = 84;
 export const MAX_RESULT_AGE_DAYS = 365;
 const FULL_WEIGHT_RESULT_AGE_DAYS = 42;
-const WEEKLY_KM_WINDOW_DAYS = 28;
 
 /** With fewer runs, one all-out effort could be mistaken for the habitual pace. */
 const MIN_RUN_COUNT = 3;
@@ -104,13 +99,4 @@ function findLatestResult(
 function computeResultWeight(resultDate: LocalDate, today: LocalDate): number {
   const remainingDayCount = MAX_RESULT_AGE_DAYS - countDaysBetween(resultDate, today);
   return Math.min(1, remainingDayCount / (MAX_RESULT_AGE_DAYS - FULL_WEIGHT_RESULT_AGE_DAYS));
-}
-
-function computeMeanWeeklyKm(runs: readonly FitnessRun[], today: LocalDate): number {
-  const excludedDate = addLocalDays(today, -WEEKLY_KM_WINDOW_DAYS);
-  const totalKm = runs.reduce(
-    (sum, run) => (run.date > excludedDate ? sum + run.distanceKm : sum),
-    0,
-  );
-  return (totalKm * DAYS_PER_WEEK) / WEEKLY_KM_WINDOW_DAYS;
 }

@@ -1,3 +1,4 @@
+import { roundToStep } from '../math/rounding';
 import { RACE_DISTANCE_KM } from '../plan/race';
 import type { WorkoutStep } from '../workouts/types';
 import { computePaceSecPerKm, computeRaceTimeSec } from './danielsGilbert';
@@ -80,5 +81,5 @@ function createRangeAround(paceSecPerKm: number): PaceRange {
 }
 
 function roundPace(paceSecPerKm: number): number {
-  return Math.round(paceSecPerKm / PACE_TOLERANCE_SEC) * PACE_TOLERANCE_SEC;
+  return roundToStep(paceSecPerKm, PACE_TOLERANCE_SEC);
 }

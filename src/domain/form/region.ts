@@ -4,7 +4,7 @@ import type { FrameSize, GrayFrame } from './types';
 export type Region = { left: number; top: number; right: number; bottom: number };
 
 /** Rounds `region` to whole pixels inside the frame. */
-export function clipRegion(region: Region, { width, height }: FrameSize): Region {
+function clipRegion(region: Region, { width, height }: FrameSize): Region {
   return {
     left: Math.max(0, Math.round(region.left)),
     top: Math.max(0, Math.round(region.top)),

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../input/parseDecimal';
+import { roundToDecimals } from '../math/rounding';
 import type { FuelSettings, Gel } from './types';
 
 export const DEFAULT_FUEL_SETTINGS: FuelSettings = {
@@ -29,5 +30,5 @@ export function parseGelField(field: keyof Gel, text: string): ParsedGelField {
   if (field === 'sodiumMg' && value < MAX_SALT_G && !Number.isInteger(value)) {
     return { error: 'saltGrams' };
   }
-  return { value: Math.round(value * 10) / 10, error: null };
+  return { value: roundToDecimals(value, 1), error: null };
 }

@@ -1,4 +1,5 @@
 import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../calendar/localDate';
+import { floorToStep, roundToStep } from '../math/rounding';
 
 interface GelScheduleInput {
   durationSec: number;
@@ -16,7 +17,7 @@ const MAX_GEL_SHORTFALL = 0.7;
 const MAX_DRINK_INTERVAL_MIN = 30;
 
 function roundStopTime(atMin: number): number {
-  return Math.round(atMin / STOP_RESOLUTION_MIN) * STOP_RESOLUTION_MIN;
+  return roundToStep(atMin, STOP_RESOLUTION_MIN);
 }
 
 /** Lists the minute of each gel. The total is within one gel of `carbRateGPerHour`. */
@@ -25,8 +26,7 @@ export function listGelTimesMin(input: GelScheduleInput): number[] {
   const durationMin = durationSec / SECONDS_PER_MINUTE;
   const rateIntervalMin = (gelCarbsG * MINUTES_PER_HOUR) / carbRateGPerHour;
   const firstMin = Math.min(LATEST_FIRST_GEL_MIN, rateIntervalMin);
-  const lastMin =
-    Math.floor((durationMin - FINAL_GEL_FREE_MIN) / STOP_RESOLUTION_MIN) * STOP_RESOLUTION_MIN;
+  const lastMin = floorToStep(durationMin - FINAL_GEL_FREE_MIN, STOP_RESOLUTION_MIN);
   const windowMin = lastMin - firstMin;
 
   const gelCount = Math.max(

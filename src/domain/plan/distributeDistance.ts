@@ -1,3 +1,4 @@
+import { computeSum } from '../math/statistics';
 import { MIN_RUN_METERS } from './guardrails';
 import { floorMeters, sumMeters } from './meters';
 
@@ -35,7 +36,7 @@ export function distributeDistance(
     .sort((first, second) => first.weight - second.weight);
 
   while (runs.length > minRunCount && totalMeters < runs.length * MIN_RUN_METERS) {
-    const remainingCapacity = runs.slice(1).reduce((total, run) => total + run.maxMeters, 0);
+    const remainingCapacity = computeSum(runs.slice(1).map((run) => run.maxMeters));
     if (remainingCapacity < totalMeters) break;
     runs.shift();
   }
@@ -48,7 +49,7 @@ export function distributeDistance(
 /** Shares are proportional to weight. One outside its bounds is fixed there, and the rest re-split. */
 function assignExactShares(totalMeters: number, runs: Allocation[]): void {
   const minMeters = Math.min(MIN_RUN_METERS, totalMeters / runs.length);
-  const totalWeight = runs.reduce((total, run) => total + run.weight, 0);
+  const totalWeight = computeSum(runs.map((run) => run.weight));
   for (const run of runs) run.exactMeters = (totalMeters * run.weight) / totalWeight;
 
   const boundedRun =

@@ -1,3 +1,4 @@
+import { floorToStep } from '../math/rounding';
 import { METERS_PER_KM } from '../units/distance';
 
 // The engine computes in whole meters, so that sums and comparisons are exact.
@@ -17,7 +18,7 @@ export function toKm(meters: number): number {
 
 /** Rounds down, so that a cap still holds on the stored value. */
 export function floorMeters(meters: number, stepMeters: number = DISTANCE_STEP_METERS): number {
-  return Math.floor((meters + EPSILON_METERS) / stepMeters) * stepMeters;
+  return floorToStep(meters + EPSILON_METERS, stepMeters);
 }
 
 export function sumMeters(items: readonly { meters: number }[]): number {

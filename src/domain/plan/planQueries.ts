@@ -1,4 +1,5 @@
 import { countDaysBetween, type LocalDate } from '../calendar/localDate';
+import { computeSum } from '../math/statistics';
 import type { SessionType } from '../workouts/types';
 import { toKm, toMeters } from './meters';
 import type { Plan, Prescription, Session, TrainingWeek } from './types';
@@ -38,7 +39,7 @@ export function countWeekDays(week: TrainingWeek): number {
 /** Adds up the targets of `sessions`, without the goal race. */
 export function sumSessionKm(sessions: readonly Session[]): number {
   const trainingSessions = sessions.filter((session) => !isGoalRace(session));
-  return toKm(trainingSessions.reduce((total, { targetKm }) => total + toMeters(targetKm), 0));
+  return toKm(computeSum(trainingSessions.map(({ targetKm }) => toMeters(targetKm))));
 }
 
 /** Returns what `session` would be again if the event that eased it were undone. */

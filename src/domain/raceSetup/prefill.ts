@@ -1,16 +1,7 @@
-import {
-  addLocalDays,
-  DAYS_PER_WEEK,
-  getWeekday,
-  type LocalDate,
-  type Weekday,
-} from '../calendar/localDate';
-import { computeSum } from '../math/statistics';
+import { addLocalDays, getWeekday, type LocalDate, type Weekday } from '../calendar/localDate';
 import type { RaceSetup, TrainingBase } from '../plan/race';
 import { getDefaultRunDays, recommendRunDayCount } from '../plan/runDays';
-import type { RunSummary } from '../runs/types';
-
-type BaseRun = Pick<RunSummary, 'date' | 'distanceKm'>;
+import { computeMeanWeeklyKm, listRunsInWindow, type DatedDistance } from '../runs/weeklyMean';
 
 /** What race set-up starts from, before the runner changes anything. */
 export interface RacePrefill {
@@ -30,14 +21,13 @@ export const LEVEL_BASES: Record<RunnerLevel, TrainingBase> = {
 };
 
 export const PREFILL_WINDOW_DAYS = 30;
-const WEEKLY_MEAN_WINDOW_DAYS = 28;
 const DEFAULT_LONG_RUN_DAY: Weekday = 0;
 
 /** A weekday is the runner's long-run day when it holds three of the four longest runs. */
 const LONG_RUN_SAMPLE_COUNT = 4;
 const MIN_LONG_RUN_DAY_COUNT = 3;
 
-export function computeRacePrefill(runs: readonly BaseRun[], today: LocalDate): RacePrefill {
+export function computeRacePrefill(runs: readonly DatedDistance[], today: LocalDate): RacePrefill {
   // Today is not over, so it joins the windows only once it has a run.
   const endDate = runs.some((run) => run.date === today) ? today : addLocalDays(today, -1);
   const longestRuns = listRunsInWindow(runs, endDate, PREFILL_WINDOW_DAYS).sort(
@@ -76,23 +66,7 @@ export function createDefaultSetup({
   };
 }
 
-function computeMeanWeeklyKm(runs: readonly BaseRun[], endDate: LocalDate): number {
-  const totalKm = computeSum(
-    listRunsInWindow(runs, endDate, WEEKLY_MEAN_WINDOW_DAYS).map((run) => run.distanceKm),
-  );
-  return (totalKm * DAYS_PER_WEEK) / WEEKLY_MEAN_WINDOW_DAYS;
-}
-
-function listRunsInWindow(
-  runs: readonly BaseRun[],
-  endDate: LocalDate,
-  dayCount: number,
-): BaseRun[] {
-  const excludedDate = addLocalDays(endDate, -dayCount);
-  return runs.filter((run) => run.date > excludedDate && run.date <= endDate);
-}
-
-function findLongRunDay(longestRuns: readonly BaseRun[]): Weekday {
+function findLongRunDay(longestRuns: readonly DatedDistance[]): Weekday {
   const weekdays = longestRuns.map((run) => getWeekday(run.date));
   const habitualWeekday = weekdays.find(
     (weekday) => weekdays.filter((other) => other === weekday).length >= MIN_LONG_RUN_DAY_COUNT,

@@ -1,4 +1,9 @@
-import { addLocalDays, MS_PER_MINUTE, type LocalDate } from '../calendar/localDate';
+import {
+  addLocalDays,
+  MS_PER_MINUTE,
+  NOON_MINUTE_OF_DAY,
+  type LocalDate,
+} from '../calendar/localDate';
 import { getInstantInZone } from '../calendar/timeZone';
 import { computeMean, computeMedian, computeSum } from '../math/statistics';
 import { getSeriesKey, isMeasuredValue } from './measurement';
@@ -11,8 +16,6 @@ import type {
   NightSamples,
   TimeInterval,
 } from './types';
-
-export const NOON_MINUTE_OF_DAY = 12 * 60;
 
 /** An hour of samples at the five-minute interval that watches use during sleep. */
 const MIN_SLEEP_HEART_RATE_SAMPLE_COUNT = 12;

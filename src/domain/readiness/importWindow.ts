@@ -1,7 +1,6 @@
-import { addLocalDays, listDates, type LocalDate } from '../calendar/localDate';
+import { addLocalDays, listDates, NOON_MINUTE_OF_DAY, type LocalDate } from '../calendar/localDate';
 import { getInstantInZone } from '../calendar/timeZone';
 import { getBaselineStartDate } from './assessMetric';
-import { NOON_MINUTE_OF_DAY } from './buildNights';
 import { hasHeartMeasurement } from './measurement';
 import type { Night, TimeInterval } from './types';
 

@@ -2,9 +2,7 @@ import { getInstantInZone, getUtcOffsetMin } from '../calendar/timeZone';
 import { computeAveragePaceEfforts } from './bestEfforts';
 import type { CurrentTime, ManualRun } from './parseManualRun';
 import type { AnalyzedRecording } from './types';
-import { MS_PER_SECOND } from '../calendar/localDate';
-
-const NOON_MINUTE_OF_DAY = 12 * 60;
+import { MS_PER_SECOND, NOON_MINUTE_OF_DAY } from '../calendar/localDate';
 
 export interface ManualRunOptions {
   /** "I did it" saved unchanged. */

@@ -1,3 +1,4 @@
+import { computeMean } from '../math/statistics';
 import { METERS_PER_KM, getKmPerUnit, type DistanceUnit } from '../units/distance';
 import { buildPaceProfile } from './paceProfile';
 import { interpolatePoint, type TrackPoint } from './track';
@@ -48,7 +49,7 @@ export function analyzeSamples(track: TrackPoint[], heartRates: HeartRateSample[
 
 export function computeAverageHr(heartRates: HeartRateSample[]): number | null {
   if (heartRates.length === 0) return null;
-  return Math.round(heartRates.reduce((sum, { bpm }) => sum + bpm, 0) / heartRates.length);
+  return Math.round(computeMean(heartRates.map(({ bpm }) => bpm)));
 }
 
 function findPointAt(track: TrackPoint[], distanceM: number): TrackPoint {

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../math/rounding';
 import { RACE_DISTANCE_KM } from '../plan/race';
 import { interpolatePoint, type TrackPoint } from './track';
 import { BEST_DISTANCES, type BestDistance, type BestEffort } from './types';
@@ -101,5 +102,5 @@ function createEffort(
   durationSec: number,
   isAveragePace: boolean,
 ): BestEffort {
-  return { distance, durationSec: Math.round(durationSec * 10) / 10, isAveragePace };
+  return { distance, durationSec: roundToDecimals(durationSec, 1), isAveragePace };
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import { RUN_CARD_SIZE } from './cardSize';
 
 /** The centre is in the card's design units. */
@@ -22,11 +23,6 @@ export const STICKER_ANCHORS = [
   { name: 'bottomRight', x: 1, y: 1 },
   { name: 'center', x: 0.5, y: 0.5 },
 ] as const;
-
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Returns the nearest placement at which the whole sticker is inside the card. */
 export function clampPlacement(placement: StickerPlacement): StickerPlacement {

@@ -1,7 +1,7 @@
 export type DistanceUnit = 'km' | 'mi';
 
 export const METERS_PER_KM = 1000;
-export const KM_PER_MILE = 1.609344;
+const KM_PER_MILE = 1.609344;
 
 export function getKmPerUnit(unit: DistanceUnit): number {
   return unit === 'mi' ? KM_PER_MILE : 1;

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../math/rounding';
 import type { RaceDistance } from '../plan/race';
 import type { PaceZone, WorkoutBlock, WorkoutStep } from './types';
 
@@ -19,7 +20,7 @@ export function createSingleBlock(
 
 /** Subtracts without the binary fraction error that would show in stored steps. */
 export function subtractKm(totalKm: number, usedKm: number): number {
-  return Math.round((totalKm - usedKm) * 1e6) / 1e6;
+  return roundToDecimals(totalKm - usedKm, 6);
 }
 
 /** Returns the item at `index`, wrapping around the end of `items`. */

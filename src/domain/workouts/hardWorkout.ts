@@ -3,6 +3,7 @@ import { CONTINUOUS, isRaceWeek, selectHardFormat, type HardFormat } from './har
 import type { WorkoutNameKey, WorkoutReasonKey } from './textKeys';
 import type { PaceZone, Workout, WorkoutBlock, WorkoutRequest, WorkoutStep } from './types';
 import { getWorkShares } from './workShares';
+import { floorToStep } from '../math/rounding';
 import { METERS_PER_KM } from '../units/distance';
 
 interface MainSet {
@@ -73,7 +74,7 @@ function fitMainSet(
       if (workMeters > format.repeatMeters) continue;
       const recoveryMeters = Math.max(
         MIN_RECOVERY_METERS,
-        floorMeters(workMeters * limits.recoveryRatio),
+        floorToStep(workMeters * limits.recoveryRatio, METERS_INCREMENT),
       );
       const repeatCount = Math.floor(
         Math.min(
@@ -90,7 +91,7 @@ function fitMainSet(
   const maxMeters = Math.min(maxWorkMeters, maxSetMeters);
   return {
     repeatCount: 1,
-    workMeters: floorMeters(
+    workMeters: floorToStep(
       maxMeters,
       maxMeters >= MIN_ROUND_EFFORT_METERS ? ROUND_EFFORT_INCREMENT_METERS : METERS_INCREMENT,
     ),
@@ -115,7 +116,8 @@ function createBlocks(
     targetKm,
     (repeatCount * (workMeters + recoveryMeters)) / METERS_PER_KM,
   );
-  const roundedWarmUpKm = floorMeters(easyKm * WARM_UP_SHARE * METERS_PER_KM) / METERS_PER_KM;
+  const roundedWarmUpKm =
+    floorToStep(easyKm * WARM_UP_SHARE * METERS_PER_KM, METERS_INCREMENT) / METERS_PER_KM;
   const warmUpKm = Math.min(
     MAX_WARM_UP_KM,
     roundedWarmUpKm > 0 ? roundedWarmUpKm : easyKm * WARM_UP_SHARE,
@@ -126,10 +128,6 @@ function createBlocks(
     { repeatCount, steps },
     createSingleBlock(lastStepKm > MAX_COOL_DOWN_KM ? 'run' : 'coolDown', lastStepKm, 2),
   ];
-}
-
-function floorMeters(meters: number, incrementMeters = METERS_INCREMENT): number {
-  return Math.floor(meters / incrementMeters) * incrementMeters;
 }
 
 function selectNameKey(

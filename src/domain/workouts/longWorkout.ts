@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK } from '../calendar/localDate';
+import { floorToStep } from '../math/rounding';
 import { createSingleBlock, getCyclicItem, RACE_PACE_ZONE, subtractKm } from './blocks';
 import type { WorkoutReasonKey } from './textKeys';
 import type { Phase, Workout, WorkoutRequest } from './types';
@@ -38,7 +39,7 @@ function computeFinishKm(request: WorkoutRequest): number {
     request.weekKm * getWorkShares(request).longRunFinish,
     request.targetKm * sessionShare,
   );
-  return Math.floor(limitKm / FINISH_INCREMENT_KM) * FINISH_INCREMENT_KM;
+  return floorToStep(limitKm, FINISH_INCREMENT_KM);
 }
 
 function createFastFinishRun(request: WorkoutRequest, finishKm: number): Workout {

@@ -1,6 +1,7 @@
 import { createSingleBlock, getCyclicItem, subtractKm } from './blocks';
 import type { WorkoutReasonKey } from './textKeys';
 import type { Workout, WorkoutBlock, WorkoutRequest } from './types';
+import { ceilToStep } from '../math/rounding';
 import { METERS_PER_KM } from '../units/distance';
 
 interface RunWalkCycle {
@@ -55,7 +56,7 @@ export function createBeginnerWorkout(request: WorkoutRequest): Workout {
  */
 function createTimedBlocks(targetKm: number, cycle: RunWalkCycle): WorkoutBlock[] | null {
   const maxWarmUpSec = Math.min(WARM_UP_SEC, targetKm * MAX_WARM_UP_SHARE * WALK_PACE_SEC_PER_KM);
-  const warmUpSec = Math.ceil(maxWarmUpSec / WARM_UP_INCREMENT_SEC) * WARM_UP_INCREMENT_SEC;
+  const warmUpSec = ceilToStep(maxWarmUpSec, WARM_UP_INCREMENT_SEC);
   const warmUpKm = floorToMeter(maxWarmUpSec / WALK_PACE_SEC_PER_KM);
   const nominalRunKm = cycle.runSec / BEGINNER_PACE_SEC_PER_KM;
   const nominalWalkKm = cycle.walkSec / WALK_PACE_SEC_PER_KM;

@@ -7,13 +7,13 @@ export function storeServerAccount(
   { db, clock }: Pick<AccountServices, 'db' | 'clock'>,
   { user, entitlement, serverTime }: ServerAccount,
 ): void {
-  db.transaction((tx) => {
-    const { pendingEdits } = getProfile(tx);
-    upsertProfile(tx, {
+  db.transaction((transaction) => {
+    const { pendingEdits } = getProfile(transaction);
+    upsertProfile(transaction, {
       weightKg: pendingEdits.weightKg ?? user.weightKg,
       caffeineOk: pendingEdits.caffeineOk ?? user.caffeineOk,
     });
-    upsertEntitlement(tx, {
+    upsertEntitlement(transaction, {
       tier: entitlement.tier,
       source: entitlement.source,
       expiresAt: entitlement.expiresAt === null ? null : Date.parse(entitlement.expiresAt),

@@ -33,10 +33,10 @@ export async function importNights(services: ImportServices): Promise<void> {
   const changedNights = nights.filter((night) => hasChanged(night, storedNights));
   if (changedNights.length === 0) return;
 
-  applyPlanInput(services, (tx) => {
-    changedNights.forEach((night) => upsertNight(tx, night));
-    const { readiness } = computeReadiness(listDayChecks(tx, startDate, today), today);
-    upsertReadiness(tx, today, readiness);
+  applyPlanInput(services, (transaction) => {
+    changedNights.forEach((night) => upsertNight(transaction, night));
+    const { readiness } = computeReadiness(listDayChecks(transaction, startDate, today), today);
+    upsertReadiness(transaction, today, readiness);
   });
 }
 

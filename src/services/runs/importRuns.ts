@@ -33,7 +33,7 @@ export function importRuns(
   const previousImport = Promise.allSettled([latestImports.get(services.db)]);
   const latestImport = previousImport.then(async () => {
     const outcome = await importPages(services, onProgress);
-    applyPlanInput(services, (tx) => updateHealthImportState(tx, outcome));
+    applyPlanInput(services, (transaction) => updateHealthImportState(transaction, outcome));
     return readHealthStatus(services);
   });
   latestImports.set(services.db, latestImport);
@@ -72,13 +72,13 @@ async function storePage({ db, clock }: ImportServices, page: RunPage): Promise<
   for (let startIndex = 0; startIndex < page.recordings.length; startIndex += BATCH_SIZE) {
     if (startIndex > 0) await yieldToEventLoop();
     const batch = page.recordings.slice(startIndex, startIndex + BATCH_SIZE);
-    db.transaction((tx) => {
-      for (const recording of batch) storeRecording(tx, recording, clock.getTimeZone());
+    db.transaction((transaction) => {
+      for (const recording of batch) storeRecording(transaction, recording, clock.getTimeZone());
     });
   }
-  db.transaction((tx) => {
-    for (const externalId of page.deletedExternalIds) removeRecording(tx, externalId);
-    updateHealthImportState(tx, { access: 'granted', cursor: page.cursor });
+  db.transaction((transaction) => {
+    for (const externalId of page.deletedExternalIds) removeRecording(transaction, externalId);
+    updateHealthImportState(transaction, { access: 'granted', cursor: page.cursor });
   });
 }
 

@@ -35,7 +35,7 @@ export function addManualRun(
   );
   if (duplicate) return { status: 'duplicate', run: duplicate };
 
-  const id = applyPlanInput(services, (tx) => insertManualRun(tx, content));
+  const id = applyPlanInput(services, (transaction) => insertManualRun(transaction, content));
   return { status: 'saved', run: { id, ...content.totals } };
 }
 
@@ -54,9 +54,9 @@ export function updateManualRun(
   const isSeparateRun = listRunSummaries(services.db, run.date, run.date).some(
     (other) => other.id !== runId && matchesManualRun(content, other),
   );
-  applyPlanInput(services, (tx) => {
-    updateRecordingContent(tx, stored.id, { ...content, isSeparateRun });
-    regroupRuns(tx, [runId]);
+  applyPlanInput(services, (transaction) => {
+    updateRecordingContent(transaction, stored.id, { ...content, isSeparateRun });
+    regroupRuns(transaction, [runId]);
   });
 }
 

@@ -10,5 +10,5 @@ export function setRunExcludedFromBests(
 ): void {
   const run = findRun(db, runId);
   if (!run) throw new RangeError(`runId must identify a run, received ${runId}`);
-  db.transaction((tx) => updateExcludedFromBests(tx, run, isExcluded));
+  db.transaction((transaction) => updateExcludedFromBests(transaction, run, isExcluded));
 }

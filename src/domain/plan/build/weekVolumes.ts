@@ -1,4 +1,5 @@
 import { DEFAULT_PACE_SEC_PER_KM } from '../../fitness/prediction';
+import { computeSum } from '../../math/statistics';
 import type { Phase } from '../../workouts/types';
 import {
   computeVolumeLimit,
@@ -72,7 +73,7 @@ export function continueWeekVolumes(
     const maxRunMeters = getMaxRunMeters(volume, weeks);
     const capacityMeters =
       weeksToRace === 0
-        ? listRaceWeekRuns(setup, number, maxRunMeters).reduce((sum, run) => sum + run.maxMeters, 0)
+        ? computeSum(listRaceWeekRuns(setup, number, maxRunMeters).map((run) => run.maxMeters))
         : listRunOffsets(setup, number).length * maxRunMeters;
 
     weeks.push({

@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE, type LocalDate } from '../../calendar/localDate';
+import { computeSum } from '../../math/statistics';
 import { getEndMs } from '../../runs/elapsedTime';
 import type { RunSummary } from '../../runs/types';
 import { floorMeters } from '../meters';
@@ -69,7 +70,7 @@ function appendRun(runsByDate: Map<LocalDate, RunSummary[]>, date: LocalDate, ru
 
 /** Rounds down, so that a cap derived from a run holds on its stored distance. */
 function sumRunMeters(runs: readonly RunSummary[]): number {
-  return runs.reduce((total, run) => total + floorMeters(run.distanceKm * METERS_PER_KM, 1), 0);
+  return computeSum(runs.map((run) => floorMeters(run.distanceKm * METERS_PER_KM, 1)));
 }
 
 /** Lists each run alone, and each sequence of recordings that are under 30 minutes apart. */
