@@ -28,10 +28,34 @@ describe('editRace', () => {
   it('is undone exactly, with the edits that it discarded', async () => {
     const { services, race } = await createTestTraining();
     applyPlanAction(services, { kind: 'tuneUp', date: '2027-02-27', distanceKm: 10 });
+    applyPlanAction(services, { kind: 'skip', date: '2027-02-20' });
     const before = readTraining(services);
     editRace(services, { ...race, date: '2027-04-11', runDays: [2, 4, 6] });
     undoPlanAction(services, { kind: 'raceEdit' });
     expect(readTraining(services)).toEqual(before);
+  });
+});
+
+describe('undoRaceEdit', () => {
+  it('does not restore an edit that was cancelled after the race edit', async () => {
+    const { services, race } = await createTestTraining();
+    const tuneUp = applyPlanAction(services, {
+      kind: 'tuneUp',
+      date: '2027-02-27',
+      distanceKm: 10,
+    });
+    editRace(services, { ...race, date: '2027-04-11' });
+    undoPlanAction(services, tuneUp);
+    undoPlanAction(services, { kind: 'raceEdit' });
+    expect(readTraining(services).edits).toEqual([]);
+  });
+
+  it('keeps a later skip when the race edit did not rebuild the plan', async () => {
+    const { services, race, readSession } = await createTestTraining();
+    editRace(services, { ...race, name: 'City Marathon' });
+    applyPlanAction(services, { kind: 'skip', date: '2027-02-20' });
+    undoPlanAction(services, { kind: 'raceEdit' });
+    expect(readSession('2027-02-20').status).toBe('skipped');
   });
 });
 

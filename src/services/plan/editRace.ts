@@ -6,11 +6,12 @@ import { deletePlanEdits, insertPlanEdit } from '@/db/planEditQueries';
 import { getSavedPlan, upsertSavedPlan, writePlan } from '@/db/planQueries';
 import { popRaceSnapshot, updateRace, upsertRaceSnapshot } from '@/db/raceQueries';
 import { runWithRollback } from '@/db/runWithRollback';
+import type { RaceSnapshot } from '@/db/schema/plan';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { listObsoleteEdits, rebuildPlan, requiresRebuild } from '@/domain/plan/build/rebuildPlan';
 import { diffPlans } from '@/domain/plan/diffPlans';
 import type { RaceSetup } from '@/domain/plan/race';
-import type { Plan, PlanDiff } from '@/domain/plan/types';
+import { type Plan, type PlanDiff, type PlanEdit } from '@/domain/plan/types';
 
 export interface RaceEditResult {
   plan: Plan;
@@ -65,6 +66,21 @@ export function previewRaceEdit(services: PlanServices, setup: RaceSetup): RaceE
   return runWithRollback(services.db, () => writeRaceEdit(services, setup));
 }
 
+/**
+ * Restores the edits that a rebuild discarded, and drops the later ones that refer to rebuilt
+ * sessions. An edit that the runner has cancelled since `snapshot` stays cancelled.
+ */
+function listEditsAfterUndo({ race, edits, today }: Training, snapshot: RaceSnapshot): PlanEdit[] {
+  if (!requiresRebuild(snapshot.race, race)) return edits;
+  const obsoleteEdits = listObsoleteEdits([...snapshot.edits, ...edits], today);
+  const snapshotIds = new Set(snapshot.edits.map(({ id }) => id));
+  const currentIds = new Set(edits.map(({ id }) => id));
+  return [
+    ...snapshot.edits.filter((edit) => currentIds.has(edit.id) || obsoleteEdits.includes(edit)),
+    ...edits.filter((edit) => !snapshotIds.has(edit.id) && !obsoleteEdits.includes(edit)),
+  ];
+}
+
 /** Restores the race as it was before today's latest edit. Call it inside a transaction. */
 export function undoRaceEdit(services: PlanServices): void {
   const { db } = services;
@@ -72,14 +88,8 @@ export function undoRaceEdit(services: PlanServices): void {
   const snapshot = popRaceSnapshot(db, before.race.id, before.today);
   if (!snapshot) return;
 
-  // Moves and tune-up races made since the edit refer to sessions that the undo replaces.
-  const snapshotEditIds = new Set(snapshot.edits.map(({ id }) => id));
-  const laterEdits = before.edits.filter(({ id }) => !snapshotEditIds.has(id));
-  const obsoleteEdits = listObsoleteEdits(laterEdits, before.today);
   deletePlanEdits(db, before.edits);
-  for (const edit of [...snapshot.edits, ...laterEdits]) {
-    if (!obsoleteEdits.includes(edit)) insertPlanEdit(db, before.race.id, edit);
-  }
+  for (const edit of listEditsAfterUndo(before, snapshot)) insertPlanEdit(db, before.race.id, edit);
   updateRace(db, snapshot.race);
   upsertSavedPlan(db, before.race.id, snapshot.savedPlan);
   replacePlan(services, before, snapshot.plan);
