@@ -1,4 +1,5 @@
 import type { FakeNight } from '../nights-fake';
+import { createDefaultSetup } from '../plan/createDefaultSetup';
 import type { FakeRun } from '../runs/fakeRun';
 import { createTestServices, type TestServices } from '../testing/createTestServices';
 import type { DatedAction } from './readEventsFile';
@@ -8,12 +9,7 @@ import { addLocalDays, listDates, toLocalDate, type LocalDate } from '@/domain/c
 import type { RaceDistance, RaceSetup, TrainingBase } from '@/domain/plan/race';
 import { getDefaultRunDays } from '@/domain/plan/runDays';
 import type { Plan } from '@/domain/plan/types';
-import {
-  computeRacePrefill,
-  createDefaultSetup,
-  LEVEL_BASES,
-  PREFILL_WINDOW_DAYS,
-} from '@/domain/raceSetup/prefill';
+import { computeRacePrefill, LEVEL_BASES, PREFILL_WINDOW_DAYS } from '@/domain/raceSetup/prefill';
 import { applyPlanAction, type PlanAction } from '@/services/plan/planActions';
 import { saveRace } from '@/services/plan/saveRace';
 import { syncDay } from '@/services/syncDay';

@@ -35,7 +35,7 @@ export function FuelSettingsForm({ fueling, onSaved }: FuelSettingsFormProps): R
     setIsSubmitted(true);
     const carbs = parseGelField('carbsG', carbsText);
     const sodium = parseGelField('sodiumMg', sodiumText);
-    if (carbs.error !== null || sodium.error !== null) return;
+    if (carbs.error || sodium.error) return;
     if (caffeineOk !== fueling.caffeineOk) editProfile.mutate({ caffeineOk });
     const gel = { carbsG: carbs.value, sodiumMg: sodium.value };
     saveSettings.mutate({ gel, weather }, { onSuccess: onSaved });

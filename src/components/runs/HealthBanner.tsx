@@ -1,7 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/shared/Banner';
 import { useDailySync } from '@/hooks/useDailySync';
@@ -13,11 +12,10 @@ import { ImportProgress } from './ImportProgress';
 interface HealthBannerProps {
   /** Omits the states in which the runner has never had a connection. */
   isQuiet?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Explains why runs are not arriving from the health store. Renders nothing while they are. */
-export function HealthBanner({ isQuiet = false, style }: HealthBannerProps): ReactElement | null {
+export function HealthBanner({ isQuiet = false }: HealthBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { access, lastError, lastImportAt, storeName } = useHealthStatus();
   const { connect, isConnecting, readCount, openSettings } = useHealthConnection();
@@ -27,11 +25,7 @@ export function HealthBanner({ isQuiet = false, style }: HealthBannerProps): Rea
   const isFirstImport = importedRunCount !== null && lastImportAt === null;
 
   if (isConnecting || isSyncing || isFirstImport) {
-    return (
-      <View style={style}>
-        <ImportProgress store={store} readCount={importedRunCount ?? readCount} />
-      </View>
-    );
+    return <ImportProgress store={store} readCount={importedRunCount ?? readCount} />;
   }
 
   const state = lastError ?? access;
@@ -45,14 +39,12 @@ export function HealthBanner({ isQuiet = false, style }: HealthBannerProps): Rea
     unavailable: undefined,
   };
   return (
-    <View style={style}>
-      <Banner
-        tone={state === 'denied' || state === 'readFailed' ? 'warning' : 'info'}
-        icon={HeartPulse}
-        title={t(`runs.health.${state}.title`, { store })}
-        message={t(`runs.health.${state}.message`, { store })}
-        action={actions[state]}
-      />
-    </View>
+    <Banner
+      tone={state === 'denied' || state === 'readFailed' ? 'warning' : 'info'}
+      icon={HeartPulse}
+      title={t(`runs.health.${state}.title`, { store })}
+      message={t(`runs.health.${state}.message`, { store })}
+      action={actions[state]}
+    />
   );
 }

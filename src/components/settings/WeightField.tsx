@@ -22,9 +22,9 @@ export function WeightField({ input, onSubmit }: WeightFieldProps): ReactElement
   const parsed = parseWeightKg(input.text);
   // A runner who thinks in miles may type pounds, and most such values are valid kilograms.
   const hint =
-    unit === 'mi' && parsed.error === null
+    unit === 'mi' && !parsed.error
       ? t('settings.weight.inPounds', {
-          weight: formatNumber(convertKgToPounds(parsed.weightKg), 0),
+          weight: formatNumber(convertKgToPounds(parsed.value), 0),
         })
       : undefined;
   const error = input.error

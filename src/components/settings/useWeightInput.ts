@@ -27,8 +27,8 @@ export function useWeightInput(): WeightInput {
     },
     validate: () => {
       const parsed = parseWeightKg(text);
-      setError(parsed.error);
-      return parsed.error === null ? parsed.weightKg : null;
+      setError(parsed.error ?? null);
+      return parsed.value ?? null;
     },
   };
 }

@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, CONTROL_HEIGHT, iconSizes, radii, spacing, withAlpha } from '@/constants/theme';
@@ -14,7 +14,6 @@ interface OptionCardProps extends PropsWithChildren {
   description?: string;
   isSelected: boolean;
   onPress: () => void;
-  trailing?: ReactNode;
   hasIndicator?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,7 +23,6 @@ export function OptionCard({
   description,
   isSelected,
   onPress,
-  trailing,
   hasIndicator = true,
   children,
   style,
@@ -60,7 +58,6 @@ export function OptionCard({
         )}
         {children}
       </View>
-      {trailing}
     </Touchable>
   );
 }

@@ -6,11 +6,6 @@ import { colors, sessionColors } from '@/constants/theme';
 
 import { GlowPath } from './GlowPath';
 
-interface TrackArtProps {
-  /** Without it, the art takes the free height of its parent. */
-  height?: number;
-}
-
 // The lanes run off the left edge, so they extend past the view box for wider parents.
 const DIM_LANES = [
   { path: 'M120 20h70a170 170 0 0 1 0 340H-900', color: sessionColors.long },
@@ -19,9 +14,10 @@ const DIM_LANES = [
 ];
 const LIT_LANE_PATH = 'M20 88h158a102 102 0 0 1 0 204H-900';
 
-export function TrackArt({ height }: TrackArtProps): ReactElement {
+/** Takes the free height of its parent. */
+export function TrackArt(): ReactElement {
   return (
-    <View aria-hidden style={height === undefined ? styles.flexible : { height }}>
+    <View aria-hidden style={styles.flexible}>
       <Svg
         width="100%"
         height="100%"

@@ -33,13 +33,13 @@ export function EmailStep({ lastSentCode, onCodeSent }: EmailStepProps): ReactEl
 
   function handleSubmit(): void {
     const parsed = parseEmail(text);
-    setInputError(parsed.error);
-    if (parsed.error !== null || request.isPending) return;
+    setInputError(parsed.error ?? null);
+    if (parsed.error || request.isPending) return;
     // Within the resend delay the server refuses a second code, and the first still works.
-    if (lastSentCode?.email === parsed.email && clock.now() < lastSentCode.resendAt) {
+    if (lastSentCode?.email === parsed.value && clock.now() < lastSentCode.resendAt) {
       onCodeSent(lastSentCode);
     } else {
-      request.mutate(parsed.email, { onSuccess: (sentCode) => onCodeSent(sentCode) });
+      request.mutate(parsed.value, { onSuccess: (sentCode) => onCodeSent(sentCode) });
     }
   }
 

@@ -4,7 +4,7 @@ import { extractCodeDigits, parseEmail } from './credentials';
 
 describe('parseEmail', () => {
   it.each([' Irmak@Example.com ', 'İRMAK@EXAMPLE.COM'])('normalizes %j', (text) => {
-    expect(parseEmail(text)).toEqual({ email: 'irmak@example.com', error: null });
+    expect(parseEmail(text)).toEqual({ value: 'irmak@example.com' });
   });
 
   it.each([

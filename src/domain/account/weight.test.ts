@@ -11,7 +11,7 @@ describe('parseWeightKg', () => {
     ['30', 30],
     ['200', 200],
   ])('parses %j as %d kg', (text, weightKg) => {
-    expect(parseWeightKg(text)).toEqual({ weightKg, error: null });
+    expect(parseWeightKg(text)).toEqual({ value: weightKg });
   });
 
   it.each([

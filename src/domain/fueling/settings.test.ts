@@ -9,7 +9,7 @@ it.each([
   ['sodiumMg', '0', 0],
   ['sodiumMg', '400 mg', 400],
 ] as const)('parses %s "%s" as %d', (field, text, value) => {
-  expect(parseGelField(field, text)).toEqual({ value, error: null });
+  expect(parseGelField(field, text)).toEqual({ value });
 });
 
 it.each([

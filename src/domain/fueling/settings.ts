@@ -1,4 +1,5 @@
 import { parseDecimal } from '../input/parseDecimal';
+import type { Parsed } from '../input/parsed';
 import { roundToDecimals } from '../math/rounding';
 import type { FuelSettings, Gel } from './types';
 
@@ -15,13 +16,12 @@ export const GEL_RANGES: Record<keyof Gel, { min: number; max: number }> = {
 const UNIT_PATTERNS: Record<keyof Gel, RegExp> = { carbsG: /gr?\s*$/i, sodiumMg: /mg\s*$/i };
 
 export type GelFieldError = 'empty' | 'notNumber' | 'outOfRange' | 'saltGrams';
-export type ParsedGelField = { value: number; error: null } | { error: GelFieldError };
 
 /** The largest fractional sodium entry that is taken for a label's grams of salt. */
 const MAX_SALT_G = 2;
 
 /** Parses a typed amount such as `22,5` or `50 mg`. */
-export function parseGelField(field: keyof Gel, text: string): ParsedGelField {
+export function parseGelField(field: keyof Gel, text: string): Parsed<number, GelFieldError> {
   if (text.trim() === '') return { error: 'empty' };
   const value = parseDecimal(text.replace(UNIT_PATTERNS[field], ''));
   if (value === null) return { error: 'notNumber' };
@@ -30,5 +30,5 @@ export function parseGelField(field: keyof Gel, text: string): ParsedGelField {
   if (field === 'sodiumMg' && value < MAX_SALT_G && !Number.isInteger(value)) {
     return { error: 'saltGrams' };
   }
-  return { value: roundToDecimals(value, 1), error: null };
+  return { value: roundToDecimals(value, 1) };
 }

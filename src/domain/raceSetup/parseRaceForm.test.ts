@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { createNewRaceValues, createSavedRaceValues, type RaceFormValues } from './formValues';
 import { parseRaceForm, type RaceFormContext } from './parseRaceForm';
-import { createDefaultSetup } from './prefill';
 import { createFormatter } from '@/i18n/formatter';
+import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 
 const base = { source: 'imported', weeklyKm: 52.437, longestRunKm: 18.06 } as const;
 

@@ -1,6 +1,7 @@
 import type { LocalDate, Weekday } from '../calendar/localDate';
 import { SLOWEST_EVIDENCE_PACE_SEC_PER_KM } from '../fitness/estimateFitness';
 import { parseDecimal } from '../input/parseDecimal';
+import type { Parsed } from '../input/parsed';
 import {
   RACE_DISTANCE_KM,
   type RaceDistance,
@@ -47,9 +48,6 @@ export interface ParsedRaceForm {
   setup: RaceSetup | null;
   errors: RaceFormErrors;
 }
-
-type Parsed<Value> =
-  { value: Value; error?: undefined } | { value?: undefined; error: RaceFormErrorCode };
 
 const DISTANCE_LIMITS_KM = {
   weeklyDistance: { min: 0, max: 250 },
@@ -148,7 +146,7 @@ export function parseRaceTime(
   text: string,
   distance: RaceDistance,
   slowestPaceSecPerKm = SLOWEST_GOAL_PACE_SEC_PER_KM,
-): Parsed<number> | null {
+): Parsed<number, RaceFormErrorCode> | null {
   if (!text.trim()) return null;
   const distanceKm = RACE_DISTANCE_KM[distance];
   const validateTime = (durationSec: number): RaceFormErrorCode | null => {
@@ -167,7 +165,7 @@ function parseDistanceField(
   values: RaceFormValues,
   unit: DistanceUnit,
   prefilledKm: number | null = null,
-): Parsed<number> {
+): Parsed<number, RaceFormErrorCode> {
   const distance = parseDecimal(values[field]);
   if (distance === null) return { error: 'notANumber' };
   if (

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { addLocalDays } from '../calendar/localDate';
-import { computeRacePrefill, createDefaultSetup, LEVEL_BASES } from './prefill';
+import { computeRacePrefill, getRecommendedRunDays } from './prefill';
 
 // A Wednesday.
 const today = '2027-02-17';
@@ -42,11 +42,8 @@ describe('computeRacePrefill', () => {
   });
 });
 
-describe('createDefaultSetup', () => {
-  it('uses 5 run days for 50 km a week', () => {
-    expect(
-      createDefaultSetup({ distance: 'half', date: '2027-06-06', base: LEVEL_BASES.experienced })
-        .runDays,
-    ).toHaveLength(5);
+describe('getRecommendedRunDays', () => {
+  it('returns 5 run days for 50 km a week', () => {
+    expect(getRecommendedRunDays(50, 0)).toHaveLength(5);
   });
 });

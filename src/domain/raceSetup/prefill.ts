@@ -1,5 +1,5 @@
 import { addLocalDays, getWeekday, type LocalDate, type Weekday } from '../calendar/localDate';
-import type { RaceSetup, TrainingBase } from '../plan/race';
+import type { TrainingBase } from '../plan/race';
 import { getDefaultRunDays, recommendRunDayCount } from '../plan/runDays';
 import { computeMeanWeeklyKm, listRunsInWindow, type DatedDistance } from '../runs/weeklyMean';
 
@@ -21,7 +21,7 @@ export const LEVEL_BASES: Record<RunnerLevel, TrainingBase> = {
 };
 
 export const PREFILL_WINDOW_DAYS = 30;
-const DEFAULT_LONG_RUN_DAY: Weekday = 0;
+export const DEFAULT_LONG_RUN_DAY: Weekday = 0;
 
 /** A weekday is the runner's long-run day when it holds three of the four longest runs. */
 const LONG_RUN_SAMPLE_COUNT = 4;
@@ -43,27 +43,6 @@ export function computeRacePrefill(runs: readonly DatedDistance[], today: LocalD
 
 export function getRecommendedRunDays(weeklyKm: number, longRunDay: Weekday): Weekday[] {
   return getDefaultRunDays(recommendRunDayCount(weeklyKm), longRunDay);
-}
-
-/** Returns the set-up of a runner who picks a distance and a date, and leaves the rest. */
-export function createDefaultSetup({
-  distance,
-  date,
-  base,
-  longRunDay = DEFAULT_LONG_RUN_DAY,
-}: Pick<RaceSetup, 'distance' | 'date' | 'base'> & { longRunDay?: Weekday }): RaceSetup {
-  return {
-    name: null,
-    distance,
-    date,
-    goalTimeSec: null,
-    base,
-    runDays: getRecommendedRunDays(base.weeklyKm, longRunDay),
-    longRunDay,
-    weeklyMaxKm: null,
-    recentResult: null,
-    isRunWalk: false,
-  };
 }
 
 function findLongRunDay(longestRuns: readonly DatedDistance[]): Weekday {

@@ -4,8 +4,8 @@ import { addLocalDays } from '../calendar/localDate';
 import { planWeekVolumes } from '../plan/build/weekVolumes';
 import type { RaceDistance, RaceSetup } from '../plan/race';
 import { countPlanWeeks } from '../plan/raceDate';
-import { createDefaultSetup } from './prefill';
 import { listAlternatives, projectPlan } from './projectPlan';
+import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 
 const today = '2027-02-15';
 

@@ -1,6 +1,7 @@
 import { isLocalDate, type LocalDate } from '../calendar/localDate';
 import { getDateInZone, getInstantInZone } from '../calendar/timeZone';
 import { parseDecimal } from '../input/parseDecimal';
+import type { Parsed } from '../input/parsed';
 import { convertToKm, type DistanceUnit } from '../units/distance';
 import { parseDuration } from './parseDuration';
 import { parseTimeOfDay } from './parseTimeOfDay';
@@ -51,9 +52,10 @@ export interface ManualRunErrors {
 
 export type ManualRunResult = { ok: true; run: ManualRun } | { ok: false; errors: ManualRunErrors };
 
-type Parsed<Value, Field extends keyof ManualRunErrors> =
-  | { value: Value; error?: undefined }
-  | { value?: undefined; error: NonNullable<ManualRunErrors[Field]> };
+type ParsedField<Value, Field extends keyof ManualRunErrors> = Parsed<
+  Value,
+  NonNullable<ManualRunErrors[Field]>
+>;
 
 export function parseManualRun(
   fields: ManualRunFields,
@@ -88,7 +90,7 @@ export function parseManualRun(
   };
 }
 
-function parseDateField(text: string, today: LocalDate): Parsed<LocalDate, 'date'> {
+function parseDateField(text: string, today: LocalDate): ParsedField<LocalDate, 'date'> {
   if (!isLocalDate(text)) return { error: 'invalid' };
   if (text > today) return { error: 'future' };
   return text < EARLIEST_MANUAL_RUN_DATE ? { error: 'tooOld' } : { value: text };
@@ -98,7 +100,7 @@ function parseStartTimeField(
   text: string,
   date: LocalDate | undefined,
   { now, timeZone }: CurrentTime,
-): Parsed<number | null, 'startTime'> {
+): ParsedField<number | null, 'startTime'> {
   if (text.trim() === '') return { value: null };
   const startMinute = parseTimeOfDay(text);
   if (startMinute === null) return { error: 'invalid' };
@@ -106,7 +108,7 @@ function parseStartTimeField(
   return isFuture ? { error: 'future' } : { value: startMinute };
 }
 
-function parseDistanceField(text: string, unit: DistanceUnit): Parsed<number, 'distance'> {
+function parseDistanceField(text: string, unit: DistanceUnit): ParsedField<number, 'distance'> {
   if (text.trim() === '') return { error: 'required' };
   const distance = parseDecimal(text);
   if (distance === null) return { error: 'invalid' };
@@ -118,7 +120,7 @@ function parseDistanceField(text: string, unit: DistanceUnit): Parsed<number, 'd
 function parseDurationField(
   text: string,
   distanceKm: number | undefined,
-): Parsed<number, 'duration'> {
+): ParsedField<number, 'duration'> {
   if (text.trim() === '') return { error: 'required' };
   const durationSec = parseDuration(
     text,
@@ -132,7 +134,7 @@ function parseDurationField(
   return isTooSlowForRun(distanceKm, durationSec) ? { error: 'tooSlow' } : { value: durationSec };
 }
 
-function parseHeartRateField(text: string): Parsed<number | null, 'avgHr'> {
+function parseHeartRateField(text: string): ParsedField<number | null, 'avgHr'> {
   if (text.trim() === '') return { value: null };
   const bpm = parseDecimal(text);
   if (bpm === null) return { error: 'invalid' };

@@ -5,7 +5,8 @@ import { deleteRace, saveRace } from './saveRace';
 import { getPlan } from '@/db/planQueries';
 import { listRunSummaries } from '@/db/runQueries';
 import { keptRestDays, sessions } from '@/db/schema/plan';
-import { createDefaultSetup, LEVEL_BASES } from '@/domain/raceSetup/prefill';
+import { LEVEL_BASES } from '@/domain/raceSetup/prefill';
+import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { createTestTraining } from '@dev/testing/createTestTraining';
 

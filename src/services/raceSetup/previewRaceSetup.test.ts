@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { readTraining } from '../plan/readTraining';
 import { saveRace } from '../plan/saveRace';
 import { previewEditedRace, previewNewRace } from './previewRaceSetup';
-import { createDefaultSetup } from '@/domain/raceSetup/prefill';
 import { projectPlan } from '@/domain/raceSetup/projectPlan';
+import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 import { createTestServices } from '@dev/testing/createTestServices';
 
 const setup = createDefaultSetup({
