@@ -83,6 +83,8 @@ export function createDevEnvironment(options: DevEnvironmentOptions): DevEnviron
       ...fakes,
       ...createDatabasePool(databaseDriver),
       createId: createRandomId,
+      // Recordings are the only temporary files that the fakes keep.
+      deleteTemporaryFiles: fakes.clipFiles.deleteRecordings,
       api: createApiClient({ baseUrl: apiUrl ?? FAKE_API_URL, fetch: fetchApi }),
       appleSignIn: null,
       ...adapters,

@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
 import { createAppleSignIn } from './appleSignIn/createAppleSignIn';
+import { deleteTemporaryFiles } from './directories';
 import { createHealthService } from './health/createHealthService';
 import { createNotificationService } from './notifications';
 import { createSecureStorage } from './secureStorage';
@@ -29,6 +30,7 @@ export function createDeviceAdapters(clock: Clock): DeviceAdapters {
     viewCapture: createViewCaptureService(),
     sharing: createSharingService(),
     photoPicker: createPhotoPickerService(),
+    deleteTemporaryFiles,
     appleSignIn: createAppleSignIn(),
     camera: createCameraService(),
     frameSampler: createFrameSampler(),

@@ -1,15 +1,19 @@
 import type { View } from 'react-native';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { captureRef } from 'react-native-view-shot';
 import { expect, it, vi } from 'vitest';
 
 import { createViewCaptureService } from './viewCapture';
+import { fileSystemState } from '@dev/expoFileSystem-fake';
 
-vi.mock('react-native-view-shot', () => ({ captureRef: vi.fn(), releaseCapture: vi.fn() }));
+vi.mock('react-native-view-shot', () => ({ captureRef: vi.fn() }));
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('expo-file-system', () => import('@dev/expoFileSystem-fake'));
+vi.mock('./excludeFromBackup', () => ({}));
 
-it('deletes a capture only when the next one is made', async () => {
-  vi.mocked(captureRef).mockResolvedValueOnce('first.png').mockResolvedValueOnce('second.png');
-  const { capturePng } = createViewCaptureService();
-  await capturePng({} as View);
-  await capturePng({} as View);
-  expect(vi.mocked(releaseCapture).mock.calls).toEqual([['first.png']]);
+it('keeps only the latest capture, also across launches', async () => {
+  vi.mocked(captureRef).mockResolvedValueOnce('first').mockResolvedValueOnce('second');
+  await createViewCaptureService().capturePng({} as View);
+  const uri = await createViewCaptureService().capturePng({} as View);
+  expect(uri).toMatch(/^file:\/\/\/Caches\/Captures\/.+\.png$/);
+  expect([...fileSystemState.files]).toEqual([[uri, 'second']]);
 });

@@ -35,6 +35,8 @@ export interface AppServices extends DatabasePool {
   viewCapture: ViewCaptureService;
   sharing: SharingService;
   photoPicker: PhotoPickerService;
+  /** Deletes the recordings, sampled frames, picked photos and share images in the cache. */
+  deleteTemporaryFiles: () => void;
 }
 
 /** The services of a signed-in runner. */

@@ -1,32 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 
+import { createPrivateDirectory, deleteIfExists, getTemporaryDirectory } from '../directories';
 import type { ClipFiles } from '@/types/clipFiles';
 
-/** The directory under the cache in which expo-camera writes on both platforms. */
-const RECORDING_DIRECTORY_NAME = 'Camera';
-
-/**
- * iCloud backs up the document directory, and expo-file-system cannot exclude a file from it. The
- * cache is never backed up, but iOS may purge it when storage is low. Android backup is off.
- */
 function getAccountDirectory(accountId: string): Directory {
-  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'clips', accountId);
-}
-
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
-
-function deleteRecordings(): void {
-  deleteIfExists(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME));
+  return new Directory(Paths.document, 'clips', accountId);
 }
 
 export function createClipFiles(): ClipFiles {
   return {
     async saveClip(accountId, recordingUri) {
       const directory = getAccountDirectory(accountId);
-      directory.create({ intermediates: true, idempotent: true });
+      await createPrivateDirectory(directory);
       const recording = new File(recordingUri);
       await recording.move(directory);
       return recording.name;
@@ -37,11 +22,7 @@ export function createClipFiles(): ClipFiles {
     },
     deleteClip: (accountId, clipName) =>
       deleteIfExists(new File(getAccountDirectory(accountId), clipName)),
-    deleteAccountClips(accountId) {
-      deleteIfExists(getAccountDirectory(accountId));
-      // The app may have been killed during an analysis.
-      deleteRecordings();
-    },
-    deleteRecordings,
+    deleteAccountClips: (accountId) => deleteIfExists(getAccountDirectory(accountId)),
+    deleteRecordings: () => deleteIfExists(getTemporaryDirectory('recordings')),
   };
 }

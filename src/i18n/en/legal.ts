@@ -34,11 +34,11 @@ export const legal = {
     },
     backups: {
       heading: 'Phone backups',
-      text: 'On Android, Pacelight’s data is left out of backups. On iPhone, form videos are left out, but your runs, heart rate, sleep and plan are part of the phone’s own iCloud or computer backup, which we can’t see. To keep them out of iCloud, turn Pacelight off in your iPhone’s iCloud Backup settings.',
+      text: 'Your runs, heart rate, sleep, plan and form videos are left out of iCloud, Google and computer backups. On a new phone, Pacelight reads your runs from your health app again. Your plan, fuel logs, form checks and the runs you added by hand don’t move with you.',
     },
     deletion: {
       heading: 'Deleting your account',
-      text: 'Delete account, in Settings, erases your data from this phone at once, and from our server as soon as it can be reached. It doesn’t reach other phones, earlier backups or your health app, and it doesn’t cancel a store subscription.',
+      text: 'Delete account, in Settings, erases your data from this phone at once, and from our server as soon as it can be reached. It doesn’t reach other phones or your health app, and it doesn’t cancel a store subscription.',
     },
     tracking: {
       heading: 'No ads, no tracking',

@@ -36,11 +36,11 @@ export const legal: typeof en = {
     },
     backups: {
       heading: 'Telefon yedekleri',
-      text: 'Android’de Pacelight verileri yedeklere girmez. iPhone’da analiz videoların girmez; koşuların, nabzın, uykun ve planın ise telefonun kendi iCloud ya da bilgisayar yedeğine girer; biz bu yedeği göremeyiz. iCloud’a girmesini istemiyorsan iPhone’unun iCloud Yedekleme ayarlarında Pacelight’ı kapat.',
+      text: 'Koşuların, nabzın, uykun, planın ve form videoların iCloud, Google ya da bilgisayar yedeklerine girmez. Yeni telefona geçersen Pacelight koşularını sağlık uygulamandan yeniden okur; planın, beslenme kayıtların, form analizlerin ve elle eklediğin koşular ise taşınmaz.',
     },
     deletion: {
       heading: 'Hesabını silmek',
-      text: 'Ayarlar’daki Hesabı sil, verilerini bu telefondan hemen, sunucumuzdan ise bağlantı kurulur kurulmaz siler. Başka telefonlara, eski yedeklere ve sağlık uygulamana dokunmaz; mağaza aboneliğini de iptal etmez.',
+      text: 'Ayarlar’daki Hesabı sil, verilerini bu telefondan hemen, sunucumuzdan ise bağlantı kurulur kurulmaz siler. Başka telefonlara ve sağlık uygulamana dokunmaz; mağaza aboneliğini de iptal etmez.',
     },
     tracking: {
       heading: 'Reklam yok, takip yok',

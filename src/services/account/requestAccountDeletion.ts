@@ -8,11 +8,11 @@ import type { AuthSession } from '@/domain/account/types';
  * only once no screen reads it. The token stays valid, because it authorizes the deletion.
  */
 export async function requestAccountDeletion(
-  services: Pick<AppServices, 'secureStorage' | 'notifications' | 'clipFiles'>,
+  services: Pick<AppServices, 'secureStorage' | 'notifications' | 'deleteTemporaryFiles'>,
   authSession: AuthSession,
 ): Promise<void> {
   await services.notifications.cancelScheduled();
-  services.clipFiles.deleteRecordings();
+  services.deleteTemporaryFiles();
   await upsertPendingDeletion(services, authSession);
   await deleteAuthSession(services);
 }

@@ -30,7 +30,7 @@ it('compares a check with the one before it, not with a later one', async () => 
   });
 });
 
-it('keeps the measurement when the clip has been purged', async () => {
+it('keeps the measurement when the clip file is missing', async () => {
   const id = await saveCheck(168);
   services.clipFiles.state.clips = [];
 

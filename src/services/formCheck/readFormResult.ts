@@ -3,7 +3,7 @@ import { type FormCheck, getFormCheck, listFormChecks } from '@/db/formCheckQuer
 
 export interface FormResult {
   formCheck: FormCheck;
-  /** Null when the system has purged the file. */
+  /** Null when the file is missing. */
   clipUri: string | null;
   previousCheck: FormCheck | null;
 }
