@@ -12,6 +12,7 @@ import { showToast } from './showToast';
 import { useAppServices } from './useAppServices';
 import { useAuthSession } from './useAuthSession';
 import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
+import { AccountRequestError } from '@/services/account/accountRequest';
 import {
   completeAccountDeletions,
   type DeletionStatus,
@@ -22,7 +23,7 @@ const QUERY_KEY = ['accountDeletions'];
 const RETRY_INTERVAL_MS = MS_PER_MINUTE;
 
 function isUnfinished(state: { data?: DeletionStatus | null; error: Error | null }): boolean {
-  return state.data === 'pending' || state.error !== null;
+  return state.data === 'pending' || state.data === 'unreachable' || state.error !== null;
 }
 
 /** Works through the queued deletions on mount, and retries until none is left. */
@@ -37,12 +38,19 @@ export function usePendingDeletions(): UseQueryResult<DeletionStatus | null> {
 }
 
 /**
- * Returns a function that retries the queued deletions now and never rejects. A sign-in awaits it,
- * so that a runner who comes back gets a new account. Welcome holds the query under every sign-in.
+ * Returns a function that retries the queued deletions now. A sign-in awaits it, so that a runner
+ * who comes back gets a new account. It rejects when the server is unreachable, so that the sign-in
+ * does not wait for a second timeout. Welcome holds the query under every sign-in.
  */
 export function useFlushDeletions(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.refetchQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
+  return async () => {
+    await queryClient.refetchQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
+    const state = queryClient.getQueryState<DeletionStatus | null>(QUERY_KEY);
+    if (state?.status === 'success' && state.data === 'unreachable') {
+      throw new AccountRequestError('unreachable');
+    }
+  };
 }
 
 /** Leads to Welcome, where `usePendingDeletions` carries the deletion out. */

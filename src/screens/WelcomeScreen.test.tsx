@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createApiClient } from '@/api/client';
 import { updateReminder } from '@/services/reminder/updateReminder';
 import { loadAuthSession } from '@/services/account/authSessionStorage';
 import { requestAccountDeletion } from '@/services/account/requestAccountDeletion';
@@ -56,6 +57,21 @@ describe('WelcomeScreen', () => {
       { method: 'DELETE', path: '/me' },
       { method: 'POST', path: '/auth/apple' },
     ]);
+  });
+
+  it('fails a sign-in after one timeout when a pending deletion gets no response', async () => {
+    const env = await renderWithApple(async (environment) => {
+      const services = await seedAccount(environment, { tier: 'free' });
+      await requestAccountDeletion(services, await loadAuthSession(services));
+      environment.fakeApi.state.network = 'offline';
+    });
+    await screen.findByText('Account deletion is pending');
+    env.fakeApi.state.network = 'hang';
+    const fetch = jest.fn(env.fakeApi.fetch);
+    env.services.api = createApiClient({ baseUrl: 'http://localhost', fetch, timeoutMs: 20 });
+    await pressButton('Sign in with Apple');
+    await screen.findByText('Connect to sign in. Check your connection and try again.');
+    expect(fetch.mock.calls.map(([request]) => request.method)).toEqual(['DELETE']);
   });
 
   it('shows a second account none of the first one’s cached data, reminders or unit', async () => {

@@ -21,7 +21,8 @@ export function SignedOutNotice(): ReactElement | null {
 
   if (signOutReason === 'revoked') return <Banner message={t('welcome.signedOut')} />;
   const initialStatus = signOutReason === 'deleted' ? 'inProgress' : null;
-  const fetchedStatus = isError ? 'failed' : data;
+  const queueStatus = data === 'unreachable' ? 'pending' : data;
+  const fetchedStatus = isError ? 'failed' : queueStatus;
   const status = isFetchedAfterMount ? fetchedStatus : initialStatus;
   if (!status) return null;
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { openAccountServices } from '../appServices';
 import { createAuthHeaders } from './accountRequest';
@@ -39,12 +39,23 @@ describe('completeAccountDeletions', () => {
 
   it('deletes the database, clips, notifications and AuthSession while offline', async () => {
     const services = await createDeletedAccount('offline');
-    expect(await completeAccountDeletions(services)).toBe('pending');
+    expect(await completeAccountDeletions(services)).toBe('unreachable');
     const { db } = await openAccountServices(services, services.accountId);
     expect(getProfile(db).weightKg).toBeNull();
     expect(services.clipFiles.state.clips).toEqual([]);
     expect(services.notifications.state.scheduled).toEqual([]);
     expect(await loadAuthSession(services)).toBeNull();
+  });
+
+  it('deletes the temporary files when the deletion is requested', async () => {
+    const services = await createSignedInServices({ email: EMAIL });
+    const deleteTemporaryFiles = vi.fn();
+    const { accountId, token } = services;
+    await requestAccountDeletion(
+      { ...services, deleteTemporaryFiles },
+      { accountId, token, email: EMAIL },
+    );
+    expect(deleteTemporaryFiles).toHaveBeenCalledOnce();
   });
 
   it('stores only the accountId and token of a pending deletion', async () => {

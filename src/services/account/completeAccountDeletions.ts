@@ -6,9 +6,10 @@ type Services = Pick<AppServices, 'api' | 'secureStorage' | 'deleteDatabase' | '
 
 /**
  * `unconfirmed` is a refused token. Either an earlier request deleted the account and its response
- * was lost, or the token expired first. A retry cannot tell which.
+ * was lost, or the token expired first. A retry cannot tell which. `pending` is any other answer,
+ * and `unreachable` is none; both leave the deletion queued.
  */
-export type DeletionStatus = 'pending' | 'deleted' | 'unconfirmed';
+export type DeletionStatus = 'pending' | 'unreachable' | 'deleted' | 'unconfirmed';
 
 const NO_CONTENT_STATUS = 204;
 
@@ -19,14 +20,16 @@ async function deleteLocalData(services: Services, accountId: string): Promise<v
 
 async function deleteServerAccount({ api }: Services, token: string): Promise<DeletionStatus> {
   const result = await api.DELETE('/me', { headers: createAuthHeaders(token) }).catch(() => null);
+  if (result === null) return 'unreachable';
   // A captive portal answers 200 or 401 too, but without the server's status or error shape.
-  if (result?.response.status === NO_CONTENT_STATUS) return 'deleted';
-  return result?.error?.error?.code === 'unauthorized' ? 'unconfirmed' : 'pending';
+  if (result.response.status === NO_CONTENT_STATUS) return 'deleted';
+  return result.error?.error?.code === 'unauthorized' ? 'unconfirmed' : 'pending';
 }
 
 /**
  * Deletes the queued accounts on the device, then on the server. Every step can be repeated.
- * Returns `pending` while any is left, otherwise the latest one's status, or null for an empty queue.
+ * Stops at an `unreachable` server, so that it waits for one timeout at most. Otherwise returns
+ * `pending` while any is left, else the latest one's status, or null for an empty queue.
  */
 export async function completeAccountDeletions(services: Services): Promise<DeletionStatus | null> {
   const deletions = await loadPendingDeletions(services);
@@ -35,6 +38,7 @@ export async function completeAccountDeletions(services: Services): Promise<Dele
   const statuses: DeletionStatus[] = [];
   for (const { accountId, token } of deletions) {
     const status = await deleteServerAccount(services, token);
+    if (status === 'unreachable') return status;
     if (status !== 'pending') await removePendingDeletion(services, accountId);
     statuses.push(status);
   }
