@@ -28,7 +28,9 @@ usePreferencesStore.subscribe(({ language }) => {
 
 /** Loads the stored preferences. The first launch stores `deviceDefaults`. */
 export async function restorePreferences(deviceDefaults: Preferences): Promise<void> {
-  if ((await AsyncStorage.getItem(STORAGE_KEY)) === null) {
+  // Unreadable preferences must neither block the launch nor be overwritten. `rehydrate` never rejects.
+  const storedJson = await AsyncStorage.getItem(STORAGE_KEY).catch(() => undefined);
+  if (storedJson === null) {
     usePreferencesStore.setState(deviceDefaults);
   } else {
     await usePreferencesStore.persist.rehydrate();

@@ -5,5 +5,10 @@ import type { AccountServices } from '../appServices';
 
 /** Stores the time that has passed, so that setting the device clock back cannot return it. */
 export function recordElapsedTime({ db, clock }: Pick<AccountServices, 'db' | 'clock'>): void {
-  upsertEntitlement(db, advanceTimeAnchor(getEntitlement(db), clock.now()));
+  const timeAnchor = advanceTimeAnchor(getEntitlement(db), clock.now());
+  try {
+    upsertEntitlement(db, timeAnchor);
+  } catch {
+    // A full disk must not close the app. The next call covers this interval too.
+  }
 }

@@ -47,7 +47,11 @@ export function refreshCoachNote(
       ? storedNote.variantIndex
       : selectVariantIndex(assessment, otherNotes);
   const note = { ...assessment, variantIndex };
-  if (!isEqual(note, storedNote)) upsertCoachNote(db, { runId, note, createdAt: clock.now() });
+  try {
+    if (!isEqual(note, storedNote)) upsertCoachNote(db, { runId, note, createdAt: clock.now() });
+  } catch {
+    // This runs during a render, and the note is valid on a full disk too. A later call stores it.
+  }
   return note;
 }
 

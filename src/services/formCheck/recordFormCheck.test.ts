@@ -99,6 +99,12 @@ it('deletes the clip when a frame cannot be read', async () => {
   expectNothingRemains();
 });
 
+it('deletes the recording when the clip cannot be saved', async () => {
+  vi.spyOn(services.clipFiles, 'saveClip').mockRejectedValue(new Error('No space left on device'));
+  await expect(record(createRecorder())).rejects.toThrow('No space left on device');
+  expectNothingRemains();
+});
+
 it('deletes the clip when the row cannot be inserted', async () => {
   services.db.run(
     "CREATE TRIGGER fail BEFORE INSERT ON form_checks BEGIN SELECT RAISE(ABORT, 'full'); END",
