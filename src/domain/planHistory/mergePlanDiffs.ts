@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../calendar/localDate';
 import type { PlanDiff, SessionChange, WeekChange } from '../plan/types';
 
 export const EMPTY_DIFF: PlanDiff = { sessions: [], weeks: [] };
@@ -14,7 +15,7 @@ function mergeSessionChanges(earlier: SessionChange[], later: SessionChange[]): 
   }
   return [...changesByDate.values()]
     .filter(({ before, after }) => before.type !== after.type || before.targetKm !== after.targetKm)
-    .sort((first, second) => first.date.localeCompare(second.date));
+    .sort((first, second) => countDaysBetween(second.date, first.date));
 }
 
 function mergeWeekChanges(earlier: WeekChange[], later: WeekChange[]): WeekChange[] {
@@ -25,7 +26,7 @@ function mergeWeekChanges(earlier: WeekChange[], later: WeekChange[]): WeekChang
   }
   return [...changesByDate.values()]
     .filter(({ beforeKm, afterKm }) => beforeKm !== afterKm)
-    .sort((first, second) => first.startDate.localeCompare(second.startDate));
+    .sort((first, second) => countDaysBetween(second.startDate, first.startDate));
 }
 
 /** Returns the net effect of two consecutive diffs. Changes that cancel out are dropped. */
