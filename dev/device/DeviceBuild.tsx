@@ -8,9 +8,10 @@ import { createDeviceAdapters } from '@/device/deviceAdapters';
 import { createSqliteDriver } from '@/device/sqliteDriver';
 import { systemClock } from '@/device/systemClock';
 
+const databaseDriver = createSqliteDriver();
+
 /** Without a scenario, everything is real except billing and the clock. */
 async function openDeviceEnvironment(scenarioName: string | null): Promise<DevEnvironment> {
-  const databaseDriver = createSqliteDriver();
   const adapters = createDeviceAdapters(systemClock);
   if (!scenarioName) {
     return openLiveEnvironment({
