@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useReducer, type ReactElement } from 'react';
+import { useReducer, useState, type ReactElement } from 'react';
 import { Linking, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import type { DevEnvironment } from '../devEnvironment';
@@ -17,6 +17,7 @@ interface DevMenuProps {
 export function DevMenu(props: DevMenuProps): ReactElement {
   const { environment, onClose, onRelaunch, onSelectScenario } = props;
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [failure, setFailure] = useState<string>();
 
   const appSection: MenuSection = {
     title: 'Dev menu',
@@ -32,15 +33,21 @@ export function DevMenu(props: DevMenuProps): ReactElement {
   };
 
   // To the app, each change looks like something that happened while it was in the background.
-  function runAction(action: MenuAction): void {
+  async function runAction(action: MenuAction): Promise<void> {
     focusManager.setFocused(false);
-    action.run();
+    try {
+      await action.run();
+      setFailure(undefined);
+    } catch (error) {
+      setFailure(String(error));
+    }
     focusManager.setFocused(true);
     renderAgain();
   }
 
   return (
     <ScrollView style={styles.menu} contentContainerStyle={styles.content}>
+      {failure && <Text style={styles.failure}>{failure}</Text>}
       {[appSection, ...listMenuSections(environment)].map(({ title, actions }, sectionIndex) => (
         <View key={sectionIndex} style={styles.section}>
           <Text style={styles.title}>{title}</Text>
@@ -48,7 +55,7 @@ export function DevMenu(props: DevMenuProps): ReactElement {
             <Pressable
               key={action.label}
               role="button"
-              onPress={() => runAction(action)}
+              onPress={() => void runAction(action)}
               style={[styles.action, action.isSelected && styles.selectedAction]}
             >
               <Text style={styles.label}>{action.label}</Text>
@@ -75,5 +82,6 @@ const styles = StyleSheet.create({
   action: { padding: 10, borderRadius: 8, borderWidth: 1, borderColor: colors.border },
   selectedAction: { borderColor: colors.accent },
   label: { color: colors.text },
+  failure: { color: colors.danger },
   description: { color: colors.muted, fontSize: 12 },
 });

@@ -2,6 +2,7 @@ import { BILLING_OUTCOMES } from '../billing-fake';
 import { FAKE_CAMERA_SCENE_NAMES } from '../camera-fake';
 import type { DevEnvironment } from '../devEnvironment';
 import { generateRun } from '../runs/generateRun';
+import { addPoorNight, advanceDays, followPlanForDays, runTodaysSession } from './trainingActions';
 import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { getInstantInZone } from '@/domain/calendar/timeZone';
 import { getToday } from '@/services/clock';
@@ -9,7 +10,7 @@ import { getToday } from '@/services/clock';
 export interface MenuAction {
   label: string;
   isSelected?: boolean;
-  run: () => void;
+  run: () => void | Promise<void>;
 }
 
 export interface MenuSection {
@@ -18,6 +19,7 @@ export interface MenuSection {
 }
 
 const DAY_STEPS = [-1, 1, 7, 14, 28];
+const FOLLOW_DAY_COUNTS = [1, 7];
 const RUN_DISTANCES_KM = [3, 5, 7, 9.2, 12, 16, 21];
 const NETWORK_STATES = ['online', 'offline', 'hang'] as const;
 const PHOTO_OUTCOMES = ['picked', 'cancelled', 'denied', 'failed'] as const;
@@ -53,8 +55,19 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
       title: `Date: ${getToday(clock)}`,
       actions: DAY_STEPS.map((dayCount) => ({
         label: `${dayCount > 0 ? '+' : ''}${dayCount} d`,
-        run: () => clock.addDays(dayCount),
+        run: () => advanceDays(environment, dayCount),
       })),
+    },
+    {
+      title: 'Training',
+      actions: [
+        { label: 'Run today’s session', run: () => runTodaysSession(environment) },
+        ...FOLLOW_DAY_COUNTS.map((dayCount) => ({
+          label: `Follow plan ${dayCount} d`,
+          run: () => followPlanForDays(environment, dayCount),
+        })),
+        { label: 'Poor night', run: () => addPoorNight(environment) },
+      ],
     },
     {
       title: 'Add a run to the health store',

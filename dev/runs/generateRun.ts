@@ -3,7 +3,7 @@ import { getInstantInZone } from '@/domain/calendar/timeZone';
 
 import { createRandom } from './createRandom';
 import type { FakeRun } from './fakeRun';
-import { computeMeanPaceRatio, type RunKind } from './generateSamples';
+import { computeMeanPaceRatio, type RunKind, type RunStep } from './generateSamples';
 
 export interface RunOptions {
   kind: RunKind;
@@ -13,6 +13,7 @@ export interface RunOptions {
   /** Minutes after local midnight. */
   startMinute?: number;
   easyPaceSecPerKm?: number;
+  steps?: RunStep[];
   seed?: number;
 }
 
@@ -28,12 +29,14 @@ export function generateRun({
   timeZone,
   startMinute = DEFAULT_START_MINUTE,
   easyPaceSecPerKm = DEFAULT_EASY_PACE_SEC_PER_KM,
+  steps,
   seed = 0,
 }: RunOptions): FakeRun {
   const start = getInstantInZone(date, startMinute, timeZone);
   const runSeed = start / MS_PER_MINUTE + seed;
   const random = createRandom(runSeed);
-  const paceRatio = computeMeanPaceRatio(kind, distanceKm) * (1 + 0.025 * random());
+  const recipe = { kind, seed: runSeed, steps };
+  const paceRatio = computeMeanPaceRatio(recipe, distanceKm) * (1 + 0.025 * random());
   const durationSec = Math.round(distanceKm * easyPaceSecPerKm * paceRatio);
   const cadence = EASY_CADENCE + 50 * (1 - paceRatio) + 2 * random();
   return {
@@ -43,6 +46,6 @@ export function generateRun({
     distanceKm,
     durationSec,
     stepCount: Math.round((cadence * durationSec) / 60),
-    recipe: { kind, seed: runSeed },
+    recipe,
   };
 }

@@ -8,17 +8,24 @@ export type RunKind = 'easy' | 'long' | 'tempo' | 'intervals' | 'race';
 export interface SampleRecipe {
   kind: RunKind;
   seed: number;
+  /** Replaces the pattern that `kind` implies. */
+  steps?: RunStep[];
 }
 
-interface Effort {
+export interface Effort {
   /** Pace as a multiple of the runner's easy pace. */
   paceRatio: number;
   bpm: number;
 }
 
-const EFFORTS = {
+export interface RunStep extends Effort {
+  distanceKm: number;
+}
+
+export const EFFORTS = {
   recovery: { paceRatio: 1.14, bpm: 141 },
   easy: { paceRatio: 1, bpm: 139 },
+  marathon: { paceRatio: 0.89, bpm: 156 },
   threshold: { paceRatio: 0.83, bpm: 166 },
   tenKRace: { paceRatio: 0.82, bpm: 169 },
   repeat: { paceRatio: 0.76, bpm: 178 },
@@ -35,23 +42,23 @@ const HEART_RATE_LAG_SEC = 40;
 const DRIFT_BPM_PER_HOUR = 6;
 
 /** Returns the run's mean pace as a multiple of easy pace. */
-export function computeMeanPaceRatio(kind: RunKind, distanceKm: number): number {
-  const efforts = listEfforts(kind, distanceKm * METERS_PER_KM);
+export function computeMeanPaceRatio(recipe: SampleRecipe, distanceKm: number): number {
+  const efforts = listEfforts(recipe, distanceKm * METERS_PER_KM);
   return efforts.reduce((sum, { paceRatio }) => sum + paceRatio, 0) / efforts.length;
 }
 
 /** Generates samples that end exactly at `distanceKm` and `durationSec`. */
 export function generateSamples(
-  { kind, seed }: SampleRecipe,
+  recipe: SampleRecipe,
   distanceKm: number,
   durationSec: number,
 ): Pick<RunRecording, 'distanceSamples' | 'heartRateSamples'> {
-  const random = createRandom(seed);
+  const random = createRandom(recipe.seed);
   const totalM = distanceKm * METERS_PER_KM;
   const fadeRatio = 0.03 * random();
   const bpmOffset = 3 * random();
   let terrainRatio = 0;
-  const steps = listEfforts(kind, totalM).map(({ paceRatio, bpm }, index, { length }) => {
+  const steps = listEfforts(recipe, totalM).map(({ paceRatio, bpm }, index, { length }) => {
     terrainRatio = 0.95 * terrainRatio + 0.012 * random();
     const weight = paceRatio * (1 + terrainRatio + (fadeRatio * index) / length);
     return { weight, targetBpm: bpm + bpmOffset + 60 * terrainRatio };
@@ -73,9 +80,22 @@ export function generateSamples(
   return { distanceSamples, heartRateSamples };
 }
 
-function listEfforts(kind: RunKind, totalM: number): Effort[] {
+function listEfforts({ kind, steps }: SampleRecipe, totalM: number): Effort[] {
   const length = Math.ceil(totalM / SAMPLE_INTERVAL_M);
-  return Array.from({ length }, (_, index) => getEffort(kind, index * SAMPLE_INTERVAL_M, totalM));
+  return Array.from({ length }, (_, index) =>
+    steps
+      ? findStepEffort(steps, ((index + 0.5) * totalM) / length)
+      : getEffort(kind, index * SAMPLE_INTERVAL_M, totalM),
+  );
+}
+
+function findStepEffort(steps: RunStep[], distanceM: number): Effort {
+  let endM = 0;
+  for (const step of steps) {
+    endM += step.distanceKm * METERS_PER_KM;
+    if (distanceM < endM) return step;
+  }
+  return EFFORTS.easy;
 }
 
 function getEffort(kind: RunKind, distanceM: number, totalM: number): Effort {

@@ -1,6 +1,6 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { generateFakeNights } from '../nights-fake';
-import { generateRun } from '../runs/generateRun';
+import { generateSessionRun } from '../runs/generateSessionRun';
 import { seedAccount, type AccountSeed } from './seedAccount';
 import { seedHealthStore } from './seedHealthStore';
 import { addLocalDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/calendar/localDate';
@@ -9,7 +9,7 @@ import type { RaceSetup } from '@/domain/plan/race';
 import type { Session } from '@/domain/plan/types';
 import type { AccountServices } from '@/services/appServices';
 import { getToday } from '@/services/clock';
-import { readTraining } from '@/services/plan/readTraining';
+import { readTraining, type Training } from '@/services/plan/readTraining';
 import { saveRace } from '@/services/plan/saveRace';
 import { connectHealth } from '@/services/runs/connectHealth';
 import { syncDay } from '@/services/syncDay';
@@ -32,6 +32,26 @@ export interface TrainingSeed {
 
 const LONGEST_RUN_SHARE = 0.33;
 
+export function requireTraining(services: AccountServices): Training {
+  const training = readTraining(services);
+  if (!training) throw new Error('Following the plan requires a saved race');
+  return training;
+}
+
+/** Adds a run to the health store for each selected session that has none yet. */
+export function addSessionRuns(
+  { clock, health }: DevEnvironment,
+  { plan, paces }: Training,
+  isSelected: (session: Session) => boolean,
+): void {
+  const sessions = plan.sessions.filter(
+    (session) => session.status !== 'done' && session.status !== 'skipped' && isSelected(session),
+  );
+  health.addRuns(
+    sessions.flatMap((session) => generateSessionRun(session, paces, clock.getTimeZone()) ?? []),
+  );
+}
+
 /** Runs the sessions before `endDate` that `isCompleted` selects, syncing at each week's end. */
 export async function followPlan(
   environment: DevEnvironment,
@@ -39,20 +59,18 @@ export async function followPlan(
   endDate: LocalDate,
   isCompleted: (session: Session) => boolean = () => true,
 ): Promise<void> {
-  const { clock, health } = environment;
+  const { clock } = environment;
   while (getToday(clock) < endDate) {
-    const training = readTraining(services);
-    if (!training) throw new Error('followPlan requires a saved race');
+    const training = requireTraining(services);
     const { plan, today } = training;
     const nextWeekDate = addLocalDays(findWeek(plan, today)?.endDate ?? endDate, 1);
     const stopDate = nextWeekDate < endDate ? nextWeekDate : endDate;
 
-    for (const session of plan.sessions) {
-      const { type, date, targetKm } = session;
-      if (type === 'rest' || date < today || date >= stopDate || !isCompleted(session)) continue;
-      const timeZone = clock.getTimeZone();
-      health.addRuns([generateRun({ kind: type, date, distanceKm: targetKm, timeZone })]);
-    }
+    addSessionRuns(
+      environment,
+      training,
+      (session) => session.date >= today && session.date < stopDate && isCompleted(session),
+    );
     clock.setDate(stopDate);
     await syncDay(services);
   }

@@ -57,7 +57,7 @@ it('follows the weight and the goal time, and keeps the logs through a race edit
   });
 });
 
-it('leaves earlier logs as they were when the gel changes', async () => {
+it('leaves earlier logs unchanged when the gel changes', async () => {
   const { services, race } = await createTrainedRunner();
   upsertFuelSettings(services.db, race.id, LARGE_GEL_SETTINGS);
   const { fuelPlan, latestLogs } = readFueling(services);
