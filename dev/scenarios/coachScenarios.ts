@@ -11,20 +11,20 @@ import { seedAccount } from './seedAccount';
 
 /** Adds one run a day, from yesterday backwards. */
 function addRunKinds({ clock, health }: DevEnvironment): void {
-  const generate = (ageDays: number, kind: RunOptions['kind'], distanceKm: number) =>
+  const generatePastRun = (ageDays: number, kind: RunOptions['kind'], distanceKm: number) =>
     generateRun({
       kind,
       distanceKm,
       date: addLocalDays(getToday(clock), -ageDays),
       timeZone: clock.getTimeZone(),
     });
-  const { externalId, start } = generate(6, 'easy', 5);
+  const { externalId, start } = generatePastRun(6, 'easy', 5);
   health.addRuns([
-    generate(1, 'intervals', 9.4),
-    { ...generate(2, 'easy', 10), recipe: undefined, avgHr: 146 },
-    { ...generate(3, 'easy', 5), recipe: undefined, distanceKm: 0, avgHr: 138 },
-    generate(4, 'race', 1),
-    generate(5, 'race', 42.3),
+    generatePastRun(1, 'intervals', 9.4),
+    { ...generatePastRun(2, 'easy', 10), recipe: undefined, avgHr: 146 },
+    { ...generatePastRun(3, 'easy', 5), recipe: undefined, distanceKm: 0, avgHr: 138 },
+    generatePastRun(4, 'race', 1),
+    generatePastRun(5, 'race', 42.3),
     createSplitRun([330, 325, 95, 335, 330], { externalId, start }),
   ]);
 }

@@ -15,7 +15,7 @@ async function findClosedPort() {
 }
 
 describe('describeStartupFailure', () => {
-  it('says how to start an unreachable PostgreSQL', async () => {
+  it('reports the start command for an unreachable PostgreSQL', async () => {
     const databaseUrl = new URL(`postgres://runner@127.0.0.1:${await findClosedPort()}/pacelight`);
 
     const message = await prepareDatabase(databaseUrl).catch(describeStartupFailure);

@@ -36,7 +36,7 @@ async function startProductionServer(overrides: NodeJS.ProcessEnv = {}) {
 let first: Awaited<ReturnType<typeof startProductionServer>>;
 let second: typeof first;
 
-function sendToBoth(requestCount: number, ...request: Parameters<TestClient['send']>) {
+function sendToBothServers(requestCount: number, ...request: Parameters<TestClient['send']>) {
   return Promise.all(
     Array.from({ length: requestCount }, (_, index) =>
       (index % 2 ? first : second).send(...request),
@@ -46,9 +46,9 @@ function sendToBoth(requestCount: number, ...request: Parameters<TestClient['sen
 
 beforeAll(async () => {
   await Promise.all([runCommand('npm', ['run', 'build']), createDatabase(databaseUrl)]);
-  const migrate = () =>
+  const runMigrations = () =>
     runCommand(process.execPath, ['dist/migrate.js'], { DATABASE_URL: databaseUrl.href });
-  await Promise.all([migrate(), migrate(), database.connect()]);
+  await Promise.all([runMigrations(), runMigrations(), database.connect()]);
   [first, second] = await Promise.all([startProductionServer(), startProductionServer()]);
 });
 
@@ -69,7 +69,7 @@ describe('two server processes on one database', () => {
   it('accept one of 10 concurrent verifications', async () => {
     const body = { email, code: await first.requestCode(email) };
 
-    expect(await sendToBoth(10, 'POST /auth/email/verify', { body })).toEqual({
+    expect(await sendToBothServers(10, 'POST /auth/email/verify', { body })).toEqual({
       ok: 1,
       code_expired: 9,
     });
@@ -78,14 +78,14 @@ describe('two server processes on one database', () => {
   it('accept one of 10 concurrent trial requests', async () => {
     const token = await first.signIn();
 
-    expect(await sendToBoth(10, 'POST /me/trial', { token })).toEqual({
+    expect(await sendToBothServers(10, 'POST /me/trial', { token })).toEqual({
       ok: 1,
       trial_already_used: 9,
     });
   });
 
   it('send one code for 10 concurrent requests', async () => {
-    const outcomes = await sendToBoth(10, 'POST /auth/email/request', { body: { email } });
+    const outcomes = await sendToBothServers(10, 'POST /auth/email/request', { body: { email } });
 
     expect(outcomes).toEqual({ ok: 1, rate_limited: 9 });
   });
@@ -96,7 +96,7 @@ describe('two server processes on one database', () => {
       await expireResendDelay();
     }
 
-    expect(await sendToBoth(2, 'POST /auth/email/request', { body: { email } })).toEqual({
+    expect(await sendToBothServers(2, 'POST /auth/email/request', { body: { email } })).toEqual({
       rate_limited: 2,
     });
   });
@@ -104,12 +104,14 @@ describe('two server processes on one database', () => {
   it('share the 5 attempts of a code and the 10 failures a day of an address', async () => {
     for (const server of [first, second]) {
       const code = (await server.requestCode(email)) === '000000' ? '000001' : '000000';
-      const outcomes = await sendToBoth(5, 'POST /auth/email/verify', { body: { email, code } });
+      const outcomes = await sendToBothServers(5, 'POST /auth/email/verify', {
+        body: { email, code },
+      });
       expect(outcomes).toEqual({ invalid_code: 4, too_many_attempts: 1 });
       await expireResendDelay();
     }
 
-    expect(await sendToBoth(2, 'POST /auth/email/request', { body: { email } })).toEqual({
+    expect(await sendToBothServers(2, 'POST /auth/email/request', { body: { email } })).toEqual({
       rate_limited: 2,
     });
   });
@@ -117,7 +119,7 @@ describe('two server processes on one database', () => {
   it('share the limit per client', async () => {
     const body = { identityToken: 'token', nonce: 'n'.repeat(16), authorizationCode: 'code' };
 
-    expect(await sendToBoth(30, 'POST /auth/apple', { body })).toEqual({
+    expect(await sendToBothServers(30, 'POST /auth/apple', { body })).toEqual({
       apple_unavailable: 25,
       rate_limited: 5,
     });

@@ -18,7 +18,7 @@ const SYNC_INTERVAL_MS = MS_PER_HOUR;
 const RETRY_INTERVAL_MS = MS_PER_MINUTE;
 const EXPIRY_CHECK_INTERVAL_MS = MS_PER_MINUTE;
 
-/** Starts a sync in place of the one in flight, whose answer would predate a local change. */
+/** Starts a sync in place of the one in flight, whose response would predate a local change. */
 export async function restartAccountSync(queryClient: QueryClient): Promise<void> {
   await queryClient.cancelQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
   await queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
@@ -50,7 +50,7 @@ function useExpiryCheck(): void {
   }, [services, queryClient, status]);
 }
 
-/** Keeps the cached account in step with the server. Mount it once for a signed-in runner. */
+/** Synchronizes the cached account with the server. Mount it once for a signed-in runner. */
 export function useAccountSync(): void {
   const services = useAccountServices();
   const queryClient = useQueryClient();

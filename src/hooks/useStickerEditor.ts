@@ -30,14 +30,14 @@ export function useStickerEditor(previewWidth: number, isEnabled: boolean): Stic
   const anchorIndexRef = useRef(0);
   const unitsPerPoint = RUN_CARD_SIZE.width / previewWidth;
 
-  const scaleBy = (factor: number): void => {
+  const multiplyScale = (factor: number): void => {
     'worklet';
     const current = placement.get();
     placement.set(clampPlacement({ ...current, scale: current.scale * factor }));
   };
   const pinch = Gesture.Pinch()
     .enabled(isEnabled)
-    .onChange(({ scaleChange }) => scaleBy(scaleChange));
+    .onChange(({ scaleChange }) => multiplyScale(scaleChange));
   const pan = Gesture.Pan()
     .enabled(isEnabled)
     .averageTouches(true)
@@ -64,7 +64,7 @@ export function useStickerEditor(previewWidth: number, isEnabled: boolean): Stic
     placement,
     gesture: Gesture.Simultaneous(pan, pinch),
     moveToNextAnchor,
-    shrink: () => scaleBy(1 / SCALE_STEP_FACTOR),
-    enlarge: () => scaleBy(SCALE_STEP_FACTOR),
+    shrink: () => multiplyScale(1 / SCALE_STEP_FACTOR),
+    enlarge: () => multiplyScale(SCALE_STEP_FACTOR),
   };
 }

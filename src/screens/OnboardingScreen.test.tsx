@@ -22,7 +22,7 @@ describe('OnboardingScreen', () => {
     await waitFor(() => expect(env.fakeApi.requests.at(-1).body).toEqual({ weightKg: 70.5 }));
   });
 
-  it('counts the runs that the health store gave', async () => {
+  it('shows the imported run count', async () => {
     await renderApp({ scenario: 'onboarding' });
     await submitWeight('70');
     await pressButton('Connect Apple Health');

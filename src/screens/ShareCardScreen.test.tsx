@@ -34,7 +34,7 @@ describe('ShareCardScreen', () => {
     await waitFor(() => expect(sharing.sharedUris).toEqual(['file:///cache/capture.png']));
   });
 
-  it('says when sharing is unavailable', async () => {
+  it('reports that sharing is unavailable', async () => {
     const { sharing } = await openShareCard();
     sharing.state.isAvailable = false;
     await pressButton('Share image');

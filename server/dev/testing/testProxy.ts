@@ -25,11 +25,11 @@ export async function startTestProxy(target: NetConnectOpts): Promise<TestProxy>
   const sockets = new Set<Socket>();
   const server = createServer({ noDelay: true }, (client) => {
     const upstream = connect(target).setNoDelay();
-    const closeBoth = () => [client, upstream].forEach((socket) => socket.destroy());
-    sockets.add(client.on('error', closeBoth).on('close', closeBoth));
-    upstream.on('error', closeBoth).pipe(client);
+    const closeSockets = () => [client, upstream].forEach((socket) => socket.destroy());
+    sockets.add(client.on('error', closeSockets).on('close', closeSockets));
+    upstream.on('error', closeSockets).pipe(client);
     client.on('data', (chunk) => {
-      if (faults.dropText && chunk.includes(faults.dropText)) closeBoth();
+      if (faults.dropText && chunk.includes(faults.dropText)) closeSockets();
       else if (!faults.stallText || !chunk.includes(faults.stallText)) upstream.write(chunk);
     });
   });

@@ -17,9 +17,9 @@ async function startServers(environment: NodeJS.ProcessEnv = {}) {
     environment: { ...apple.environment, ...environment },
     production: {},
   });
-  const submit = (body: object) => server.send('POST /auth/apple', { body });
+  const submitCredential = (body: object) => server.send('POST /auth/apple', { body });
   const signIn = async (options?: CredentialOptions) =>
-    submit(await apple.createCredential(options));
+    submitCredential(await apple.createCredential(options));
   return { apple, server, submit, signIn };
 }
 
@@ -48,7 +48,7 @@ describe('the identity token', () => {
     const credential = await apple.createCredential();
     advanceTime(600);
 
-    expect((await submit(credential)).outcome).toBe('invalid_apple_token');
+    expect((await submitCredential(credential)).outcome).toBe('invalid_apple_token');
   });
 
   it('is refused without a signature', async () => {
@@ -56,7 +56,9 @@ describe('the identity token', () => {
     const credential = await apple.createCredential();
     const identityToken = new UnsecuredJWT(decodeJwt(credential.identityToken)).encode();
 
-    expect((await submit({ ...credential, identityToken })).outcome).toBe('invalid_apple_token');
+    expect((await submitCredential({ ...credential, identityToken })).outcome).toBe(
+      'invalid_apple_token',
+    );
   });
 
   it('is refused with an HS256 signature keyed by the public key', async () => {
@@ -74,14 +76,16 @@ describe('the identity token', () => {
     const credential = await apple.createCredential();
     const { nonce } = decodeJwt(credential.identityToken);
 
-    expect((await submit({ ...credential, nonce })).outcome).toBe('invalid_apple_token');
+    expect((await submitCredential({ ...credential, nonce })).outcome).toBe('invalid_apple_token');
   });
 
   it('is accepted in one of 10 concurrent requests', async () => {
     const { apple, submit } = await startServers();
     const credential = await apple.createCredential();
 
-    const responses = await Promise.all(Array.from({ length: 10 }, () => submit(credential)));
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => submitCredential(credential)),
+    );
 
     expect(countOutcomes(responses)).toEqual({ ok: 1, invalid_apple_token: 9 });
   });
@@ -89,9 +93,9 @@ describe('the identity token', () => {
   it('is refused when replayed after the deletion of its account', async () => {
     const { apple, server, submit } = await startServers();
     const credential = await apple.createCredential();
-    await server.send('DELETE /me', { token: (await submit(credential)).body.token });
+    await server.send('DELETE /me', { token: (await submitCredential(credential)).body.token });
 
-    expect((await submit(credential)).outcome).toBe('invalid_apple_token');
+    expect((await submitCredential(credential)).outcome).toBe('invalid_apple_token');
   });
 
   it('is accepted after a key rotation', async () => {
@@ -107,7 +111,7 @@ describe('the identity token', () => {
 describe('the account', () => {
   it('is created with the given settings and without an address', async () => {
     const { apple, server, submit } = await startServers();
-    const { body } = await submit({
+    const { body } = await submitCredential({
       ...(await apple.createCredential()),
       locale: 'tr',
       unit: 'mi',
@@ -163,18 +167,21 @@ describe('the account', () => {
 });
 
 describe('the authorization code', () => {
-  it('is refused when Apple does not know it', async () => {
+  it('is refused when Apple rejects it', async () => {
     const { apple, submit } = await startServers();
     const credential = { ...(await apple.createCredential()), authorizationCode: 'unknown' };
 
-    expect((await submit(credential)).outcome).toBe('invalid_apple_token');
+    expect((await submitCredential(credential)).outcome).toBe('invalid_apple_token');
   });
 
   it('is refused when it belongs to another subject', async () => {
     const { apple, submit } = await startServers();
     const { authorizationCode } = await apple.createCredential({ claims: { sub: 'other' } });
 
-    const { outcome } = await submit({ ...(await apple.createCredential()), authorizationCode });
+    const { outcome } = await submitCredential({
+      ...(await apple.createCredential()),
+      authorizationCode,
+    });
 
     expect(outcome).toBe('invalid_apple_token');
   });

@@ -198,7 +198,7 @@ describe('POST /auth/email/verify', () => {
     expect((await sendCodeRequest(server)).outcome).toBe('ok');
   });
 
-  it('accepts the right code on the fifth attempt', async () => {
+  it('accepts the correct code on the fifth attempt', async () => {
     const server = await startServer();
     const code = await server.requestCode(EMAIL);
     await submitWrongCodes(server, code, 4);

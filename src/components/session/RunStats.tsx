@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Stat } from '@/components/shared/Stat';
 import { StatRow } from '@/components/shared/StatRow';
-import type { RunTotals } from '@/domain/today/types';
+import type { CombinedRunTotals } from '@/domain/today/types';
 import { useTextContext } from '@/hooks/useTextContext';
 
 interface RunStatsProps {
-  run: RunTotals;
+  run: CombinedRunTotals;
   /** The figure to lead with: the one that the hero above does not show. */
   firstStat?: 'time' | 'distance';
 }

@@ -15,7 +15,7 @@ import { CardHeader } from '@/components/shared/CardHeader';
 import { HeroNumber } from '@/components/shared/HeroNumber';
 import { colors } from '@/constants/theme';
 import type { Race } from '@/domain/plan/race';
-import type { AfterRaceState, RecoveryAdvice, RunTotals } from '@/domain/today/types';
+import type { AfterRaceState, RecoveryAdvice, CombinedRunTotals } from '@/domain/today/types';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeRace } from '@/i18n/describeSession';
 
@@ -48,7 +48,7 @@ export function AfterRace({ state, race }: { state: AfterRaceState; race: Race }
 
 interface RaceResultProps {
   race: Race;
-  run: RunTotals;
+  run: CombinedRunTotals;
   isFinished: boolean;
 }
 

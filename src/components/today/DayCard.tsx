@@ -19,7 +19,7 @@ import { Divider } from '@/components/shared/Divider';
 import { HeroNumber } from '@/components/shared/HeroNumber';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors, sessionColors } from '@/constants/theme';
-import type { PlanDayState, RunTotals } from '@/domain/today/types';
+import type { PlanDayState, CombinedRunTotals } from '@/domain/today/types';
 import { usePlanAction } from '@/hooks/usePlanAction';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describePrescription } from '@/i18n/describeSession';
@@ -89,7 +89,7 @@ function SkippedContent({ day, training }: DayCardProps): ReactElement {
   );
 }
 
-function DoneContent({ day, run }: { day: PlanDayState; run: RunTotals }): ReactElement {
+function DoneContent({ day, run }: { day: PlanDayState; run: CombinedRunTotals }): ReactElement {
   const text = useTextContext();
   const { t, formatter } = text;
   const navigation = useNavigation();

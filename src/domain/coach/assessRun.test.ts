@@ -66,18 +66,18 @@ const RACE = {
 };
 const TOTALS_ONLY = { externalId: 'totals', start: 0, distanceKm: 10, durationSec: 3000 };
 
-function analyze(run: FakeRun) {
+function analyzeFakeRun(run: FakeRun) {
   const { totals, detail } = analyzeRecording(toRunRecording(run), 0);
   return { ...totals, ...detail };
 }
 
-function assess(
+function assessFakeRun(
   run: FakeRun | PacedPart[],
   session: CoachSession | null = null,
   earlierRuns: RunSummary[] = [],
 ) {
   return assessRun({
-    run: analyze(Array.isArray(run) ? createPacedRun(run) : run),
+    run: analyzeFakeRun(Array.isArray(run) ? createPacedRun(run) : run),
     session,
     earlierRuns,
   });
@@ -113,7 +113,7 @@ describe('pacing', () => {
     [380, 'fade'],
   ])('classifies halves of 360 and %d s/km as %s', (secondPace, finding) => {
     expect(
-      assess([
+      assessFakeRun([
         [3, 360],
         [3, secondPace],
       ]).finding,
@@ -121,7 +121,7 @@ describe('pacing', () => {
   });
 
   it('locates a late fade', () => {
-    const assessment = assess([
+    const assessment = assessFakeRun([
       [30, 330],
       [12, 400],
     ]);
@@ -133,7 +133,7 @@ describe('pacing', () => {
   });
 
   it('gives the split range of an uneven run in each unit', () => {
-    const { finding, observations } = assess(
+    const { finding, observations } = assessFakeRun(
       createSplitRun([330, 390, 330, 390, 390, 330, 390, 330]),
     );
     expect(finding).toBe('unevenPace');
@@ -141,7 +141,7 @@ describe('pacing', () => {
   });
 
   it('reports a 5 min stop', () => {
-    const assessment = assess([
+    const assessment = assessFakeRun([
       [3, 360],
       [0.02, 15_000],
       [3, 360],
@@ -151,7 +151,7 @@ describe('pacing', () => {
 
   it('ignores a standstill after the last movement', () => {
     expect(
-      assess([
+      assessFakeRun([
         [6, 360],
         [0.02, 15_000],
       ]).finding,
@@ -161,7 +161,7 @@ describe('pacing', () => {
 
 describe('heart-rate drift', () => {
   it('is 6.7 % for 140 then 150 bpm at constant pace', () => {
-    const assessment = assess([
+    const assessment = assessFakeRun([
       [4, 300, 140],
       [4, 300, 150],
     ]);
@@ -195,33 +195,33 @@ describe('heart-rate drift', () => {
       ],
     ],
   ])('is not reported for a run %s', (_, parts) => {
-    expect(listKeys(assess(parts)).filter((key) => key.startsWith('heartRate'))).toEqual([]);
+    expect(listKeys(assessFakeRun(parts)).filter((key) => key.startsWith('heartRate'))).toEqual([]);
   });
 });
 
 describe('easy sessions', () => {
   it('reports 315 s/km as 25 s/km too fast', () => {
-    const assessment = assess([[10, 315]], EASY);
+    const assessment = assessFakeRun([[10, 315]], EASY);
     expect(assessment.finding).toBe('easyTooFast');
     expect(findParams(assessment, 'easyTooFast')?.paceGap).toBe(25);
   });
 
   it.each([335, 355, 400])('accepts %d s/km', (pace) => {
-    expect(assess([[10, pace]], EASY).finding).toBe('easyControlled');
+    expect(assessFakeRun([[10, pace]], EASY).finding).toBe('easyControlled');
   });
 
-  it('judges no pace without a pace guide', () => {
-    expect(assess([[10, 315]], { ...EASY, paces: null }).finding).toBe('evenPace');
+  it('assesses no pace without a pace guide', () => {
+    expect(assessFakeRun([[10, 315]], { ...EASY, paces: null }).finding).toBe('evenPace');
   });
 
   it('classifies repeats on an easy day as uneven', () => {
-    expect(assess(createRepeats([270, 270, 270, 270]), EASY).finding).toBe('unevenPace');
+    expect(assessFakeRun(createRepeats([270, 270, 270, 270]), EASY).finding).toBe('unevenPace');
   });
 
   it('accepts uneven splits in a run-walk session', () => {
     const session = createSession('easy', 4, 2, [createSingleBlock('runWalk', 4, 2)], 'runWalk');
     expect(
-      assess(
+      assessFakeRun(
         [
           [1, 400],
           [1, 600],
@@ -234,7 +234,7 @@ describe('easy sessions', () => {
   });
 
   it('reports 2 km beyond the target', () => {
-    expect(findParams(assess([[12, 355]], EASY), 'overDistance')).toEqual({
+    expect(findParams(assessFakeRun([[12, 355]], EASY), 'overDistance')).toEqual({
       differenceKm: 2,
       targetKm: 10,
     });
@@ -248,23 +248,23 @@ describe('workouts', () => {
     [[250, 250, 250, 250], 'workTooFast'],
     [[295, 295, 295, 295], 'workTooSlow'],
   ])('classifies repeats at %j as %s', (paces, finding) => {
-    expect(assess(createRepeats(paces), INTERVALS).finding).toBe(finding);
+    expect(assessFakeRun(createRepeats(paces), INTERVALS).finding).toBe(finding);
   });
 
   it('reports 3 repeats of a planned 4', () => {
-    expect(findParams(assess(createRepeats([270, 270, 270]), INTERVALS), 'repeatsPlanned')).toEqual(
-      { repeatCount: 3, plannedCount: 4, workPace: 270 },
-    );
+    expect(
+      findParams(assessFakeRun(createRepeats([270, 270, 270]), INTERVALS), 'repeatsPlanned'),
+    ).toEqual({ repeatCount: 3, plannedCount: 4, workPace: 270 });
   });
 
   it('finds repeats without a session', () => {
-    expect(findParams(assess(createRepeats([270, 270, 270, 270, 270])), 'repeats')).toEqual({
+    expect(findParams(assessFakeRun(createRepeats([270, 270, 270, 270, 270])), 'repeats')).toEqual({
       repeatCount: 5,
       workPace: 270,
     });
   });
 
-  it('does not take irregular surges for repeats', () => {
+  it('does not classify irregular surges as repeats', () => {
     const parts: PacedPart[] = [
       [1, 400],
       [0.3, 300],
@@ -274,11 +274,11 @@ describe('workouts', () => {
       [0.6, 300],
       [1, 400],
     ];
-    expect(listKeys(assess(parts))).not.toContain('repeats');
+    expect(listKeys(assessFakeRun(parts))).not.toContain('repeats');
   });
 
   it('measures a tempo without its warm-up and cool-down', () => {
-    const assessment = assess(
+    const assessment = assessFakeRun(
       [
         [2, 355],
         [4, 300],
@@ -295,7 +295,7 @@ describe('workouts', () => {
   });
 
   it('reports a tempo session run at one easy pace', () => {
-    expect(assess([[8, 355]], TEMPO).finding).toBe('workNotFound');
+    expect(assessFakeRun([[8, 355]], TEMPO).finding).toBe('workNotFound');
   });
 
   it('accepts race pace that is 3 % faster than easy pace', () => {
@@ -305,7 +305,7 @@ describe('workouts', () => {
       COOL_DOWN,
     ]);
     expect(
-      assess(
+      assessFakeRun(
         [
           [2, 350],
           [4, 340],
@@ -323,7 +323,7 @@ describe('workouts', () => {
     ]);
     expect(
       findParams(
-        assess(
+        assessFakeRun(
           [
             [16, 365],
             [4, 340],
@@ -335,10 +335,10 @@ describe('workouts', () => {
     ).toEqual({ workKm: 4, workPace: 340, easyPace: 365 });
   });
 
-  it('does not judge a workout from kilometre samples', () => {
-    expect(assess(createSplitRun([355, 355, 300, 300, 300, 300, 355, 355]), TEMPO).finding).toBe(
-      'totalsOnly',
-    );
+  it('does not assess a workout from kilometre samples', () => {
+    expect(
+      assessFakeRun(createSplitRun([355, 355, 300, 300, 300, 300, 355, 355]), TEMPO).finding,
+    ).toBe('totalsOnly');
   });
 });
 
@@ -349,7 +349,7 @@ describe('races', () => {
     [295, 325, 'raceFade'],
   ])('classifies halves of %d and %d s/km as %s', (firstPace, secondPace, finding) => {
     expect(
-      assess(
+      assessFakeRun(
         [
           [5, firstPace],
           [5, secondPace],
@@ -360,32 +360,32 @@ describe('races', () => {
   });
 
   it('meets no goal with 8 km of 10', () => {
-    expect(listKeys(assess([[8, 300]], RACE))).toEqual(['raceResult', 'halves']);
+    expect(listKeys(assessFakeRun([[8, 300]], RACE))).toEqual(['raceResult', 'halves']);
   });
 });
 
 describe('missing and faulty data', () => {
   it('states only the totals of a run without samples', () => {
-    expect(listKeys(assess(TOTALS_ONLY))).toEqual(['summary', 'totalsOnly']);
+    expect(listKeys(assessFakeRun(TOTALS_ONLY))).toEqual(['summary', 'totalsOnly']);
   });
 
   it('gives a treadmill run without distance no pace', () => {
-    expect(listKeys(assess({ ...TOTALS_ONLY, distanceKm: 0 }))).toEqual(['noDistance']);
+    expect(listKeys(assessFakeRun({ ...TOTALS_ONLY, distanceKm: 0 }))).toEqual(['noDistance']);
   });
 
-  it('does not judge the pace of an estimate', () => {
-    const run = { ...analyze(TOTALS_ONLY), isEstimate: true };
+  it('does not assess the pace of an estimate', () => {
+    const run = { ...analyzeFakeRun(TOTALS_ONLY), isEstimate: true };
     expect(assessRun({ run, session: EASY, earlierRuns: [] }).finding).toBe('estimate');
   });
 
   it('reports a 95 s kilometre as a GPS jump, not as a fast easy run', () => {
-    const assessment = assess(createSplitRun([330, 325, 95, 335, 330]), EASY);
+    const assessment = assessFakeRun(createSplitRun([330, 325, 95, 335, 330]), EASY);
     expect(assessment.finding).toBe('gpsJump');
     expect(findParams(assessment, 'typicalSplit')).toEqual({ typicalPace: 330 });
   });
 
   it('leaves a 140 m jump out of the pace of its half', () => {
-    const assessment = assess([
+    const assessment = assessFakeRun([
       [6, 360],
       [0.14, 10],
       [2, 360],
@@ -397,7 +397,7 @@ describe('missing and faulty data', () => {
 describe('recent runs', () => {
   const createHistory = (runCount: number, firstAgeDays = 1): RunSummary[] =>
     Array.from({ length: runCount }, (_, index) => ({
-      ...analyze({ ...TOTALS_ONLY, distanceKm: 6, durationSec: 2160, avgHr: 150 }),
+      ...analyzeFakeRun({ ...TOTALS_ONLY, distanceKm: 6, durationSec: 2160, avgHr: 150 }),
       id: String(index),
       date: addLocalDays('2027-02-17', -firstAgeDays - index),
     }));
@@ -407,15 +407,15 @@ describe('recent runs', () => {
     ['lowerHeartRate', [6, 360, 143], { averageBpm: 143, differenceBpm: 7 }],
     ['fasterThanUsual', [6, 330, 160], { paceGap: 30, usualPace: 360 }],
   ])('observes %s', (key, part, expected) => {
-    expect(findParams(assess([part], null, createHistory(5)), key)).toEqual(expected);
+    expect(findParams(assessFakeRun([part], null, createHistory(5)), key)).toEqual(expected);
   });
 
   it.each([
     [4, 1],
     [5, 29],
   ])('makes no comparison with %d runs from %d days before', (runCount, firstAgeDays) => {
-    expect(listKeys(assess([[8, 360]], null, createHistory(runCount, firstAgeDays)))).toEqual([
-      'halves',
-    ]);
+    expect(
+      listKeys(assessFakeRun([[8, 360]], null, createHistory(runCount, firstAgeDays))),
+    ).toEqual(['halves']);
   });
 });

@@ -24,7 +24,7 @@ const MIN_PLANNED_REPEAT_COUNT = 2;
 /** A stretch under this share of the prescribed distance is a surge, not the work. */
 const MIN_WORK_DISTANCE_SHARE = 0.4;
 
-// Without a session, hills and traffic must not pass for a workout, so the pattern has to be clear.
+// Without a session, hills and traffic must not be classified as a workout, so the pattern has to be clear.
 const UNPLANNED_REPEATS = {
   minCount: 3,
   minContrast: 1.22,

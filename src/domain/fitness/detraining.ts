@@ -11,8 +11,8 @@ const BREAK_FACTORS = [
 ] as const;
 
 /**
- * Returns the VDOT multiplier for the breaks between `runDates` and up to `today`. What a break
- * took comes back linearly, over as many days as the break lasted.
+ * Returns the VDOT multiplier for the breaks between `runDates` and up to `today`. The loss
+ * from a break is recovered linearly, over as many days as the break lasted.
  */
 export function computeDetrainingFactor(runDates: readonly LocalDate[], today: LocalDate): number {
   const sortedDates = [...runDates].sort();

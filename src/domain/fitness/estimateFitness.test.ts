@@ -24,7 +24,7 @@ function createResult(daysAgo: number, durationSec = 1200) {
   return { date: addLocalDays(today, -daysAgo), distanceKm: 5, durationSec };
 }
 
-function estimate(runs: FitnessRun[], raceResults: RaceResult[] = []) {
+function estimateFitnessToday(runs: FitnessRun[], raceResults: RaceResult[] = []) {
   return estimateFitness({ runs, raceResults, today });
 }
 
@@ -37,11 +37,11 @@ describe('estimateFitness', () => {
     ['only walks', createRuns().map((run) => ({ ...run, durationSec: 8000 }))],
     ['only runs older than 12 weeks', createRuns(85)],
   ])('returns null with %s', (_, runs) => {
-    expect(estimate(runs)).toBeNull();
+    expect(estimateFitnessToday(runs)).toBeNull();
   });
 
   it('derives fitness from the habitual pace', () => {
-    expect(estimate(createRuns())).toEqual({
+    expect(estimateFitnessToday(createRuns())).toEqual({
       vdot: expect.closeTo(38.7, 1),
       source: 'runs',
       habitualPaceSecPerKm: 360,
@@ -50,19 +50,18 @@ describe('estimateFitness', () => {
   });
 
   it('ignores one unusually fast run', () => {
-    expect(estimate([...createRuns(), createRun(1, { durationSec: 2400 })])?.vdot).toBeCloseTo(
-      38.7,
-      1,
-    );
+    expect(
+      estimateFitnessToday([...createRuns(), createRun(1, { durationSec: 2400 })])?.vdot,
+    ).toBeCloseTo(38.7, 1);
   });
 
   it('rises when a second fast run agrees', () => {
     const fastRuns = [createRun(1, { durationSec: 2400 }), createRun(5, { durationSec: 2700 })];
-    expect(estimate([...createRuns(), ...fastRuns])?.vdot).toBeCloseTo(45.3, 1);
+    expect(estimateFitnessToday([...createRuns(), ...fastRuns])?.vdot).toBeCloseTo(45.3, 1);
   });
 
   it('prefers a recent race result to training runs', () => {
-    expect(estimate(createRuns(), [createResult(10)])).toMatchObject({
+    expect(estimateFitnessToday(createRuns(), [createResult(10)])).toMatchObject({
       vdot: expect.closeTo(49.81, 2),
       source: 'raceResult',
     });
@@ -70,12 +69,12 @@ describe('estimateFitness', () => {
 
   it('takes the latest of several results', () => {
     expect(
-      estimate([], [createResult(40), createResult(3, 1620), createResult(20)])?.vdot,
+      estimateFitnessToday([], [createResult(40), createResult(3, 1620), createResult(20)])?.vdot,
     ).toBeCloseTo(34.96, 2);
   });
 
   it('fades an old result towards the training runs', () => {
-    expect(estimate(createRuns(), [createResult(300)])).toMatchObject({
+    expect(estimateFitnessToday(createRuns(), [createResult(300)])).toMatchObject({
       vdot: expect.closeTo(41, 1),
       source: 'runs',
     });
@@ -89,11 +88,12 @@ describe('estimateFitness', () => {
     [75, 0.8],
   ])('multiplies fitness after %i days without running by %f', (dayCount, factor) => {
     expect(
-      Number(estimate(createRuns(dayCount))?.vdot) / Number(estimate(createRuns())?.vdot),
+      Number(estimateFitnessToday(createRuns(dayCount))?.vdot) /
+        Number(estimateFitnessToday(createRuns())?.vdot),
     ).toBeCloseTo(factor, 3);
   });
 
   it('does not restore fitness with the first run after a break', () => {
-    expect(estimate([...createRuns(28), createRun(0)])?.vdot).toBeCloseTo(36.1, 1);
+    expect(estimateFitnessToday([...createRuns(28), createRun(0)])?.vdot).toBeCloseTo(36.1, 1);
   });
 });

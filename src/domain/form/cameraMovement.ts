@@ -31,7 +31,7 @@ export function hasCameraMoved(frame: GrayFrame, landmarksByAxis: readonly Landm
 }
 
 /**
- * A bump or two only costs those frames. Repeated movement is a tremor, which also distorts the
+ * An isolated movement invalidates only its own frames. Repeated movement is a tremor, which also distorts the
  * frames in which it is too small to detect.
  */
 export function isCameraUnsteady(hasMovedByFrame: readonly boolean[]): boolean {

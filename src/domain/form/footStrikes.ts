@@ -3,7 +3,7 @@ import type { MotionSample } from './runnerTracking';
 import { SAMPLE_RATE_HZ } from './samplingPlan';
 import { splitAtGaps } from './sequences';
 
-/** A Hann window of four steps has a null at the stride rate, so a limp leaves the phase alone. */
+/** A Hann window of four steps has a null at the stride rate, so asymmetry does not shift the phase. */
 const WINDOW_STEP_COUNT = 4;
 const MIN_BOUNCE_PERIODICITY = 0.55;
 const MIN_LEG_PERIODICITY = 0.25;

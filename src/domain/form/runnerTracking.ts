@@ -18,7 +18,7 @@ const TEMPLATE_DILATION_PX = 2;
 /** A runner is in place when this share of the frames shows a body near one position. */
 const MIN_IN_PLACE_FRAME_SHARE = 0.6;
 const MAX_IN_PLACE_DRIFT_SHARE = 0.3;
-/** Room for the bounce and the stride around a body, as a share of its height. */
+/** The margin for the bounce and the stride around a body, as a share of its height. */
 const PADDING_SHARE = 0.08;
 
 /** The runner's movement between two consecutive frames. Lengths are shares of body height. */

@@ -14,7 +14,7 @@ function getFrameTimeSec(frameIndex: number): number {
 
 export function createSamplingPlan(durationSec: number): SamplingPlan {
   const frameCount = Math.max(1, Math.ceil((durationSec - END_MARGIN_SEC) * SAMPLE_RATE_HZ));
-  // Uneven spacing cannot lock onto the stride and bake one pose into the background.
+  // Uneven spacing cannot alias with the stride, which would leave one pose in the background.
   const backgroundTimesSec = Array.from({ length: BACKGROUND_FRAME_COUNT }, (_, index) => {
     const clipShare = (index + ((index * index * GOLDEN_RATIO) % 1)) / BACKGROUND_FRAME_COUNT;
     return getFrameTimeSec(Math.floor(clipShare * frameCount));

@@ -13,7 +13,7 @@ export interface FuelPlanInput extends FuelSettings {
   logs: readonly FuelLog[];
 }
 
-type Schedule = Pick<
+type FuelSchedule = Pick<
   FuelPlan,
   'rates' | 'stops' | 'gelCount' | 'saltFreeGelCount' | 'saltTabCount'
 >;
@@ -23,7 +23,7 @@ const MAX_CAFFEINE_MG = 200;
 const LONG_RACE_MEAL = { carbsGPerKg: 2, hoursBeforeStart: 3 };
 const SHORT_RACE_MEAL = { carbsGPerKg: 1, hoursBeforeStart: 2 };
 const MAX_MEAL_CARBS_G = 200;
-const EMPTY_SCHEDULE: Schedule = {
+const EMPTY_SCHEDULE: FuelSchedule = {
   rates: null,
   stops: [],
   gelCount: 0,
@@ -45,7 +45,7 @@ export function buildFuelPlan(input: FuelPlanInput): FuelPlan {
   };
 }
 
-function buildSchedule({ durationSec, gel, weather, logs }: FuelPlanInput): Schedule {
+function buildSchedule({ durationSec, gel, weather, logs }: FuelPlanInput): FuelSchedule {
   const carbRateGPerHour = getCarbRateGPerHour(durationSec, logs);
   const gelTimesMin = listGelTimesMin({ durationSec, carbRateGPerHour, gelCarbsG: gel.carbsG });
   const timesMin = listDrinkTimesMin(gelTimesMin, durationSec);

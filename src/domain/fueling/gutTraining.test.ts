@@ -17,7 +17,7 @@ it.each([
   expect(assessGutTraining(logs, 14_400)).toMatchObject({ stage, remainingRunCount });
 });
 
-it('promises no higher rate for a race of 90 minutes', () => {
+it('offers no higher rate for a race of 90 minutes', () => {
   expect(assessGutTraining([comfortableLog], 5400)).toMatchObject({
     stage: 'shortRace',
     raceCarbRateGPerHour: 30,

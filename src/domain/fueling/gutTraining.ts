@@ -43,7 +43,7 @@ function getStage(logs: readonly FuelLog[], raceDurationSec: number): GutTrainin
   return remainingRunCount === 0 ? 'unlocked' : 'building';
 }
 
-/** Says what `logs`, newest first, mean for a race of `raceDurationSec`. */
+/** Evaluates `logs`, newest first, for a race of `raceDurationSec`. */
 export function assessGutTraining(logs: readonly FuelLog[], raceDurationSec: number): GutTraining {
   return {
     stage: getStage(logs, raceDurationSec),

@@ -17,7 +17,7 @@ it.each([
   [3600, { carbRateGPerHour: 30, gelTimesMin: [20], fluidMl: 500 }],
   [5400, { carbRateGPerHour: 30, gelTimesMin: [20, 70], fluidMl: 750 }],
   [5401, { carbRateGPerHour: 60, gelTimesMin: [20, 40, 60, 80], fluidMl: 750 }],
-])('says what to carry for %i s', (durationSec, expectedNote) => {
+])('lists the supplies for a run of %i s', (durationSec, expectedNote) => {
   expect(buildPracticeNote(durationSec, context)).toEqual(expectedNote);
 });
 

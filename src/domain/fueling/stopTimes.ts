@@ -12,7 +12,7 @@ export const STOP_RESOLUTION_MIN = 5;
 const LATEST_FIRST_GEL_MIN = 20;
 /** A gel taken later than this before the finish is not absorbed in time. */
 const FINAL_GEL_FREE_MIN = 10;
-/** A smaller shortfall, as a share of one gel, is accepted in order to keep an even interval. */
+/** A smaller deficit, as a share of one gel, is accepted in order to keep an even interval. */
 const MAX_GEL_SHORTFALL = 0.7;
 const MAX_DRINK_INTERVAL_MIN = 30;
 

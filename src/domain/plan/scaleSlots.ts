@@ -28,7 +28,7 @@ export function scaleSlots(
   return limitHardSessions(scaledSlots, isTaper);
 }
 
-/** Shortens the runs in proportion until they fit `budgetMeters`. One left under 2 km may go. */
+/** Shortens the runs in proportion until they fit `budgetMeters`. One left under 2 km may be dropped. */
 export function trimSlots(slots: readonly Slot[], budgetMeters: number): Slot[] {
   if (sumMeters(slots) <= budgetMeters) return [...slots];
   const distances = distributeDistance(

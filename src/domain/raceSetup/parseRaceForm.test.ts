@@ -7,7 +7,10 @@ import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 
 const base = { source: 'imported', weeklyKm: 52.437, longestRunKm: 18.06 } as const;
 
-function parse(changes: Partial<RaceFormValues>, contextChanges: Partial<RaceFormContext> = {}) {
+function parseChangedForm(
+  changes: Partial<RaceFormValues>,
+  contextChanges: Partial<RaceFormContext> = {},
+) {
   const context: RaceFormContext = {
     today: '2027-02-17',
     unit: 'km',
@@ -26,7 +29,7 @@ describe('parseRaceForm', () => {
   it.each(['km', 'mi'] as const)(
     'keeps the imported base exactly when the %s fields are unchanged',
     (unit) => {
-      expect(parse({}, { unit }).setup?.base).toEqual({
+      expect(parseChangedForm({}, { unit }).setup?.base).toEqual({
         source: 'imported',
         weeklyKm: 52.437,
         longestRunKm: 18.06,
@@ -35,7 +38,7 @@ describe('parseRaceForm', () => {
   );
 
   it('marks an edited base as self-reported', () => {
-    expect(parse({ weeklyDistance: ' 60,5 ' }).setup?.base).toEqual({
+    expect(parseChangedForm({ weeklyDistance: ' 60,5 ' }).setup?.base).toEqual({
       source: 'selfReported',
       weeklyKm: 60.5,
       longestRunKm: 18.06,
@@ -43,7 +46,10 @@ describe('parseRaceForm', () => {
   });
 
   it('converts typed miles to km', () => {
-    expect(parse({ weeklyMax: '50' }, { unit: 'mi' }).setup?.weeklyMaxKm).toBeCloseTo(80.47, 2);
+    expect(parseChangedForm({ weeklyMax: '50' }, { unit: 'mi' }).setup?.weeklyMaxKm).toBeCloseTo(
+      80.47,
+      2,
+    );
   });
 
   it.each([
@@ -51,15 +57,15 @@ describe('parseRaceForm', () => {
     ['marathon', '3h 45m', 13_500],
     ['5k', '24:30', 1470],
   ] as const)('reads the %s goal "%s" as %i s', (distance, goalTime, expectedSec) => {
-    expect(parse({ distance, goalTime }).setup?.goalTimeSec).toBe(expectedSec);
+    expect(parseChangedForm({ distance, goalTime }).setup?.goalTimeSec).toBe(expectedSec);
   });
 
   it('stores a blank name as null', () => {
-    expect(parse({ name: '   ' }).setup?.name).toBeNull();
+    expect(parseChangedForm({ name: '   ' }).setup?.name).toBeNull();
   });
 
   it.each(['2027-03-17', '2029-02-14'])('accepts the boundary date %s', (date) => {
-    expect(parse({ date }).setup?.date).toBe(date);
+    expect(parseChangedForm({ date }).setup?.date).toBe(date);
   });
 
   it.each<[Partial<RaceFormValues>, string, string]>([
@@ -80,7 +86,7 @@ describe('parseRaceForm', () => {
     [{ goalTime: '12:00:00' }, 'goalTime', 'timeTooSlow'],
     [{ resultTime: '50:00' }, 'resultDate', 'resultDateRequired'],
   ])('rejects %j at %s with %s', (changes, field, code) => {
-    expect(parse(changes)).toEqual({ setup: null, errors: { [field]: code } });
+    expect(parseChangedForm(changes)).toEqual({ setup: null, errors: { [field]: code } });
   });
 
   it('returns a saved race unchanged, even in its last four weeks', () => {
@@ -92,6 +98,6 @@ describe('parseRaceForm', () => {
       recentResult: { date: '2026-11-01', distanceKm: 5, durationSec: 1375 },
     };
     const values = createSavedRaceValues(savedRace, createFormatter('tr', 'mi'));
-    expect(parse(values, { savedRace, unit: 'mi' }).setup).toEqual(savedRace);
+    expect(parseChangedForm(values, { savedRace, unit: 'mi' }).setup).toEqual(savedRace);
   });
 });

@@ -18,7 +18,7 @@ function planWeeks(setup: RaceSetup) {
   return planWeekVolumes(setup, countPlanWeeks(today, setup.date), null);
 }
 
-function project(setup: RaceSetup) {
+function projectSetup(setup: RaceSetup) {
   return projectPlan(setup, planWeeks(setup));
 }
 
@@ -32,7 +32,7 @@ describe('projectPlan', () => {
   ] as const)(
     'for a %s from %i km a week sets isUnderprepared to %s',
     (distance, weeklyKm, expected) => {
-      expect(project(createSetup(distance, weeklyKm)).isUnderprepared).toBe(expected);
+      expect(projectSetup(createSetup(distance, weeklyKm)).isUnderprepared).toBe(expected);
     },
   );
 
@@ -67,7 +67,9 @@ describe('listAlternatives', () => {
 
   it('offers the earliest sufficient date', () => {
     const laterDate = String(listAlternatives(setup, today, planWeeks)[1]?.setup.date);
-    expect(project({ ...setup, date: addLocalDays(laterDate, -7) }).isUnderprepared).toBe(true);
+    expect(projectSetup({ ...setup, date: addLocalDays(laterDate, -7) }).isUnderprepared).toBe(
+      true,
+    );
   });
 
   it('offers no date when a year is not enough, and no run-walk when it is already chosen', () => {

@@ -58,7 +58,7 @@ export function projectPlan(setup: RaceSetup, planWeeks: readonly WeekVolume[]):
   };
 }
 
-/** Lists the ways out for an underprepared `setup`. `planWeeks` lays out the weeks of a candidate. */
+/** Lists the alternatives to an underprepared `setup`. `planWeeks` lays out the weeks of a candidate. */
 export function listAlternatives(
   setup: RaceSetup,
   today: LocalDate,

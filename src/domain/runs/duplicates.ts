@@ -22,7 +22,7 @@ export function isSameTimeSpan(left: TimeSpan, right: TimeSpan): boolean {
   return overlapMs > MIN_OVERLAP_RATIO * shorterMs;
 }
 
-/** Tells whether the manual `entry` describes `run`. */
+/** True where the manual `entry` describes `run`. */
 export function matchesManualRun(entry: AnalyzedRecording, run: RunTotals): boolean {
   const { totals: manual, hasStartTime, isSeparateRun } = entry;
   if (isSeparateRun) return false;
@@ -39,7 +39,7 @@ export function matchesManualRun(entry: AnalyzedRecording, run: RunTotals): bool
   );
 }
 
-/** Positive where `left` holds more than `right`, and 0 where they hold the same kinds of data. */
+/** Positive where `left` holds more data than `right`, and 0 where they hold the same kinds of data. */
 export function compareRichness(left: AnalyzedRecording, right: AnalyzedRecording): number {
   const rightTraits = listTraits(right);
   const differences = listTraits(left).map(

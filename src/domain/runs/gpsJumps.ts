@@ -14,7 +14,7 @@ export function findJumpIndexes(samples: DistanceSample[]): Set<number> {
   samples.forEach((sample, index) => {
     if (getSpeedMps(samples[index - 1], sample) > MAX_INTERVAL_SPEED_MPS) {
       jumpIndexes.add(index);
-      // The window restarts, or this one interval would condemn the 30 s on each side of it.
+      // The window restarts, or this one interval would flag the 30 s on each side of it.
       windowStartIndex = index;
       return;
     }

@@ -23,6 +23,6 @@ it('moves a sticker inward when it is enlarged in a corner', () => {
   });
 });
 
-it('limits how small a sticker gets', () => {
+it('clamps the scale to its minimum', () => {
   expect(clampPlacement({ centerX: 180, centerY: 240, scale: 0 }).scale).toBe(0.36);
 });

@@ -23,7 +23,7 @@ function getRecoveryAdvice(race: Race, today: LocalDate): RecoveryAdvice {
   return today <= easyEndDate ? { stage: 'easy', easyEndDate } : { stage: 'recovered' };
 }
 
-/** A race not finished matches no session, so the longest run of the day stands in for it. */
+/** A race not finished matches no session, so the longest run of the day represents it. */
 function listRaceRuns({ race, plan, runs }: TodayInput): RunSummary[] {
   const runIds = findSession(plan, race.date)?.runIds ?? [];
   if (runIds.length > 0) return runs.filter(({ id }) => runIds.includes(id));

@@ -1,9 +1,9 @@
 import { computeSum } from '../math/statistics';
 import type { RunSummary } from '../runs/types';
-import type { RunTotals } from './types';
+import type { CombinedRunTotals } from './types';
 
 /** Returns null when `runs` is empty. */
-export function sumRuns(runs: RunSummary[]): RunTotals | null {
+export function sumRuns(runs: RunSummary[]): CombinedRunTotals | null {
   if (runs.length === 0) return null;
   const durationSec = computeSum(runs.map((run) => run.durationSec));
   const hasHeartRate = runs.every(({ avgHr }) => avgHr !== null);

@@ -23,7 +23,10 @@ export interface TodayInput {
 }
 
 /** The totals of one run, or of the recordings that count as one. */
-export type RunTotals = Pick<RunSummary, 'distanceKm' | 'durationSec' | 'avgHr' | 'isEstimate'>;
+export type CombinedRunTotals = Pick<
+  RunSummary,
+  'distanceKm' | 'durationSec' | 'avgHr' | 'isEstimate'
+>;
 
 /** Why a session is unchanged on a morning that would ease a harder one. */
 export type UnchangedNote = 'keptOriginal' | 'gentleRun' | 'gentleRest' | 'raceCaution';
@@ -40,7 +43,7 @@ export interface PlanDayState {
   /** All running in `week`, linked to a session or not. */
   weekRunKm: number;
   /** The run that completed `session`. */
-  run: RunTotals | null;
+  run: CombinedRunTotals | null;
   nextSession: Session | null;
   sleptBadly: boolean;
   niggle: Niggle | null;
@@ -59,7 +62,7 @@ export type RecoveryAdvice =
 export interface AfterRaceState {
   kind: 'afterRace';
   /** Null where no run was recorded on race day. */
-  run: RunTotals | null;
+  run: CombinedRunTotals | null;
   /** False where `run` is too short to be the whole race, or is an estimate. */
   isFinished: boolean;
   recovery: RecoveryAdvice;
@@ -77,5 +80,5 @@ export type NoticeDetails =
   | { kind: 'missedWeekday'; weekday: Weekday }
   | { kind: 'shortLongRun'; longestRunKm: number };
 
-/** `id` stays the same for as long as the notice is about the same thing. */
+/** `id` stays the same for as long as the notice has the same subject. */
 export type Notice = NoticeDetails & { id: string };

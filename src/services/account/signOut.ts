@@ -2,7 +2,7 @@ import type { AppServices } from '../appServices';
 import { createAuthHeaders } from './accountRequest';
 import { deleteAuthSession } from './authSessionStorage';
 
-/** Forgets the token and keeps the account's database. It does not wait for the network. */
+/** Deletes the token and keeps the account's database. It does not wait for the network. */
 export async function signOut(
   services: Pick<AppServices, 'api' | 'secureStorage' | 'notifications'>,
   token: string,

@@ -2,7 +2,7 @@ import type { AccountServices } from '../appServices';
 import type { ServerAccount } from './accountRequest';
 import { getProfile, upsertEntitlement, upsertProfile } from '@/db/profileQueries';
 
-/** Caches the server's answer. A local edit that the server has not seen wins over its value. */
+/** Caches the server's response. A local edit that the server has not seen wins over its value. */
 export function storeServerAccount(
   { db, clock }: Pick<AccountServices, 'db' | 'clock'>,
   { user, entitlement, serverTime }: ServerAccount,

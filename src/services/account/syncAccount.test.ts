@@ -44,7 +44,7 @@ describe('syncAccount', () => {
     expect(getProfile(services.db).weightKg).toBe(72);
   });
 
-  it('drops the answer to an aborted sync', async () => {
+  it('discards the response to an aborted sync', async () => {
     const services = await createSignedInServices({ tier: 'free' });
     await startTrial(services, services.token);
     services.clock.addDays(8);
@@ -52,7 +52,7 @@ describe('syncAccount', () => {
     expect(readIsPro(services)).toBe(true);
   });
 
-  it('reports a renewal that only the store knows', async () => {
+  it('reports a store renewal that the server has not recorded', async () => {
     const services = await createSignedInServices({ tier: 'lapsed' });
     services.billing.state.purchase = createFakePurchase('monthly', services.clock.now());
     await syncAccount(services, services.token);

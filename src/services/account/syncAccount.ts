@@ -40,7 +40,7 @@ async function reportPurchase(services: Services, token: string): Promise<void> 
 }
 
 /**
- * Sends what was queued offline and caches the server's account. An answer that arrives after
+ * Sends what was queued offline and caches the server's account. A response that arrives after
  * `signal` aborted is dropped, because a later request has superseded it.
  */
 export async function syncAccount(

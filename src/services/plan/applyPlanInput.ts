@@ -33,7 +33,7 @@ function listNewRestDates(storedPlan: Plan, plan: Plan): LocalDate[] {
     .map(({ date }) => date);
 }
 
-/** Brings the stored plan in line with its stored inputs. Call it inside a transaction. */
+/** Recomputes the stored plan from its stored inputs. Call it inside a transaction. */
 export function updatePlan(services: PlanServices): void {
   const training = readTraining(services);
   if (!training) return;

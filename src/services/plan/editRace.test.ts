@@ -12,7 +12,7 @@ describe('editRace', () => {
     expect(readPlan().sessions.at(-1)).toMatchObject({ date, type: 'race' });
   });
 
-  it('keeps past sessions as they were', async () => {
+  it('leaves past sessions unchanged', async () => {
     const { services, race, readSession } = await createTestTraining();
     const yesterday = readSession('2027-02-16');
     editRace(services, { ...race, distance: 'half' });

@@ -41,7 +41,7 @@ describe('applyPlanAction', () => {
       return { ...training, planBefore };
     }
 
-    it('leaves the previous plan whole', async () => {
+    it('leaves the previous plan unchanged', async () => {
       const { readPlan, planBefore } = await failAction();
       expect(readPlan()).toEqual(planBefore);
     });

@@ -16,13 +16,13 @@ import type { Niggle } from '@/domain/readiness/types';
 
 type ActionServices = PlanServices & Pick<AccountServices, 'createId'>;
 
-type DayReport = { kind: 'sleptBadly' } | { kind: 'niggle'; niggle: Niggle };
+type DayReportAction = { kind: 'sleptBadly' } | { kind: 'niggle'; niggle: Niggle };
 
-/** Something that the runner tells the plan today. */
-export type PlanAction = DayReport | PlanEditDetails;
+/** A report or an edit that the runner enters today. */
+export type PlanAction = DayReportAction | PlanEditDetails;
 
 /** An action of today as it was stored, which `undoPlanAction` removes. */
-export type AppliedPlanAction = DayReport | PlanEdit | { kind: 'raceEdit' };
+export type AppliedPlanAction = DayReportAction | PlanEdit | { kind: 'raceEdit' };
 
 function writeAction(
   db: AppDatabase,

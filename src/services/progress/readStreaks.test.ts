@@ -97,7 +97,7 @@ describe('readStreaks with a plan', () => {
     expect(readStreaks(training.services).currentDayCount).toBe(12);
   });
 
-  it('survives deleting the race', async () => {
+  it('is unchanged when the race is deleted', async () => {
     const { services } = await createTraining();
     deleteRace(services);
     expect(readStreaks(services)).toEqual({ currentDayCount: 11, longestDayCount: 11 });

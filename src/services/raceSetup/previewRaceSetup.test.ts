@@ -33,7 +33,7 @@ describe('previewNewRace', () => {
     expect(previewNewRace(await createTestServices(), setup).finishRange).toBeNull();
   });
 
-  it('judges the goal by the typed race result', async () => {
+  it('assesses the goal against the typed race result', async () => {
     const recentResult = { date: '2027-02-01', distanceKm: 10, durationSec: 3600 };
     const preview = previewNewRace(await createTestServices(), {
       ...setup,

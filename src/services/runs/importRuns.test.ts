@@ -101,7 +101,7 @@ describe('access', () => {
     expect((await connectHealth(services)).access).toBe(outcome);
   });
 
-  it('reports denied, and keeps the runs, when a store forgets its grant', async () => {
+  it('reports denied, and keeps the runs, when access returns to notAsked', async () => {
     await syncRuns(GARMIN_RUN);
     services.health.setAccess('notAsked');
     expect(await importRuns(services)).toMatchObject({ access: 'denied', runCount: 1 });

@@ -52,7 +52,7 @@ describe('readWatchSnapshot', () => {
     });
   });
 
-  it('survives a JSON round trip', async () => {
+  it('is unchanged by a JSON round trip', async () => {
     const snapshot = readWatchSnapshot((await createTestTraining()).services);
     expect(JSON.parse(JSON.stringify(snapshot))).toStrictEqual(snapshot);
   });

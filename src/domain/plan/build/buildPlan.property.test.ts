@@ -212,7 +212,7 @@ describe('buildPlan, for any race', () => {
     });
   });
 
-  it('is left as it is by the first reshape', () => {
+  it('is unchanged by the first reshape', () => {
     checkPlans(({ race, easyPaceSecPerKm, plan }) => {
       const input = { race, savedPlan: plan, previousPlan: plan, easyPaceSecPerKm };
       const today = race.startDate;

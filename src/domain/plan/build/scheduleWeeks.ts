@@ -8,7 +8,7 @@ import type { Slot } from '../slots';
 import type { TrainingWeek, WeekVolume } from '../types';
 import { layOutLeadIn, layOutWeek } from './weekLayout';
 
-interface Schedule {
+interface WeekSchedule {
   weeks: TrainingWeek[];
   /** One slot for each date of `weeks`. */
   slots: Slot[];
@@ -20,10 +20,10 @@ export function scheduleWeeks(
   startDate: LocalDate,
   volumes: readonly WeekVolume[],
   pastWeeks: readonly WeekVolume[],
-): Schedule {
+): WeekSchedule {
   const firstStartDate = getFirstWeekStartDate(setup.date, volumes.length);
   const [firstVolume] = volumes;
-  const schedule: Schedule =
+  const schedule: WeekSchedule =
     firstVolume && startDate < firstStartDate
       ? scheduleLeadIn(setup, startDate, addLocalDays(firstStartDate, -1), firstVolume, pastWeeks)
       : { weeks: [], slots: [] };
@@ -49,7 +49,7 @@ function scheduleLeadIn(
   endDate: LocalDate,
   nextWeek: WeekVolume,
   pastWeeks: readonly WeekVolume[],
-): Schedule {
+): WeekSchedule {
   const lastWeek = pastWeeks.at(-1);
   const currentLevel = lastWeek
     ? { weekMeters: toVolume(lastWeek).weekMeters }

@@ -5,7 +5,7 @@ import { followTestPlan, PlanDriver } from '@dev/plan/PlanDriver';
 
 import { listMoveTargets, validateMove } from './moves';
 
-const validate = ({ input, plan, today }: PlanDriver, date: string, toDate: string) =>
+const validateDriverMove = ({ input, plan, today }: PlanDriver, date: string, toDate: string) =>
   validateMove(input.race, plan, { date, toDate }, today);
 
 it.each([
@@ -23,30 +23,30 @@ it.each([
   ['2027-04-20', '2027-04-23', 'tooCloseToRace'],
   ['2027-04-22', '2027-04-24', 'tooCloseToRace'],
 ])('validates a move from %s to %s as %s', (date, toDate, expected) => {
-  expect(validate(followTestPlan('2027-01-13'), date, toDate)).toBe(expected);
+  expect(validateDriverMove(followTestPlan('2027-01-13'), date, toDate)).toBe(expected);
 });
 
 it('refuses two hard sessions in a row', () => {
   const base = { source: 'selfReported', weeklyKm: 50, longestRunKm: 16 } as const;
   const driver = new PlanDriver(createTestRace({ base, runDays: [0, 2, 3, 4, 6] }));
-  expect(validate(driver, '2027-01-05', '2027-01-06')).toBe('hardNextToHard');
+  expect(validateDriverMove(driver, '2027-01-05', '2027-01-06')).toBe('hardNextToHard');
 });
 
 it('refuses run-walk sessions on consecutive days', () => {
   const base = { source: 'selfReported', weeklyKm: 0, longestRunKm: 0 } as const;
-  expect(validate(new PlanDriver(createTestRace({ base })), '2027-01-05', '2027-01-06')).toBe(
-    'runWalkSpacing',
-  );
+  expect(
+    validateDriverMove(new PlanDriver(createTestRace({ base })), '2027-01-05', '2027-01-06'),
+  ).toBe('runWalkSpacing');
 });
 
 it('refuses a day of rest for a sore niggle', () => {
   const driver = followTestPlan('2027-01-12').report({ niggle: 'sore' });
-  expect(validate(driver, '2027-01-16', '2027-01-13')).toBe('dayUnavailable');
+  expect(validateDriverMove(driver, '2027-01-16', '2027-01-13')).toBe('dayUnavailable');
 });
 
 it('checks an eased session by its planned type', () => {
   const driver = followTestPlan('2027-01-14').report({ sleptBadly: true });
-  expect(validate(driver, '2027-01-14', '2027-01-16')).toBe('hardNextToLong');
+  expect(validateDriverMove(driver, '2027-01-14', '2027-01-16')).toBe('hardNextToLong');
 });
 
 it('lists the remaining days of the week with their refusals', () => {

@@ -10,7 +10,7 @@ const MATCH_TOLERANCE_RATIO = 0.25;
 const MAX_SPLIT_PAUSE_MS = 30 * MS_PER_MINUTE;
 
 /** What was run on one date. */
-export interface RunTotals {
+export interface DailyRunTotals {
   totalMeters: number;
   /** The recordings of a split run count as one. */
   longestMeters: number;
@@ -18,7 +18,7 @@ export interface RunTotals {
 
 export interface RunIndex {
   /** Returns undefined for a date without a run. */
-  getTotals(date: LocalDate): RunTotals | undefined;
+  getTotals(date: LocalDate): DailyRunTotals | undefined;
   /** Returns the runs that the runner linked to the session of `date`. */
   getLinkedRuns(date: LocalDate): RunSummary[];
   /** Returns the runs that complete the session of `date`: those linked, or else the closest. */

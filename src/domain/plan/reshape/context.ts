@@ -37,7 +37,7 @@ export function createContext(input: ReshapeInput): ReshapeContext {
   const { race, savedPlan, runs, edits, today } = input;
   const runIndex = createRunIndex(runs, edits);
 
-  // An imported base whose runs are no longer stored is as good as a self-reported one.
+  // An imported base whose runs are no longer stored is treated as a self-reported one.
   const earlierRuns = runs.filter(({ date }) => date < race.startDate);
   const hasHistory = race.base.source === 'imported' && earlierRuns.length > 0;
   const ledger = new RunLedger(savedPlan.sessions.length, hasHistory ? null : race.base);

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
-import type { RunIndex, RunTotals } from '../matching/runIndex';
+import type { RunIndex, DailyRunTotals } from '../matching/runIndex';
 import { getPlannedPrescription } from '../planQueries';
 import { isSameLoad, REST_SLOT, toSlot, type Slot } from '../slots';
 import type { ChangeReason, Session } from '../types';
@@ -77,7 +77,7 @@ export function findCompletingRuns(state: DayState, runIndex: RunIndex): RunSumm
   return runIndex.findMatchingRuns(state.date, [state.current.meters, state.planned.meters]);
 }
 
-export function hasRunInFull(totals: RunTotals | undefined, targetMeters: number): boolean {
+export function hasRunInFull(totals: DailyRunTotals | undefined, targetMeters: number): boolean {
   return totals !== undefined && totals.totalMeters >= targetMeters * FULL_CREDIT_RATIO;
 }
 

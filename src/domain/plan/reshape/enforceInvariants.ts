@@ -30,7 +30,7 @@ function applySingleRunCap({ ledger }: ReshapeContext, state: DayState): void {
   if (current.meters === 0) return;
   const meters = ledger.applySingleRunCap(state.day, current.meters);
   if (meters === current.meters) return;
-  // A race cannot be shortened, so it gives way to an easy run.
+  // A race cannot be shortened, so an easy run replaces it.
   const type = current.type === 'race' ? 'easy' : current.type;
   limitDay(state, { ...current, type, meters }, 'singleRunCap');
 }

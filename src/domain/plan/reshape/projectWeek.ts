@@ -18,7 +18,7 @@ const MIN_COMPLETION_TO_GROW = 0.5;
 const MAX_RECENT_WEEK_RATIO = 1.4;
 const RECENT_WEEK_CAP_PAUSE_DAYS = 28;
 
-/** Returns the saved week, lowered to what may follow the weeks before it as they turned out. */
+/** Returns the saved week, lowered to what may follow the weeks before it as they were reshaped and run. */
 export function projectWeek(
   context: ReshapeContext,
   saved: ProjectedWeek,

@@ -167,16 +167,16 @@ describe('reshapePlan, after any sequence of events', () => {
     });
   });
 
-  it('catches up after an absence to the distances of an app opened every day', () => {
+  it('gives the same distances after an absence as after daily reshaping', () => {
     checkSteps(({ event, before, after, plan }) => {
       if (event.kind !== 'absence') return;
       const dailyPlan = listDates(before.today, after.today).reduce(
         (previousPlan, today) => reshapePlan({ ...before, previousPlan, today }),
         before.previousPlan,
       );
-      const summarize = ({ sessions }: Plan) =>
+      const summarizeSessions = ({ sessions }: Plan) =>
         sessions.map(({ date, type, targetKm, status }) => `${date} ${type} ${targetKm} ${status}`);
-      expect(summarize(plan)).toEqual(summarize(dailyPlan));
+      expect(summarizeSessions(plan)).toEqual(summarizeSessions(dailyPlan));
     });
   });
 });

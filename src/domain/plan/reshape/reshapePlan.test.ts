@@ -24,7 +24,7 @@ it('reads runs from 30 days before the plan to race day', () => {
   });
 });
 
-it('leaves the plan of a perfect runner as it was saved', () => {
+it('equals the saved plan when every session is completed', () => {
   const driver = followTestPlan('2027-04-25');
   expect(driver.plan.sessions.map(describeLoad)).toEqual(
     driver.input.savedPlan.sessions.map(describeLoad),
@@ -82,7 +82,7 @@ describe('a missed or skipped run', () => {
   });
 });
 
-describe('a poor morning', () => {
+describe('readiness easy, sleptBadly or a mild niggle', () => {
   it.each([
     [{ sleptBadly: true }, 'sleptBadly'],
     [{ readiness: 'easy' }, 'readiness'],
@@ -105,7 +105,7 @@ describe('a poor morning', () => {
     ]);
   });
 
-  it('leaves an easy day as it is', () => {
+  it('leaves an easy session unchanged', () => {
     const driver = followTestPlan(TUESDAY);
     const { plan } = driver;
     expect(driver.report({ sleptBadly: true }).plan).toEqual(plan);
@@ -360,7 +360,7 @@ describe('a move', () => {
     expect(driver.getSession(SATURDAY)).toMatchObject({ type: 'easy', changeReason: 'spacing' });
   });
 
-  it('takes a hard session away from a poor morning', () => {
+  it('restores a hard session that is moved off a date with sleptBadly', () => {
     const driver = followTestPlan(THURSDAY).report({ sleptBadly: true });
     driver.addEdit({ kind: 'move', date: THURSDAY, toDate: FRIDAY });
     expect(describeDay(driver, FRIDAY)).toBe('tempo 11.5');

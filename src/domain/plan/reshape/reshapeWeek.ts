@@ -6,7 +6,7 @@ import { createHistoryState, recordDay, type DayState } from './dayState';
 import { enforceInvariants } from './enforceInvariants';
 import { lowerWeekForGap } from './projectWeek';
 
-/** Appends the days of one week to `context.days`, and returns the week as it turned out. */
+/** Appends the days of one week to `context.days`, and returns the reshaped week. */
 export function reshapeWeek(context: ReshapeContext, projected: ProjectedWeek): IndexedWeek {
   const { input, todayDay } = context;
   const { firstDay, dayCount, endDate } = projected.week;

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from '../../calendar/localDate';
 import { growRunMeters, MIN_LONG_RUN_METERS } from '../guardrails';
-import type { RunTotals } from '../matching/runIndex';
+import type { DailyRunTotals } from '../matching/runIndex';
 import { floorMeters, toMeters } from '../meters';
 import type { TrainingBase } from '../race';
 import { MIN_GAP_DAYS } from './gapRule';
@@ -30,7 +30,7 @@ export class RunLedger {
     this.idleDayCounts = new Uint16Array(dayCount + 1);
   }
 
-  record(day: number, totals: RunTotals | undefined): void {
+  record(day: number, totals: DailyRunTotals | undefined): void {
     this.totalMeters[LOOKBACK_DAYS + day] = totals?.totalMeters ?? 0;
     this.longestMeters[LOOKBACK_DAYS + day] = totals?.longestMeters ?? 0;
     if (day >= 0) this.idleDayCounts[day + 1] = totals ? 0 : this.countIdleDaysBefore(day) + 1;
