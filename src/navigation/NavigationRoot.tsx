@@ -1,7 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SheetUnderlay } from '@/components/shared/SheetUnderlay';
 import { colors } from '@/constants/theme';
 
 const NAVIGATION_THEME: Theme = {
@@ -13,7 +15,13 @@ const NAVIGATION_THEME: Theme = {
 export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        <SheetUnderlay style={styles.screens}>{children}</SheetUnderlay>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

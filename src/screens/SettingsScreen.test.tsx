@@ -31,7 +31,9 @@ describe('SettingsScreen', () => {
     await openSettings({ scenario: 'trial-eligible' });
     await pressButton('Delete race');
     await screen.findByText('Delete this race?');
-    expect(screen.getByRole('button', { name: /Spring Marathon/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Spring Marathon/, includeHiddenElements: true }),
+    ).toBeOnTheScreen();
     await pressButton('Delete race');
     expect(await screen.findByRole('button', { name: /Set a race/ })).toBeOnTheScreen();
   });

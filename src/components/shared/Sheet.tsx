@@ -10,6 +10,7 @@ import {
   type ReactElement,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +19,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { colors, MOTION_DURATION_MS, radii, spacing } from '@/constants/theme';
+import { registerOpenSheet } from '@/stores/openSheetsStore';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetUnderlay } from './SheetUnderlay';
 
 interface OpenSheetProps extends PropsWithChildren {
   onClose: () => void;
@@ -42,6 +45,7 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const handleBackPress = useEffectEvent(() => {
@@ -61,6 +65,8 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
       subscription.remove();
     };
   }, []);
+
+  useEffect(() => registerOpenSheet(sheetId), [sheetId]);
 
   // `onDismiss` also fires after the exit animation, when the parent may have opened another sheet.
   function handleDismiss(): void {
@@ -86,20 +92,22 @@ function OpenSheet({ onClose, title, children }: OpenSheetProps): ReactElement {
       topInset={insets.top}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.header}>
-            <AppText variant="subtitle" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+        <SheetUnderlay sheetId={sheetId}>
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="subtitle" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
+        </SheetUnderlay>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
