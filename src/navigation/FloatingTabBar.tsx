@@ -17,6 +17,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors, iconSizes, radii, spacing, withAlpha } from '@/constants/theme';
 import { playSelectionHaptic } from '@/hooks/haptics';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 const TABS = {
   Today: { icon: Sun, labelKey: 'common.tabs.today' },
@@ -30,6 +31,7 @@ const FADE_HEIGHT = 28;
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab({ key, name }: { key: string; name: string }, isFocused: boolean): void {
@@ -44,6 +46,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
         styles.container,
+        isNarrow && styles.narrowContainer,
         { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.md) },
       ]}
     >
@@ -62,7 +65,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               aria-label={t(labelKey)}
               aria-selected={isFocused}
               onPress={() => selectTab(route, isFocused)}
-              style={[styles.tab, isFocused && styles.focusedTab]}
+              style={[styles.tab, isNarrow && styles.narrowTab, isFocused && styles.focusedTab]}
             >
               <Icon color={color} size={iconSizes.md} />
               <AppText
@@ -71,7 +74,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
-                style={styles.label}
+                style={isNarrow ? styles.narrowLabel : styles.label}
               >
                 {t(labelKey)}
               </AppText>
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { paddingHorizontal: spacing.sm },
   fade: {
     position: 'absolute',
     top: -FADE_HEIGHT,
@@ -126,18 +130,17 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   pillTint: { position: 'absolute', inset: 0, backgroundColor: withAlpha(colors.raised, 0.88) },
-  // Tabs grow from their label's width, so that a long label takes space from the short ones.
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 48,
+    flex: 1,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.full,
   },
+  narrowTab: { borderRadius: radii.card },
   focusedTab: { backgroundColor: colors.accent },
   label: { fontSize: 10.5 },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.3 },
 });

@@ -14,10 +14,12 @@ import { isBeginner, MIN_RUN_DAY_COUNT, recommendRunDayCount } from '@/domain/pl
 import { getWeeklyKm, resolveRunDays } from '@/domain/raceSetup/parseRaceForm';
 import { playSelectionHaptic } from '@/hooks/haptics';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 export function RunDaysEditor({ fields }: { fields: RaceFields }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { values, setValue } = fields;
   const runDays = resolveRunDays(values, formatter.unit);
 
@@ -48,11 +50,14 @@ export function RunDaysEditor({ fields }: { fields: RaceFields }): ReactElement 
             <Touchable
               key={weekday}
               role="checkbox"
-              hitSlop={spacing.xxs}
               aria-checked={isRunDay}
               aria-label={formatter.formatWeekday(weekday, 'wide')}
               onPress={() => toggleRunDay(weekday)}
-              style={[styles.day, isRunDay && styles.runDay]}
+              style={[
+                styles.day,
+                isNarrow ? styles.dayInTwoRows : styles.dayInOneRow,
+                isRunDay && styles.runDay,
+              ]}
             >
               <AppText
                 variant="chip"
@@ -88,9 +93,8 @@ export function RunDaysEditor({ fields }: { fields: RaceFields }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', gap: spacing.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
   day: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE + spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
@@ -99,5 +103,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.raised,
   },
+  dayInOneRow: { flex: 1 },
+  // Seven targets of `MIN_TOUCH_SIZE` do not fit across a narrow screen.
+  dayInTwoRows: { width: '23.5%', minHeight: MIN_TOUCH_SIZE },
   runDay: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radii, spacing, withAlpha } from '@/constants/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
 import { AppText } from './AppText';
@@ -24,7 +24,6 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const isTab = role === 'tab';
-  const selectedColor = isTab ? colors.text : colors.accent;
   return (
     <View role={isTab ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -39,14 +38,11 @@ export function SegmentedControl<Value extends string | number>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={[
-              styles.segment,
-              isSelected && { backgroundColor: withAlpha(selectedColor, 0.1) },
-            ]}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="strong"
-              color={isSelected ? selectedColor : colors.muted}
+              color={isSelected ? colors.text : colors.muted}
               align="center"
               maxFontSizeMultiplier={1.4}
               style={styles.label}
@@ -70,12 +66,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     padding: spacing.xxs,
     borderRadius: radii.md,
+  },
+  selectedSegment: {
+    backgroundColor: colors.border,
+    boxShadow: `inset 0 0 0 1px ${colors.strongBorder}`,
   },
   label: { fontSize: 13, lineHeight: 18 },
 });
