@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CadenceTrendCard } from '@/components/formCheck/CadenceTrendCard';
 import { CameraDenied } from '@/components/formCheck/CameraDenied';
 import { FormCheckList } from '@/components/formCheck/FormCheckList';
-import { PrivacyNote } from '@/components/formCheck/PrivacyNote';
+import { PrivacyNote } from '@/components/shared/PrivacyNote';
 import { SetupGuide } from '@/components/formCheck/SetupGuide';
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
@@ -39,7 +39,7 @@ export function FormCheckScreen(): ReactElement {
       <CadenceTrendCard />
       <FormCheckList />
       {!isDenied && <SetupGuide />}
-      <PrivacyNote />
+      <PrivacyNote text={t('formCheck.privacy')} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CadenceCard } from '@/components/formCheck/CadenceCard';
 import { ClipPlayback } from '@/components/formCheck/ClipPlayback';
-import { PrivacyNote } from '@/components/formCheck/PrivacyNote';
+import { PrivacyNote } from '@/components/shared/PrivacyNote';
 import { SymmetryCard } from '@/components/formCheck/SymmetryCard';
 import { TipList } from '@/components/formCheck/TipList';
 import { AppText } from '@/components/shared/AppText';
@@ -86,7 +86,7 @@ function ResultCards({ result }: { result: FormResult }): ReactElement {
       <CadenceCard {...result} />
       <SymmetryCard measurement={formCheck} />
       <TipList tips={formCheck.tips} />
-      <PrivacyNote />
+      <PrivacyNote text={t('formCheck.privacy')} />
     </>
   );
 }

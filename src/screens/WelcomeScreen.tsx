@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { BrandMark } from '@/components/shared/BrandMark';
@@ -13,22 +13,28 @@ import { AppleSignInAction } from '@/components/welcome/AppleSignInAction';
 import { LanguageSwitch } from '@/components/welcome/LanguageSwitch';
 import { LegalLinks } from '@/components/welcome/LegalLinks';
 import { SignedOutNotice } from '@/components/welcome/SignedOutNotice';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useAppServices } from '@/hooks/useAppServices';
+
+/** On a shorter screen the art would push the sign-in buttons out of view. */
+const MIN_HEIGHT_WITH_ART = 640;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { appleSignIn } = useAppServices();
+  const hasArt = useWindowDimensions().height >= MIN_HEIGHT_WITH_ART;
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen tint={hasArt ? undefined : colors.accent} contentStyle={styles.content}>
       <View style={styles.language}>
         <LanguageSwitch />
       </View>
-      <View style={styles.hero}>
-        <View style={styles.art}>
-          <TrackArt />
-        </View>
+      <View style={[styles.hero, hasArt && styles.heroWithArt]}>
+        {hasArt && (
+          <View style={styles.art}>
+            <TrackArt />
+          </View>
+        )}
         <SignedOutNotice />
       </View>
       <View style={styles.pitch}>
@@ -55,7 +61,8 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   language: { alignItems: 'flex-end' },
-  hero: { flexGrow: 1, minHeight: 120, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  hero: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  heroWithArt: { minHeight: 120 },
   art: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg },
   pitch: { gap: spacing.md, paddingHorizontal: spacing.sm },
   actions: {

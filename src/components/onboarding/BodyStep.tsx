@@ -11,6 +11,7 @@ import { Screen } from '../shared/Screen';
 import { TextLink } from '../shared/TextLink';
 import { StepIntro } from '../welcome/StepIntro';
 import { OnboardingHeader } from './OnboardingHeader';
+import { WeightUseList } from './WeightUseList';
 import { colors, spacing } from '@/constants/theme';
 import { useEditProfile } from '@/hooks/useEditProfile';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -34,6 +35,7 @@ export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
   return (
     <Screen
       header={<OnboardingHeader step={1} />}
+      tint={colors.accent}
       footer={<Button label={t('common.continue')} onPress={handleSubmit} />}
     >
       <StepIntro
@@ -45,6 +47,7 @@ export function BodyStep({ isPrefilled, onNext }: BodyStepProps): ReactElement {
         <FieldLabel>{t('settings.preferences.units')}</FieldLabel>
         <UnitPicker />
       </View>
+      <WeightUseList />
       <TextLink
         label={t('onboarding.body.switchAccount')}
         color={colors.muted}

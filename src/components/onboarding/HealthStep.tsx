@@ -9,6 +9,7 @@ import { StepIntro } from '../welcome/StepIntro';
 import { HealthReadList } from './HealthReadList';
 import { HealthResult } from './HealthResult';
 import { OnboardingHeader } from './OnboardingHeader';
+import { colors } from '@/constants/theme';
 import { useHealthConnection } from '@/hooks/useHealthConnection';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 
@@ -54,6 +55,7 @@ export function HealthStep({ onBack, onNext }: HealthStepProps): ReactElement {
     <Screen
       header={<OnboardingHeader step={2} onBack={onBack} />}
       footer={footer}
+      tint={colors.accent}
       contentStyle={styles.content}
     >
       {hasResult ? (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/shared/Button';
+import { PrivacyNote } from '@/components/shared/PrivacyNote';
 import { Screen } from '@/components/shared/Screen';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { StackHeader } from '@/components/shared/StackHeader';
@@ -85,7 +86,11 @@ export function ShareComposer({ content }: { content: RunCardContent }): ReactEl
           </View>
         </GestureDetector>
       </View>
-      {isEditing && <StickerControls editor={editor} onChangePhoto={photo.pick} />}
+      {isEditing ? (
+        <StickerControls editor={editor} onChangePhoto={photo.pick} />
+      ) : (
+        <PrivacyNote text={t('share.privacy')} />
+      )}
       <PhotoDeniedSheet isOpen={photo.isDenied} onClose={photo.dismissDenial} />
     </Screen>
   );
@@ -93,6 +98,6 @@ export function ShareComposer({ content }: { content: RunCardContent }): ReactEl
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  preview: { position: 'absolute', borderRadius: radii.sm, overflow: 'hidden' },
+  stage: { flex: 1, alignItems: 'center' },
+  preview: { position: 'absolute', borderRadius: radii.control, overflow: 'hidden' },
 });

@@ -3,6 +3,12 @@ export const onboarding = {
   body: {
     title: 'First, a little about you',
     text: 'Your weight sets how much to eat and drink on long runs and on race day.',
+    uses: {
+      title: 'Sized to your weight',
+      carbLoad: 'Carb-load in race week',
+      meal: 'Your pre-race meal',
+      caffeine: 'Caffeine, if you want it',
+    },
     switchAccount: 'Use another account',
     returningTitle: 'Welcome back',
     returningText: 'We filled these in from your account. Change anything that’s out of date.',

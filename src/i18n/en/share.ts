@@ -3,6 +3,7 @@ export const share = {
   unavailable: 'Sharing isn’t available on this phone. A screenshot works too.',
   exportFailed: 'We couldn’t make the image. Check that your phone has free space, then try again.',
   title: 'Share',
+  privacy: 'The image shows no route and stores no location.',
   variantLabel: 'Card style',
   variants: { classic: 'Classic', neon: 'Neon', sticker: 'Sticker' },
   missing: { title: 'This run is gone', message: 'It was deleted, so there’s nothing to share.' },

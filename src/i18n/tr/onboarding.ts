@@ -5,6 +5,12 @@ export const onboarding: typeof en = {
   body: {
     title: 'Önce seni biraz tanıyalım',
     text: 'Uzun koşularda ve yarış günü ne kadar yiyip içeceğini kilona göre hesaplıyoruz.',
+    uses: {
+      title: 'Kilona göre hesaplananlar',
+      carbLoad: 'Karbonhidrat yüklemesi',
+      meal: 'Yarış öncesi öğünün',
+      caffeine: 'İstersen kafein dozun',
+    },
     switchAccount: 'Başka bir hesap kullan',
     returningTitle: 'Tekrar hoş geldin',
     returningText: 'Bunları hesabından doldurduk. Güncel olmayan varsa değiştir.',

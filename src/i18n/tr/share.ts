@@ -5,6 +5,7 @@ export const share: typeof en = {
   unavailable: 'Bu telefonda paylaşım kullanılamıyor. Ekran görüntüsü de işini görür.',
   exportFailed: 'Görseli oluşturamadık. Telefonunda boş yer olduğundan emin olup tekrar dene.',
   title: 'Paylaş',
+  privacy: 'Görselde rota ya da konum bilgisi yok.',
   variantLabel: 'Kart stili',
   variants: { classic: 'Klasik', neon: 'Neon', sticker: 'Çıkartma' },
   missing: { title: 'Bu koşu artık yok', message: 'Silindiği için paylaşılacak bir şey kalmadı.' },

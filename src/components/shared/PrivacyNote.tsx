@@ -1,18 +1,16 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
+import { AppText } from './AppText';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 
-export function PrivacyNote(): ReactElement {
-  const { t } = useTranslation();
+export function PrivacyNote({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.row}>
       <ShieldCheck color={colors.muted} size={iconSizes.sm} />
       <AppText variant="caption" style={styles.text}>
-        {t('formCheck.privacy')}
+        {text}
       </AppText>
     </View>
   );
