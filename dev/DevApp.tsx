@@ -31,12 +31,12 @@ export function DevApp(props: DevAppProps): ReactElement {
 
   return (
     <View style={styles.window}>
-      <View id="phone" style={styles.phone}>
+      <View id="phone" style={[styles.app, menuPosition === 'beside' && styles.column]}>
         {environment && <App key={launchCount} services={environment.services} />}
         {failure && <Text style={styles.failure}>{failure.stack}</Text>}
       </View>
       {environment && menuPosition !== 'closed' && (
-        <View style={menuPosition === 'beside' ? styles.phone : StyleSheet.absoluteFill}>
+        <View style={menuPosition === 'beside' ? styles.column : StyleSheet.absoluteFill}>
           <DevMenu
             environment={environment}
             onClose={menuPosition === 'over' ? onCloseMenu : undefined}
@@ -57,10 +57,7 @@ const styles = StyleSheet.create({
     gap: 32,
     backgroundColor: colors.raised,
   },
-  phone: {
-    flex: 1,
-    maxWidth: PHONE_MAX_WIDTH,
-    backgroundColor: colors.background,
-  },
+  app: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, maxWidth: PHONE_MAX_WIDTH },
   failure: { color: colors.danger, padding: 24 },
 });

@@ -8,7 +8,8 @@ import { runSteps } from './steps';
 import { LANGUAGES } from '@/i18n/language';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
-const TRANSITION_MS = 500;
+const IDLE_FRAME_COUNT = 12;
+const ANIMATION_TIMEOUT_MS = 4000;
 const MIN_OVERFLOW_PT = 200;
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -23,9 +24,26 @@ async function resizePage(page: Page, session: CDPSession, phone: Phone): Promis
   await page.setViewportSize({ width: phone.width, height: phone.height });
 }
 
+/** Reanimated animates by mutating styles, which Playwright's `animations` option does not detect. */
+function waitForAnimations(page: Page): Promise<void> {
+  return page.evaluate(
+    async ({ requiredFrameCount, timeoutMs }) => {
+      const deadline = performance.now() + timeoutMs;
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      while (idleFrameCount < requiredFrameCount && performance.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+        idleFrameCount += 1;
+      }
+      observer.disconnect();
+    },
+    { requiredFrameCount: IDLE_FRAME_COUNT, timeoutMs: ANIMATION_TIMEOUT_MS },
+  );
+}
+
 async function saveScreenshot(page: Page, name: string, { width, height }: Phone): Promise<void> {
-  // Reanimated runs in JavaScript here, so Playwright cannot detect the end of an animation.
-  await page.waitForTimeout(TRANSITION_MS);
+  await waitForAnimations(page);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}x${height}.png` });
 }
 
@@ -43,28 +61,22 @@ function hasScrollOverflow(page: Page): Promise<boolean> {
 
 for (const language of LANGUAGES) {
   for (const [scenario, shots] of Object.entries(SHOTS)) {
-    test(
-      `${scenario}: ${Object.keys(shots).join(' ')}`,
-      { tag: `@${language}` },
-      async ({ page }) => {
-        const session = await page.context().newCDPSession(page);
-        await resizePage(page, session, LARGE_PHONE);
-        await openScenario(page, scenario, { language, api: 'memory' });
+    test(`@${language} ${scenario}: ${Object.keys(shots).join(' ')}`, async ({ page }) => {
+      const session = await page.context().newCDPSession(page);
+      await resizePage(page, session, LARGE_PHONE);
+      await openScenario(page, scenario, { language, api: 'memory' });
 
-        for (const [shotName, steps] of Object.entries(shots)) {
-          const name = `${language}/${shotName}`;
-          await runSteps(page, language, steps);
-          await saveScreenshot(page, name, LARGE_PHONE);
-          const phones = (await hasScrollOverflow(page))
-            ? [SMALL_PHONE, TALL_PHONE]
-            : [SMALL_PHONE];
-          for (const phone of phones) {
-            await resizePage(page, session, phone);
-            await saveScreenshot(page, name, phone);
-          }
-          await resizePage(page, session, LARGE_PHONE);
+      for (const [shotName, steps] of Object.entries(shots)) {
+        const name = `${language}/${shotName}`;
+        await runSteps(page, language, steps);
+        await saveScreenshot(page, name, LARGE_PHONE);
+        const phones = (await hasScrollOverflow(page)) ? [SMALL_PHONE, TALL_PHONE] : [SMALL_PHONE];
+        for (const phone of phones) {
+          await resizePage(page, session, phone);
+          await saveScreenshot(page, name, phone);
         }
-      },
-    );
+        await resizePage(page, session, LARGE_PHONE);
+      }
+    });
   }
 }

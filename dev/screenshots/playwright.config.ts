@@ -17,7 +17,7 @@ export default defineConfig({
   testDir: '.',
   outputDir: resolve(ROOT_DIRECTORY, 'test-results/screenshots'),
   timeout: 300_000,
-  use: { ...e2eConfig.use, deviceScaleFactor: 2, actionTimeout: 30_000 },
+  use: { ...e2eConfig.use, deviceScaleFactor: 2, actionTimeout: 60_000 },
   projects: [{ name: 'screenshots' }],
   webServer: previewServers,
 });

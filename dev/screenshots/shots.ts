@@ -168,8 +168,17 @@ export const SHOTS: Record<string, Record<string, Step[]>> = {
     'form-check-denied': [openRuns, openFormCheck],
     'form-check-guide': [pressDevActions('Camera granted')],
     'form-capture': [press('formCheck.guide.open')],
-    'form-capture-countdown': [press('formCheck.capture.start')],
+  },
+  'coach-runs': {
+    'form-capture-countdown': [
+      pressDevActions('Camera granted', 'dim'),
+      openRuns,
+      openFormCheck,
+      press('formCheck.guide.open'),
+      press('formCheck.capture.start'),
+    ],
     'form-capture-recording': [waitForText('formCheck.capture.recording')],
+    'form-capture-failure': [waitForText('formCheck.failure.poorLight.title')],
   },
   'five-years': { 'progress-five-years': [openProgress] },
   ...Object.fromEntries(TODAY_SCENARIOS.map((name) => [name, { [name]: [] }])),

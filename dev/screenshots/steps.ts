@@ -1,9 +1,13 @@
+import { resolve } from 'node:path';
+
 import type { Locator, Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 
 import { runDevActions } from '../../e2e/app';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
+
+const PHOTO_PATH = resolve(__dirname, '../../assets/icon.png');
 
 export type Step = (page: Page, language: Language) => Promise<void>;
 
@@ -21,11 +25,11 @@ function createNamePattern(name: ControlName, language: Language): RegExp {
 }
 
 function findControls(page: Page, name: RegExp): Locator {
-  return page
+  const topLayer = page.locator('body, [role="dialog"]').last();
+  return topLayer
     .getByRole('button', { name })
-    .or(page.getByRole('radio', { name }))
-    .or(page.getByRole('link', { name }))
-    .or(page.getByRole('switch', { name }));
+    .or(topLayer.getByRole('radio', { name }))
+    .or(topLayer.getByRole('link', { name }));
 }
 
 export function press(name: ControlName): Step {
@@ -58,12 +62,10 @@ export const closeSheet: Step = async (page, language) => {
   await page.getByRole('dialog', { name: name ?? '', exact: true }).waitFor({ state: 'detached' });
 };
 
-/** Gives the photo picker a picture of the current screen. */
 export const choosePhoto: Step = async (page, language) => {
-  const buffer = await page.screenshot();
   const fileChooser = page.waitForEvent('filechooser');
   await press('share.photo.choose')(page, language);
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await (await fileChooser).setFiles(PHOTO_PATH);
 };
 
 export async function runSteps(page: Page, language: Language, steps: Step[]): Promise<void> {
