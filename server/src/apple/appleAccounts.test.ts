@@ -20,7 +20,7 @@ async function startServers(environment: NodeJS.ProcessEnv = {}) {
   const submitCredential = (body: object) => server.send('POST /auth/apple', { body });
   const signIn = async (options?: CredentialOptions) =>
     submitCredential(await apple.createCredential(options));
-  return { apple, server, submit, signIn };
+  return { apple, server, submitCredential, signIn };
 }
 
 describe('the identity token', () => {
@@ -44,7 +44,7 @@ describe('the identity token', () => {
   });
 
   it('is refused once expired', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const credential = await apple.createCredential();
     advanceTime(600);
 
@@ -52,7 +52,7 @@ describe('the identity token', () => {
   });
 
   it('is refused without a signature', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const credential = await apple.createCredential();
     const identityToken = new UnsecuredJWT(decodeJwt(credential.identityToken)).encode();
 
@@ -72,7 +72,7 @@ describe('the identity token', () => {
   });
 
   it('is refused with its own nonce claim as the raw nonce', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const credential = await apple.createCredential();
     const { nonce } = decodeJwt(credential.identityToken);
 
@@ -80,7 +80,7 @@ describe('the identity token', () => {
   });
 
   it('is accepted in one of 10 concurrent requests', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const credential = await apple.createCredential();
 
     const responses = await Promise.all(
@@ -91,7 +91,7 @@ describe('the identity token', () => {
   });
 
   it('is refused when replayed after the deletion of its account', async () => {
-    const { apple, server, submit } = await startServers();
+    const { apple, server, submitCredential } = await startServers();
     const credential = await apple.createCredential();
     await server.send('DELETE /me', { token: (await submitCredential(credential)).body.token });
 
@@ -110,7 +110,7 @@ describe('the identity token', () => {
 
 describe('the account', () => {
   it('is created with the given settings and without an address', async () => {
-    const { apple, server, submit } = await startServers();
+    const { apple, server, submitCredential } = await startServers();
     const { body } = await submitCredential({
       ...(await apple.createCredential()),
       locale: 'tr',
@@ -168,14 +168,14 @@ describe('the account', () => {
 
 describe('the authorization code', () => {
   it('is refused when Apple rejects it', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const credential = { ...(await apple.createCredential()), authorizationCode: 'unknown' };
 
     expect((await submitCredential(credential)).outcome).toBe('invalid_apple_token');
   });
 
   it('is refused when it belongs to another subject', async () => {
-    const { apple, submit } = await startServers();
+    const { apple, submitCredential } = await startServers();
     const { authorizationCode } = await apple.createCredential({ claims: { sub: 'other' } });
 
     const { outcome } = await submitCredential({
