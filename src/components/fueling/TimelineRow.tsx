@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fuelAppearances } from './appearance';
@@ -13,7 +14,7 @@ const POSITION_WIDTHS: Record<TimelineAxis, number> = { time: 56, distance: 68 }
 const MAX_POSITION_FONT_SCALE = 1.3;
 const BADGE_SIZE = 34;
 
-export function TimelineRow({
+export const TimelineRow = memo(function TimelineRow({
   entry,
   axis,
 }: {
@@ -53,7 +54,7 @@ export function TimelineRow({
       </View>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

@@ -1,6 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,25 +10,36 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors, iconSizes, spacing } from '@/constants/theme';
-import { computeSum } from '@/domain/math/statistics';
-import { listWeekSessions, sumSessionKm } from '@/domain/plan/planQueries';
-import type { TrainingWeek } from '@/domain/plan/types';
+import type { LocalDate } from '@/domain/calendar/localDate';
+import type { PaceGuide } from '@/domain/fitness/types';
+import { sumSessionKm } from '@/domain/plan/planQueries';
+import type { Session, TrainingWeek } from '@/domain/plan/types';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Training } from '@/services/plan/readTraining';
+import { useToday } from '@/hooks/useToday';
 
 interface WeekCardProps {
   week: TrainingWeek;
-  training: Training;
+  sessions: Session[];
+  /** The distance run in the week, without the race. */
+  runKm: number;
+  paces: PaceGuide | null;
   isExpanded: boolean;
-  onToggle: () => void;
+  onExpandedChange: (startDate: LocalDate, isExpanded: boolean) => void;
 }
 
-export function WeekCard({ week, training, isExpanded, onToggle }: WeekCardProps): ReactElement {
+/** Compares its props by value, so that a change of the plan renders only the weeks that differ. */
+export const WeekCard = memo(function WeekCard({
+  week,
+  sessions,
+  runKm,
+  paces,
+  isExpanded,
+  onExpandedChange,
+}: WeekCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { race, plan, runs, paces, today } = training;
+  const today = useToday();
   const { number, startDate, endDate } = week;
-  const sessions = listWeekSessions(plan, week);
   const listedSessions = sessions.filter(
     ({ type, status, date }) => type !== 'rest' || status !== 'planned' || date === today,
   );
@@ -35,11 +47,6 @@ export function WeekCard({ week, training, isExpanded, onToggle }: WeekCardProps
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   const plannedDistance = formatter.formatDistance(sumSessionKm(sessions), 0);
-  const runKm = computeSum(
-    runs
-      .filter(({ date }) => date >= startDate && date <= endDate && date !== race.date)
-      .map(({ distanceKm }) => distanceKm),
-  );
   const details = [
     formatter.formatDateRange(startDate, endDate),
     number > 0 && (week.isStepBack ? t('plan.week.stepBack') : t(`plan.phases.${week.phase}`)),
@@ -48,7 +55,11 @@ export function WeekCard({ week, training, isExpanded, onToggle }: WeekCardProps
 
   return (
     <Card tint={isCurrent ? colors.accent : undefined} hasGlow={false} style={styles.card}>
-      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onExpandedChange(startDate, !isExpanded)}
+        style={styles.header}
+      >
         <View style={styles.titles}>
           <AppText variant="strong" color={isCurrent ? colors.accent : colors.text}>
             {number > 0 ? t('plan.week.numbered', { number }) : t('plan.week.leadIn')}
@@ -78,7 +89,7 @@ export function WeekCard({ week, training, isExpanded, onToggle }: WeekCardProps
         ))}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },

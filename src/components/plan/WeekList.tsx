@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,10 +11,20 @@ import { TextLink } from '@/components/shared/TextLink';
 import { useScreenListProps } from '@/components/shared/useScreenListProps';
 import { colors, spacing } from '@/constants/theme';
 import type { LocalDate } from '@/domain/calendar/localDate';
+import { computeSum } from '@/domain/math/statistics';
+import { listWeekSessions } from '@/domain/plan/planQueries';
 import type { TrainingWeek } from '@/domain/plan/types';
 import type { Training } from '@/services/plan/readTraining';
 
 const INITIAL_WEEK_COUNT = 5;
+
+function sumWeekRunKm({ runs, race }: Training, { startDate, endDate }: TrainingWeek): number {
+  return computeSum(
+    runs
+      .filter(({ date }) => date >= startDate && date <= endDate && date !== race.date)
+      .map(({ distanceKm }) => distanceKm),
+  );
+}
 
 /** The weeks from today to race day, with the finished ones behind a link. */
 export function WeekList({ training }: { training: Training }): ReactElement {
@@ -25,6 +35,9 @@ export function WeekList({ training }: { training: Training }): ReactElement {
   const [showsPastWeeks, setShowsPastWeeks] = useState(false);
   // Held here because the list unmounts a card that scrolls far out of view.
   const [expansionByDate, setExpansionByDate] = useState<Record<LocalDate, boolean>>({});
+  const setExpanded = useCallback((startDate: LocalDate, isExpanded: boolean) => {
+    setExpansionByDate((previous) => ({ ...previous, [startDate]: isExpanded }));
+  }, []);
 
   const { plan, today } = training;
   const remainingWeeks = plan.weeks.filter(({ endDate }) => endDate >= today);
@@ -36,9 +49,11 @@ export function WeekList({ training }: { training: Training }): ReactElement {
     return (
       <WeekCard
         week={week}
-        training={training}
+        sessions={listWeekSessions(plan, week)}
+        runKm={sumWeekRunKm(training, week)}
+        paces={training.paces}
         isExpanded={isExpanded}
-        onToggle={() => setExpansionByDate({ ...expansionByDate, [week.startDate]: !isExpanded })}
+        onExpandedChange={setExpanded}
       />
     );
   }

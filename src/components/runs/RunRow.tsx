@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ interface RunRowProps {
   session?: Session;
 }
 
-export function RunRow({ run, session }: RunRowProps): ReactElement {
+export const RunRow = memo(function RunRow({ run, session }: RunRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
@@ -94,7 +94,7 @@ export function RunRow({ run, session }: RunRowProps): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 function DateTile({ run, session }: RunRowProps): ReactElement {
   const formatter = useFormatter();

@@ -39,6 +39,16 @@ function useWeekTitle(startDate: LocalDate): string {
   return today.startsWith(year) ? range : `${range} ${year}`;
 }
 
+/** Each change of the plan replaces `sessionsByRunId`, but concerns the runs of few weeks. */
+function arePropsEqual(previous: RunWeekCardProps, next: RunWeekCardProps): boolean {
+  return (
+    previous.week === next.week &&
+    next.week.runs.every(
+      ({ id }) => previous.sessionsByRunId.get(id) === next.sessionsByRunId.get(id),
+    )
+  );
+}
+
 export const RunWeekCard = memo(function RunWeekCard({
   week,
   sessionsByRunId,
@@ -75,7 +85,7 @@ export const RunWeekCard = memo(function RunWeekCard({
       ))}
     </Card>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs },
