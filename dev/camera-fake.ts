@@ -6,7 +6,7 @@ import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 import type { CameraPermission, CameraService, CameraViewProps } from '@/types/camera';
 import type { VideoPlayer } from '@/types/videoPlayer';
 
-/** What stands in front of the camera, and after how many seconds its recording ends by itself. */
+/** The scene that the camera films, and the duration after which its recording stops. */
 const FAKE_CAMERA_SCENES = {
   treadmill: { scene: { motion: 'inPlace', cadence: 172 }, durationSec: 60 },
   'running past': { scene: { motion: 'crossing', cadence: 158 }, durationSec: 60 },

@@ -75,7 +75,7 @@ export function createFakeHealthService({ clock }: { clock: Clock }): FakeHealth
       if (state.access === 'notAsked') update({ access: state.requestOutcome });
       return state.access;
     },
-    // Stands in for the runner, who answers on the settings screen as they would at the prompt.
+    // Simulates the runner, who gives the same answer on the settings screen as at the prompt.
     async openSettings() {
       if (state.access !== 'unavailable') update({ access: state.requestOutcome });
     },

@@ -32,7 +32,7 @@ export function DevMenu(props: DevMenuProps): ReactElement {
     ],
   };
 
-  // To the app, each change looks like something that happened while it was in the background.
+  // The app receives each change as if it had occurred while the app was in the background.
   async function runAction(action: MenuAction): Promise<void> {
     focusManager.setFocused(false);
     try {

@@ -25,7 +25,7 @@ interface DayDraws {
 }
 
 export interface Outcome {
-  /** The largest planned week over that of the saved plan, which a perfect runner keeps. */
+  /** The largest planned week over that of the saved plan, which full adherence reproduces. */
   peakWeekRatio: number;
   longestRunKm: number;
   prescribedRunCount: number;
@@ -62,7 +62,7 @@ export function createRunner(random: () => number): SimulatedRunner {
   return { race, draws };
 }
 
-/** Lives through the plan a day at a time. A static plan is the saved plan, never reshaped. */
+/** Simulates the plan one day at a time. A static plan is the saved plan, never reshaped. */
 export function simulateRunner(
   { race, draws }: SimulatedRunner,
   behaviour: Behaviour,

@@ -26,7 +26,7 @@ function isUnfinished(state: { data?: DeletionStatus | null; error: Error | null
   return state.data === 'pending' || state.data === 'unreachable' || state.error !== null;
 }
 
-/** Works through the queued deletions on mount, and retries until none is left. */
+/** Processes the queued deletions on mount, and retries until none is left. */
 export function usePendingDeletions(): UseQueryResult<DeletionStatus | null> {
   const services = useAppServices();
   return useQuery({
@@ -53,7 +53,7 @@ export function useFlushDeletions(): () => Promise<void> {
   };
 }
 
-/** Leads to Welcome, where `usePendingDeletions` carries the deletion out. */
+/** Leads to Welcome, where `usePendingDeletions` performs the deletion. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const services = useAppServices();
   const queryClient = useQueryClient();

@@ -44,7 +44,7 @@ export function useCheckout(): UseMutationResult<CheckoutResult, Error, Checkout
   const { t } = useTranslation();
 
   return useMutation({
-    // React Query polls an unobserved pending mutation at this interval, so 0 would spin.
+    // React Query polls an unobserved pending mutation at this interval, so 0 would busy-loop.
     gcTime: MS_PER_SECOND,
     mutationFn: async (request: CheckoutRequest): Promise<CheckoutResult> => {
       if (request === 'restore') return restorePurchase(services, token);

@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import Calendar from 'lucide-react-native/icons/calendar-days';
 import Chart from 'lucide-react-native/icons/chart-no-axes-column';
@@ -32,7 +29,7 @@ const FADE_HEIGHT = 28;
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
 
   function selectTab({ key, name }: { key: string; name: string }, isFocused: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -43,7 +40,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[
         styles.container,
         isNarrow && styles.narrowContainer,

@@ -80,7 +80,7 @@ function checkCode({ db, clock }: Services, emailHmac: string, codeHmac: string)
   });
 }
 
-/** Resolves for exactly one caller with the right code, and throws `ApiError` for all others. */
+/** Resolves for exactly one caller with the correct code, and throws `ApiError` for all others. */
 export async function redeemEmailCode(
   services: Services,
   email: string,

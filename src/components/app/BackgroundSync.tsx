@@ -6,7 +6,7 @@ import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 /** Keeps the account, the plan and the reminders current, whichever screen is open. */
 export function BackgroundSync(): null {
   useAccountSync();
-  // An earlier account's deletion goes on while this one is signed in.
+  // An earlier account's deletion continues while this one is signed in.
   usePendingDeletions();
   useDailySync();
   useReminderSchedule();

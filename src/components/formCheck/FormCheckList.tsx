@@ -18,7 +18,7 @@ export function FormCheckList(): ReactElement | null {
   const navigation = useNavigation();
   const { formatDate, formatNumber, formatPercent } = useFormatter();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  // One extra row tells whether there is another page.
+  // One extra row indicates whether there is another page.
   const checks = useLocalQuery(['formChecks', rowCount], ({ db }) =>
     listFormChecks(db, rowCount + 1),
   );

@@ -10,7 +10,7 @@ import { WatchSyncSteps } from './WatchSyncSteps';
 import { useDailySync } from '@/hooks/useDailySync';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
 
-/** What the health store gave, once the runner has answered the permission prompt. */
+/** The result of the import, once the runner has answered the permission prompt. */
 export function HealthResult({ store }: { store: string }): ReactElement {
   const { t } = useTranslation();
   const { access, lastError, runCount } = useHealthStatus();

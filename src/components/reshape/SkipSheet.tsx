@@ -31,7 +31,7 @@ export function SkipSheet({ isOpen, onClose, training, session }: SkipSheetProps
   const [toDate, setToDate] = useState<LocalDate | null>(null);
   const [wasOpen, setWasOpen] = useState(false);
 
-  // The choices are fixed on opening, so that they stay put while the sheet closes on a new plan.
+  // The choices are fixed on opening, so that they do not change while the sheet closes on a new plan.
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
     if (isOpen) {

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,9 +21,9 @@ type ScreenListProps = Pick<
 
 /** Returns the height that the tab bar or the home indicator covers at the foot of the screen. */
 export function useBottomInset(): number {
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBarLayout = use(TabBarLayoutContext);
   const insets = useSafeAreaInsets();
-  return tabBarHeight ?? insets.bottom;
+  return tabBarLayout?.height ?? insets.bottom;
 }
 
 /** Returns the props that a screen's scroll view or list needs to line up with the other screens. */

@@ -14,7 +14,7 @@ import { usePlanAction } from '@/hooks/usePlanAction';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeWorkoutReason } from '@/i18n/describeWorkout';
 
-/** Says why today's session is what it is, and for a reshaped one what the runner can do. */
+/** Shows the reason for today's session and, for a reshaped one, the available actions. */
 export function DayReason({
   day,
   children,

@@ -45,7 +45,7 @@ export function CodeStep({ sentCode, onCodeSent }: CodeStepProps): ReactElement 
   function handleChange(nextText: string): void {
     setText(nextText);
     const code = extractCodeDigits(nextText);
-    // The same digits again would spend one of the code's few attempts.
+    // Resubmitting the same digits would use one of the code's limited attempts.
     if (code === extractCodeDigits(text)) return;
     if (code.length >= SIGN_IN_CODE_LENGTH) submitCode(code);
     else clearErrors();

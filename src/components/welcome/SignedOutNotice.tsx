@@ -13,7 +13,7 @@ const DELETION_TONES = {
   failed: 'danger',
 } as const;
 
-/** Says why the runner is on Welcome, and carries out the deletions that it reports on. */
+/** Shows the sign-out reason, and processes the pending deletions that it reports. */
 export function SignedOutNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { signOutReason } = useAuthSessionStore();

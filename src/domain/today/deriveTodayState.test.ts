@@ -64,8 +64,8 @@ describe('a day of the plan', () => {
   });
 
   it.each([
-    [MONDAY, 'gentleRest'],
-    [SATURDAY, 'gentleRun'],
+    [MONDAY, 'alreadyRest'],
+    [SATURDAY, 'alreadyEasy'],
     [SUNDAY, null],
     [RACE_DATE, 'raceCaution'],
   ])('after sleptBadly on %s, has the unchangedNote %s', (date, unchangedNote) => {

@@ -30,8 +30,8 @@ function getUnchangedNote(
 
   if (session.type === 'race') return 'raceCaution';
   if (session.changeReason !== null && session.changeReason !== 'moved') return null;
-  if (session.type === 'rest') return 'gentleRest';
-  if (session.type === 'easy') return 'gentleRun';
+  if (session.type === 'rest') return 'alreadyRest';
+  if (session.type === 'easy') return 'alreadyEasy';
   const isKept = edits.some((edit) => edit.kind === 'keepOriginal' && edit.date === session.date);
   return isKept ? 'keptOriginal' : null;
 }

@@ -29,7 +29,7 @@ export type CombinedRunTotals = Pick<
 >;
 
 /** Why a session is unchanged on a morning that would ease a harder one. */
-export type UnchangedNote = 'keptOriginal' | 'gentleRun' | 'gentleRest' | 'raceCaution';
+export type UnchangedNote = 'keptOriginal' | 'alreadyEasy' | 'alreadyRest' | 'raceCaution';
 
 export interface PlanDayState {
   kind: 'run' | 'rest' | 'done' | 'skipped';

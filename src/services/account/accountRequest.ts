@@ -27,13 +27,19 @@ export function createAuthHeaders(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
 }
 
+/** A proxy or a captive portal responds without the server's error shape. */
+export function getErrorCode(errorBody: ApiResult<unknown>['error']): AccountErrorCode {
+  return errorBody?.error?.code ?? 'unreachable';
+}
+
 /** Returns the response body, or throws an `AccountRequestError`. */
 export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
   const { data, error, response } = await request.catch(() => {
     throw new AccountRequestError('unreachable');
   });
   if (data !== undefined) return data;
-  // A proxy or a captive portal answers without the server's error shape.
-  const code = error?.error?.code ?? 'unreachable';
-  throw new AccountRequestError(code, Number(response.headers.get('Retry-After')) || 0);
+  throw new AccountRequestError(
+    getErrorCode(error),
+    Number(response.headers.get('Retry-After')) || 0,
+  );
 }

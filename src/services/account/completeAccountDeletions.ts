@@ -1,5 +1,5 @@
 import type { AppServices } from '../appServices';
-import { createAuthHeaders } from './accountRequest';
+import { createAuthHeaders, getErrorCode } from './accountRequest';
 import { loadPendingDeletions, removePendingDeletion } from './pendingDeletionStorage';
 
 type Services = Pick<AppServices, 'api' | 'secureStorage' | 'deleteDatabase' | 'clipFiles'>;
@@ -23,7 +23,7 @@ async function deleteServerAccount({ api }: Services, token: string): Promise<De
   if (result === null) return 'unreachable';
   // A captive portal answers 200 or 401 too, but without the server's status or error shape.
   if (result.response.status === NO_CONTENT_STATUS) return 'deleted';
-  return result.error?.error?.code === 'unauthorized' ? 'unconfirmed' : 'pending';
+  return getErrorCode(result.error) === 'unauthorized' ? 'unconfirmed' : 'pending';
 }
 
 /**

@@ -23,18 +23,21 @@ function createRecorder(scene: RunnerSceneOptions = {}, durationSec = 20): Camer
   return { record: async () => uri, stop: vi.fn() };
 }
 
-function record(recorder: CameraRecorder, onProgress: (progress: number) => void = vi.fn()) {
+function recordTestClip(
+  recorder: CameraRecorder,
+  onProgress: (progress: number) => void = vi.fn(),
+) {
   return recordFormCheck(services, recorder, { signal: controller.signal, onProgress });
 }
 
-function expectNothingRemains() {
+function expectNoFilesOrRows() {
   expect(services.clipFiles.state).toEqual(NO_FILES);
   expect(listFormChecks(services.db, 1)).toEqual([]);
   expect(services.frameSampler.state.openClipCount).toBe(0);
 }
 
 it('saves the measured cadence with its clip', async () => {
-  const outcome = await record(createRecorder({ cadence: 180 }));
+  const outcome = await recordTestClip(createRecorder({ cadence: 180 }));
 
   const [formCheck] = listFormChecks(services.db, 1);
   expect(outcome).toEqual({ status: 'saved', formCheckId: formCheck?.id });
@@ -47,14 +50,14 @@ it('saves the measured cadence with its clip', async () => {
 
 it('reports progress that rises from 0 to 1', async () => {
   const values: number[] = [];
-  await record(createRecorder(), (progress) => values.push(progress));
+  await recordTestClip(createRecorder(), (progress) => values.push(progress));
 
   expect([values[0], values.at(-1)]).toEqual([0, 1]);
   expect(values).toEqual([...values].sort((left, right) => left - right));
 });
 
 it('accepts a clip of 19.6 s', async () => {
-  expect(await record(createRecorder({}, 19.6))).toMatchObject({ status: 'saved' });
+  expect(await recordTestClip(createRecorder({}, 19.6))).toMatchObject({ status: 'saved' });
 });
 
 it.each([
@@ -63,46 +66,49 @@ it.each([
   ['noRunner', { motion: 'none' }, 20],
   ['movingCamera', { shakePx: 3 }, 20],
 ] as const)('refuses with %s and deletes the clip', async (reason, scene, durationSec) => {
-  expect(await record(createRecorder(scene, durationSec))).toEqual({ status: 'refused', reason });
-  expectNothingRemains();
+  expect(await recordTestClip(createRecorder(scene, durationSec))).toEqual({
+    status: 'refused',
+    reason,
+  });
+  expectNoFilesOrRows();
 });
 
 it('deletes the partial file of a recording that rejects', async () => {
   const recorder = { ...createRecorder(), record: () => Promise.reject(new Error('Unmounted')) };
 
-  expect(await record(recorder)).toEqual({ status: 'refused', reason: 'interrupted' });
-  expectNothingRemains();
+  expect(await recordTestClip(recorder)).toEqual({ status: 'refused', reason: 'interrupted' });
+  expectNoFilesOrRows();
 });
 
 it('stops the camera when cancelled during the recording', async () => {
   const recorder = createRecorder();
-  const pendingOutcome = record(recorder);
+  const pendingOutcome = recordTestClip(recorder);
   controller.abort();
 
   expect(await pendingOutcome).toEqual({ status: 'cancelled' });
   expect(recorder.stop).toHaveBeenCalledOnce();
-  expectNothingRemains();
+  expectNoFilesOrRows();
 });
 
 it('reports no further progress when cancelled during the analysis', async () => {
   const onProgress = vi.fn((progress: number) => progress > 0 && controller.abort());
 
-  expect(await record(createRecorder(), onProgress)).toEqual({ status: 'cancelled' });
+  expect(await recordTestClip(createRecorder(), onProgress)).toEqual({ status: 'cancelled' });
   expect(onProgress).toHaveBeenCalledTimes(2);
-  expectNothingRemains();
+  expectNoFilesOrRows();
 });
 
 it('deletes the clip when a frame cannot be read', async () => {
   services.frameSampler.state.isReadFailing = true;
 
-  await expect(record(createRecorder())).rejects.toThrow('Failed to generate thumbnail');
-  expectNothingRemains();
+  await expect(recordTestClip(createRecorder())).rejects.toThrow('Failed to generate thumbnail');
+  expectNoFilesOrRows();
 });
 
 it('deletes the recording when the clip cannot be saved', async () => {
   vi.spyOn(services.clipFiles, 'saveClip').mockRejectedValue(new Error('No space left on device'));
-  await expect(record(createRecorder())).rejects.toThrow('No space left on device');
-  expectNothingRemains();
+  await expect(recordTestClip(createRecorder())).rejects.toThrow('No space left on device');
+  expectNoFilesOrRows();
 });
 
 it('deletes the clip when the row cannot be inserted', async () => {
@@ -110,6 +116,6 @@ it('deletes the clip when the row cannot be inserted', async () => {
     "CREATE TRIGGER fail BEFORE INSERT ON form_checks BEGIN SELECT RAISE(ABORT, 'full'); END",
   );
 
-  await expect(record(createRecorder())).rejects.toThrow();
-  expectNothingRemains();
+  await expect(recordTestClip(createRecorder())).rejects.toThrow();
+  expectNoFilesOrRows();
 });
