@@ -1,7 +1,7 @@
 import { addLocalDays, MS_PER_MINUTE, type LocalDate } from '@/domain/calendar/localDate';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
 import { listObsoleteEdits, rebuildPlan } from '@/domain/plan/build/rebuildPlan';
-import { findSession, findWeek, isOpenRun } from '@/domain/plan/planQueries';
+import { findSession, findWeek, isOpenRun } from '@/domain/plan/planSelectors';
 import type { Race, RaceSetup } from '@/domain/plan/race';
 import { reshapePlan } from '@/domain/plan/reshape/reshapePlan';
 import type {

@@ -1,4 +1,4 @@
-import { findWeek, listWeekSessions } from '@/domain/plan/planQueries';
+import { findWeek, listWeekSessions } from '@/domain/plan/planSelectors';
 import type { Plan, Session } from '@/domain/plan/types';
 
 /** Returns for example `tempo 11.5`, or `rest`. */

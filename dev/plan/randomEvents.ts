@@ -4,7 +4,7 @@ import { addLocalDays, MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { listMoveTargets } from '@/domain/plan/edits/moves';
 import { getMaxTuneUpKm, validateTuneUp } from '@/domain/plan/edits/tuneUps';
 import { listLinkSuggestions } from '@/domain/plan/matching/linkSuggestions';
-import { findSession, isOpenRun } from '@/domain/plan/planQueries';
+import { findSession, isOpenRun } from '@/domain/plan/planSelectors';
 import { RACE_DISTANCES } from '@/domain/plan/race';
 
 import { runDaysArbitrary } from './arbitraries';

@@ -1,5 +1,5 @@
 import { addLocalDays, listDates, type LocalDate } from '@/domain/calendar/localDate';
-import { isOpenRun } from '@/domain/plan/planQueries';
+import { isOpenRun } from '@/domain/plan/planSelectors';
 import type { Race } from '@/domain/plan/race';
 import { getDefaultRunDays, recommendRunDayCount } from '@/domain/plan/runDays';
 import type { Plan } from '@/domain/plan/types';

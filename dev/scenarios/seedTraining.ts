@@ -4,7 +4,7 @@ import { generateSessionRun } from '../runs/generateSessionRun';
 import { seedAccount, type AccountSeed } from './seedAccount';
 import { seedHealthStore } from './seedHealthStore';
 import { addLocalDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/calendar/localDate';
-import { findWeek } from '@/domain/plan/planQueries';
+import { findWeek } from '@/domain/plan/planSelectors';
 import type { RaceSetup } from '@/domain/plan/race';
 import type { Session } from '@/domain/plan/types';
 import type { AccountServices } from '@/services/appServices';

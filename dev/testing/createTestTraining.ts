@@ -4,7 +4,7 @@ import { createTestEnvironment } from './createTestServices';
 import { getPlan } from '@/db/planQueries';
 import { findCurrentRace } from '@/db/raceQueries';
 import type { LocalDate } from '@/domain/calendar/localDate';
-import { findSession } from '@/domain/plan/planQueries';
+import { findSession } from '@/domain/plan/planSelectors';
 import type { Race } from '@/domain/plan/race';
 import type { Plan, Session } from '@/domain/plan/types';
 import type { AccountServices } from '@/services/appServices';

@@ -1,7 +1,7 @@
 import { findRun } from '@/db/runQueries';
 import { SECONDS_PER_MINUTE, type LocalDate } from '@/domain/calendar/localDate';
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
-import { findSession } from '@/domain/plan/planQueries';
+import { findSession } from '@/domain/plan/planSelectors';
 import type { ManualRunFields } from '@/domain/runs/parseManualRun';
 import type { Run } from '@/domain/runs/types';
 import type { Training } from '@/services/plan/readTraining';

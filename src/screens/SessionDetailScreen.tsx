@@ -12,7 +12,7 @@ import { WorkoutSteps } from '@/components/sessionDetail/WorkoutSteps';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { findSession } from '@/domain/plan/planQueries';
+import { findSession } from '@/domain/plan/planSelectors';
 import { useTextContext } from '@/hooks/useTextContext';
 import { useTraining } from '@/hooks/useTraining';
 import type { RootStackParamList } from '@/types/navigation';

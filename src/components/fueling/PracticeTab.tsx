@@ -9,7 +9,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { ListSection } from '@/components/shared/ListSection';
 import { sessionColors } from '@/constants/theme';
 import { findPracticeNote } from '@/domain/fueling/practice';
-import { isOpenRun } from '@/domain/plan/planQueries';
+import { isOpenRun } from '@/domain/plan/planSelectors';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describePracticeNote } from '@/i18n/describeFueling';
 import { describeDay } from '@/i18n/describeSession';

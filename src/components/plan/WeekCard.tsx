@@ -12,7 +12,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import type { PaceGuide } from '@/domain/fitness/types';
-import { sumSessionKm } from '@/domain/plan/planQueries';
+import { sumSessionKm } from '@/domain/plan/planSelectors';
 import type { Session, TrainingWeek } from '@/domain/plan/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

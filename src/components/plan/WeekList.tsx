@@ -12,7 +12,7 @@ import { useScreenListProps } from '@/components/shared/useScreenListProps';
 import { colors, spacing } from '@/constants/theme';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import { computeSum } from '@/domain/math/statistics';
-import { listWeekSessions } from '@/domain/plan/planQueries';
+import { listWeekSessions } from '@/domain/plan/planSelectors';
 import type { TrainingWeek } from '@/domain/plan/types';
 import type { Training } from '@/services/plan/readTraining';
 

@@ -12,7 +12,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
 import { sessionColors, spacing } from '@/constants/theme';
-import { isOpenRun } from '@/domain/plan/planQueries';
+import { isOpenRun } from '@/domain/plan/planSelectors';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeWorkoutName, describeWorkoutReason } from '@/i18n/describeWorkout';
 

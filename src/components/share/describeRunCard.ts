@@ -1,6 +1,6 @@
 import { getRunTitle } from '@/components/runs/getRunTitle';
 import { colors, sessionColors } from '@/constants/theme';
-import { isGoalRace } from '@/domain/plan/planQueries';
+import { isGoalRace } from '@/domain/plan/planSelectors';
 import { computeSplitChart, type SplitChart } from '@/domain/share/splitChart';
 import { describeRace } from '@/i18n/describeSession';
 import { describeWorkoutName, type TextContext } from '@/i18n/describeWorkout';

@@ -5,7 +5,7 @@ import { WeekDay } from './WeekDay';
 import { Card } from '@/components/shared/Card';
 import { CardHeader } from '@/components/shared/CardHeader';
 import { spacing } from '@/constants/theme';
-import { sumSessionKm } from '@/domain/plan/planQueries';
+import { sumSessionKm } from '@/domain/plan/planSelectors';
 import type { PlanDayState } from '@/domain/today/types';
 import { useTextContext } from '@/hooks/useTextContext';
 

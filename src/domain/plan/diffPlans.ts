@@ -1,4 +1,4 @@
-import { findSession, findWeek, listWeekSessions, sumSessionKm } from './planQueries';
+import { findSession, findWeek, listWeekSessions, sumSessionKm } from './planSelectors';
 import type {
   ChangeReason,
   Plan,

@@ -1,7 +1,7 @@
 import { distributeDistance } from './distributeDistance';
 import { countAllowedHardSessions, MIN_HARD_SESSION_METERS, type Volume } from './guardrails';
 import { sumMeters } from './meters';
-import { isHardType } from './planQueries';
+import { isHardType } from './planSelectors';
 import { MIN_RUN_DAY_COUNT } from './runDays';
 import { REST_SLOT, type Slot } from './slots';
 

@@ -3,7 +3,7 @@ import { DEFAULT_PACE_SEC_PER_KM } from '../fitness/prediction';
 import { createWorkout } from '../workouts/createWorkout';
 import type { WorkoutRequest } from '../workouts/types';
 import { toKm } from './meters';
-import { countWeekDays } from './planQueries';
+import { countWeekDays } from './planSelectors';
 import { RACE_DISTANCE_KM, type Race } from './race';
 import { isRunWalkWeek } from './runDays';
 import { GOAL_RACE_SLOT, type Slot } from './slots';

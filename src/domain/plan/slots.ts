@@ -1,6 +1,6 @@
 import type { SessionType } from '../workouts/types';
 import { DISTANCE_STEP_METERS, floorMeters, toMeters } from './meters';
-import { isHardType } from './planQueries';
+import { isHardType } from './planSelectors';
 import type { Prescription } from './types';
 
 /** A day's type and distance, before `createWorkout` fills in its content. */

@@ -1,5 +1,5 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
-import { findSession } from '../plan/planQueries';
+import { findSession } from '../plan/planSelectors';
 import type { Race, RaceDistance } from '../plan/race';
 import { listRaceResults } from '../planHistory/raceResults';
 import type { RunSummary } from '../runs/types';

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../calendar/localDate';
 import { computeSum } from '../math/statistics';
-import { findSession, findWeek, isOpenRun, listWeekSessions } from '../plan/planQueries';
+import { findSession, findWeek, isOpenRun, listWeekSessions } from '../plan/planSelectors';
 import type { ChangeReason, Session } from '../plan/types';
 import { isRunnerRecovering } from '../readiness/isRunnerRecovering';
 import type { DayCheck } from '../readiness/types';

@@ -1,6 +1,6 @@
 import { addLocalDays } from '../calendar/localDate';
 import { listLinkSuggestions } from '../plan/matching/linkSuggestions';
-import { isOpenRun } from '../plan/planQueries';
+import { isOpenRun } from '../plan/planSelectors';
 import { getGapSummary } from '../plan/status/gapSummary';
 import { getIllnessState, getSoreNiggleState } from '../plan/status/healthStatus';
 import { findRepeatedlyMissedWeekday } from '../plan/status/missedWeekday';

@@ -11,7 +11,7 @@ import { selectVariantIndex } from '@/domain/coach/selectVariantIndex';
 import type { CoachNote, CoachSession } from '@/domain/coach/types';
 import { estimateFitness, FITNESS_WINDOW_DAYS } from '@/domain/fitness/estimateFitness';
 import { createPaceGuide } from '@/domain/fitness/paces';
-import { isGoalRace } from '@/domain/plan/planQueries';
+import { isGoalRace } from '@/domain/plan/planSelectors';
 import { listRaceResults } from '@/domain/planHistory/raceResults';
 import type { RunSummary } from '@/domain/runs/types';
 

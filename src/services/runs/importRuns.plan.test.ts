@@ -4,7 +4,7 @@ import { createTestEnvironment } from '@dev/testing/createTestServices';
 import { expect, it } from 'vitest';
 
 import { findLatestRunSummary } from '@/db/runQueries';
-import { findSession } from '@/domain/plan/planQueries';
+import { findSession } from '@/domain/plan/planSelectors';
 
 import { readTraining } from '../plan/readTraining';
 import { deleteRun } from './deleteRun';

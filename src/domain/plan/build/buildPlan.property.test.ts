@@ -5,7 +5,7 @@ import { createRaceArbitrary, getPropertyOptions } from '@dev/plan/arbitraries';
 import { listSpacingViolations, TOLERANCE_KM } from '@dev/plan/invariantChecks';
 
 import { countDaysBetween, getWeekday, listDates } from '../../calendar/localDate';
-import { isHardType, listWeekSessions, sumSessionKm } from '../planQueries';
+import { isHardType, listWeekSessions, sumSessionKm } from '../planSelectors';
 import type { Race } from '../race';
 import { reshapePlan } from '../reshape/reshapePlan';
 import type { Plan, Session, TrainingWeek } from '../types';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestRace } from '@dev/plan/createTestRace';
 import { describeLoad, describeWeek } from '@dev/plan/describeSessions';
 
-import { findSession, isHardType } from '../planQueries';
+import { findSession, isHardType } from '../planSelectors';
 import type { TrainingBase } from '../race';
 import { getDefaultRunDays } from '../runDays';
 import type { Plan } from '../types';

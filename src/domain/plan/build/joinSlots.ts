@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from '../../calendar/localDate';
 import type { SessionType } from '../../workouts/types';
 import { floorMeters, sumMeters } from '../meters';
-import { getPlannedType, isHardType } from '../planQueries';
+import { getPlannedType, isHardType } from '../planSelectors';
 import { trimSlots } from '../scaleSlots';
 import { isIntenseSlot, toEasySlot, toSlot, type Slot } from '../slots';
 import type { Session } from '../types';

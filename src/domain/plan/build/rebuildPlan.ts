@@ -5,7 +5,7 @@ import {
   type LocalDate,
 } from '../../calendar/localDate';
 import { limitVolume, toVolume, type Volume } from '../guardrails';
-import { findSession, findWeek, listWeekSessions, sumSessionKm } from '../planQueries';
+import { findSession, findWeek, listWeekSessions, sumSessionKm } from '../planSelectors';
 import type { Race, TrainingBase } from '../race';
 import { countPlanWeeks } from '../raceDate';
 import { createSessionFactory } from '../sessionFactory';

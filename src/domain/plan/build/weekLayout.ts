@@ -10,7 +10,7 @@ import {
   type Volume,
 } from '../guardrails';
 import { floorMeters, toMeters } from '../meters';
-import { isHardType } from '../planQueries';
+import { isHardType } from '../planSelectors';
 import type { RaceSetup } from '../race';
 import {
   getOffset,

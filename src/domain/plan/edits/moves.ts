@@ -8,7 +8,7 @@ import {
   isHardType,
   isOpenRun,
   listWeekSessions,
-} from '../planQueries';
+} from '../planSelectors';
 import type { Race } from '../race';
 import { isRunWalkWeek } from '../runDays';
 import type { ChangeReason, MoveRefusal, MoveTarget, Plan, Session } from '../types';

@@ -6,7 +6,7 @@ import {
   isOpenRun,
   listWeekSessions,
   sumSessionKm,
-} from '../planQueries';
+} from '../planSelectors';
 import type { Race } from '../race';
 import type { Plan, TuneUpRefusal } from '../types';
 

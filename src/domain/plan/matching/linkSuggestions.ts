@@ -1,6 +1,6 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
-import { findSession } from '../planQueries';
+import { findSession } from '../planSelectors';
 import type { LinkSuggestion, Plan, Session } from '../types';
 
 const MAX_RUN_AGE_DAYS = 2;

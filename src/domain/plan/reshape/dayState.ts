@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
 import type { RunIndex, DailyRunTotals } from '../matching/runIndex';
-import { getPlannedPrescription } from '../planQueries';
+import { getPlannedPrescription } from '../planSelectors';
 import { isSameLoad, REST_SLOT, toSlot, type Slot } from '../slots';
 import type { ChangeReason, Session } from '../types';
 import type { RunLedger } from './runLedger';

@@ -1,4 +1,4 @@
-import { isHardType } from '../planQueries';
+import { isHardType } from '../planSelectors';
 import { toEasySlot } from '../slots';
 import { limitDay, type DayState } from './dayState';
 

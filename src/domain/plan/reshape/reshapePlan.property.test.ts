@@ -12,7 +12,7 @@ import { PlanDriver } from '@dev/plan/PlanDriver';
 import { applyPlanEvent, planEventArbitrary, type PlanEvent } from '@dev/plan/randomEvents';
 
 import { addLocalDays, listDates } from '../../calendar/localDate';
-import { findWeek, isOpenRun, listWeekSessions, sumSessionKm } from '../planQueries';
+import { findWeek, isOpenRun, listWeekSessions, sumSessionKm } from '../planSelectors';
 import type { Plan, ReshapeInput, Session } from '../types';
 import { reshapePlan } from './reshapePlan';
 

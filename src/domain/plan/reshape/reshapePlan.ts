@@ -1,5 +1,5 @@
 import { addLocalDays, type LocalDate } from '../../calendar/localDate';
-import { countWeekDays } from '../planQueries';
+import { countWeekDays } from '../planSelectors';
 import type { Race } from '../race';
 import { GOAL_RACE_SLOT, toSlot } from '../slots';
 import type { Plan, ReshapeInput, TrainingWeek } from '../types';

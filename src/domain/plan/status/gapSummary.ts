@@ -1,6 +1,6 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
-import { findWeek, isOpenRun } from '../planQueries';
+import { findWeek, isOpenRun } from '../planSelectors';
 import type { Race } from '../race';
 import { getResumeRatio, MIN_GAP_DAYS } from '../reshape/gapRule';
 import type { GapSummary, Plan } from '../types';

@@ -5,7 +5,7 @@ import {
   type LocalDate,
   type Weekday,
 } from '../../calendar/localDate';
-import { findSession } from '../planQueries';
+import { findSession } from '../planSelectors';
 import type { Plan } from '../types';
 
 const WEEKS_AGO = [0, 1, 2];
