@@ -1,4 +1,5 @@
-import { useLocalQuery } from './useLocalQuery';
+import { useHealthStatus } from './useHealthStatus';
+import { usePreviewQuery } from './usePreviewQuery';
 import type { RaceSetup } from '@/domain/plan/race';
 import type { Training } from '@/services/plan/readTraining';
 import {
@@ -12,7 +13,9 @@ export function useRacePreview(
   setup: RaceSetup | null,
   training: Training | null,
 ): RacePreview | null {
-  return useLocalQuery(['racePreview', training?.race.id, setup], (services) => {
+  // An import that ends while the form is open can change the fitness estimate and the plan.
+  const { lastImportAt } = useHealthStatus();
+  return usePreviewQuery(['race', training?.race.id, setup, lastImportAt], (services) => {
     if (!setup) return null;
     return training
       ? previewEditedRace(services, training, setup)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '@/components/session/StatusChip';
@@ -21,7 +21,11 @@ interface SessionRowProps {
   isToday: boolean;
 }
 
-export function SessionRow({ session, paces, isToday }: SessionRowProps): ReactElement {
+export const SessionRow = memo(function SessionRow({
+  session,
+  paces,
+  isToday,
+}: SessionRowProps): ReactElement {
   const text = useTextContext();
   const navigation = useNavigation();
   const { t, formatter } = text;
@@ -67,7 +71,7 @@ export function SessionRow({ session, paces, isToday }: SessionRowProps): ReactE
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

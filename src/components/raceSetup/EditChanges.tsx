@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChangeList } from '../reshape/ChangeList';
@@ -24,7 +24,10 @@ interface Change {
 }
 
 /** Compares the saved plan with the edited one. Renders nothing while they are equal. */
-export function EditChanges({ projection, diff }: EditChangesProps): ReactElement | null {
+export const EditChanges = memo(function EditChanges({
+  projection,
+  diff,
+}: EditChangesProps): ReactElement | null {
   const text = useTextContext();
   const savedProjection = useSavedProjection();
   const changes = savedProjection ? compareProjections(savedProjection, projection, text) : [];
@@ -50,7 +53,7 @@ export function EditChanges({ projection, diff }: EditChangesProps): ReactElemen
       </View>
     </ListSection>
   );
-}
+});
 
 function compareProjections(
   before: PlanProjection,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,11 @@ import { describeAmount } from '@/i18n/describeSession';
 import { describeFinishRange, describeWorkoutName } from '@/i18n/describeWorkout';
 import type { RacePreview } from '@/services/raceSetup/previewRaceSetup';
 
-export function PreviewCard({ preview }: { preview: RacePreview }): ReactElement {
+export const PreviewCard = memo(function PreviewCard({
+  preview,
+}: {
+  preview: RacePreview;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { projection, finishRange, firstRun } = preview;
@@ -47,7 +51,7 @@ export function PreviewCard({ preview }: { preview: RacePreview }): ReactElement
       {firstRun && <FirstRun session={firstRun} />}
     </Card>
   );
-}
+});
 
 function FirstRun({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();

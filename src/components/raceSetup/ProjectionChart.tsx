@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '../shared/BarChart';
@@ -17,7 +18,10 @@ interface ProjectionChartProps {
   currentIndex?: number;
 }
 
-export function ProjectionChart({ projection, currentIndex }: ProjectionChartProps): ReactElement {
+export const ProjectionChart = memo(function ProjectionChart({
+  projection,
+  currentIndex,
+}: ProjectionChartProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { weeks, peakWeekKm } = projection;
@@ -62,7 +66,7 @@ export function ProjectionChart({ projection, currentIndex }: ProjectionChartPro
       axisLabels={axisLabels}
     />
   );
-}
+}, isEqual);
 
 function getBarColor(week: WeekVolume, isAhead: boolean): string {
   if (isAhead) return week.phase === 'taper' ? withAlpha(sessionColors.long, 0.4) : colors.bar;

@@ -34,15 +34,16 @@ function listNewRestDates(storedPlan: Plan, plan: Plan): LocalDate[] {
 }
 
 /** Recomputes the stored plan from its stored inputs. Call it inside a transaction. */
-export function updatePlan(services: PlanServices): void {
+export function updatePlan(services: PlanServices): Training | null {
   const training = readTraining(services);
-  if (!training) return;
+  if (!training) return null;
   const { db } = services;
   const { race, plan: storedPlan, today } = training;
   const plan = reshapeTraining(training, getSavedPlan(db, race.id));
   writePlan(db, race.id, storedPlan, plan);
   recordPlanChange(db, race.id, { madeOn: today, diff: diffPlans(storedPlan, plan) });
   insertKeptRestDays(db, listNewRestDates(storedPlan, plan));
+  return { ...training, plan };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { reshapeTraining, updatePlan } from './applyPlanInput';
 import { assertRaceDate } from './assertRaceDate';
-import { readTraining, type PlanServices, type Training } from './readTraining';
+import { readTraining, readTrainingInputs, type PlanServices, type Training } from './readTraining';
 import { recordPlanChange } from '@/db/planChangeQueries';
 import { deletePlanEdits, insertPlanEdit } from '@/db/planEditQueries';
 import { getSavedPlan, upsertSavedPlan, writePlan } from '@/db/planQueries';
@@ -10,7 +10,7 @@ import type { RaceSnapshot } from '@/db/schema/plan';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { listObsoleteEdits, rebuildPlan, requiresRebuild } from '@/domain/plan/build/rebuildPlan';
 import { diffPlans } from '@/domain/plan/diffPlans';
-import type { RaceSetup } from '@/domain/plan/race';
+import type { Race, RaceSetup } from '@/domain/plan/race';
 import { type Plan, type PlanDiff, type PlanEdit } from '@/domain/plan/types';
 
 export interface RaceEditResult {
@@ -18,28 +18,30 @@ export interface RaceEditResult {
   diff: PlanDiff;
 }
 
-function getTraining(services: PlanServices): Training {
-  const training = readTraining(services);
+function requireTraining(training: Training | null): Training {
   if (!training) throw new Error('Editing a race requires a current race');
   return training;
 }
 
 /** Reshapes `basePlan` with the stored inputs, and stores the result in place of `before.plan`. */
-function replacePlan(services: PlanServices, before: Training, basePlan: Plan): RaceEditResult {
+function replacePlan(
+  services: PlanServices,
+  before: Training,
+  race: Race,
+  basePlan: Plan,
+): RaceEditResult {
   const { db } = services;
-  const raceId = before.race.id;
-  const training = { ...getTraining(services), plan: basePlan };
-  const plan = reshapeTraining(training, getSavedPlan(db, raceId));
+  const training = readTrainingInputs(services, race, basePlan);
+  const plan = reshapeTraining(training, getSavedPlan(db, race.id));
   const diff = diffPlans(before.plan, plan, 'raceEdited');
-  writePlan(db, raceId, before.plan, plan);
-  recordPlanChange(db, raceId, { madeOn: before.today, diff });
+  writePlan(db, race.id, before.plan, plan);
+  recordPlanChange(db, race.id, { madeOn: before.today, diff });
   return { plan, diff };
 }
 
 function writeRaceEdit(services: PlanServices, setup: RaceSetup): RaceEditResult {
   const { db } = services;
-  updatePlan(services);
-  const before = getTraining(services);
+  const before = requireTraining(updatePlan(services));
   const { today, race: previousRace, plan: previousPlan, edits, fitness } = before;
   if (setup.date !== previousRace.date) assertRaceDate(setup.date, today);
 
@@ -47,13 +49,14 @@ function writeRaceEdit(services: PlanServices, setup: RaceSetup): RaceEditResult
   const savedPlan = getSavedPlan(db, race.id);
   upsertRaceSnapshot(db, today, { race: previousRace, savedPlan, plan: previousPlan, edits });
   updateRace(db, race);
-  if (!requiresRebuild(previousRace, race)) return replacePlan(services, before, previousPlan);
+  if (!requiresRebuild(previousRace, race))
+    return replacePlan(services, before, race, previousPlan);
 
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const rebuiltPlan = rebuildPlan({ race, previousRace, previousPlan, today, easyPaceSecPerKm });
   upsertSavedPlan(db, race.id, rebuiltPlan);
   deletePlanEdits(db, listObsoleteEdits(edits, today));
-  return replacePlan(services, before, rebuiltPlan);
+  return replacePlan(services, before, race, rebuiltPlan);
 }
 
 /** Changes the current race. Its history stays, and the rest of the plan is rebuilt. */
@@ -84,7 +87,7 @@ function listEditsAfterUndo({ race, edits, today }: Training, snapshot: RaceSnap
 /** Restores the race as it was before today's latest edit. Call it inside a transaction. */
 export function undoRaceEdit(services: PlanServices): void {
   const { db } = services;
-  const before = getTraining(services);
+  const before = requireTraining(readTraining(services));
   const snapshot = popRaceSnapshot(db, before.race.id, before.today);
   if (!snapshot) return;
 
@@ -92,5 +95,5 @@ export function undoRaceEdit(services: PlanServices): void {
   for (const edit of listEditsAfterUndo(before, snapshot)) insertPlanEdit(db, before.race.id, edit);
   updateRace(db, snapshot.race);
   upsertSavedPlan(db, before.race.id, snapshot.savedPlan);
-  replacePlan(services, before, snapshot.plan);
+  replacePlan(services, before, snapshot.race, snapshot.plan);
 }

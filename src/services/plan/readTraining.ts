@@ -43,10 +43,13 @@ export function readFitness(
 }
 
 export function readTraining(services: PlanServices): Training | null {
-  const { db, clock } = services;
-  const race = findCurrentRace(db);
-  if (!race) return null;
+  const race = findCurrentRace(services.db);
+  return race && readTrainingInputs(services, race, getPlan(services.db, race.id));
+}
 
+/** Completes a `race` and `plan` that the caller already has, which spares the slowest read. */
+export function readTrainingInputs(services: PlanServices, race: Race, plan: Plan): Training {
+  const { db, clock } = services;
   const { startDate, endDate } = getReshapeRange(race);
   const runs = listRunSummaries(db, startDate, endDate);
   const edits = listPlanEdits(db, race.id);
@@ -54,7 +57,7 @@ export function readTraining(services: PlanServices): Training | null {
   return {
     today: getToday(clock),
     race,
-    plan: getPlan(db, race.id),
+    plan,
     edits,
     runs,
     dayChecks: listDayChecks(db, startDate, endDate),
