@@ -1,10 +1,6 @@
-import { pressButton } from '@dev/testing/pressButton';
+import { pressButton, pressControl } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-async function pressControl(role: 'tab' | 'radio', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function expectText(text: string | RegExp) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();

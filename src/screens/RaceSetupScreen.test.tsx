@@ -1,22 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSetup(scenario: string) {
   await renderApp({ scenario });
-  await press('Set a race');
+  await pressButton('Set a race');
 }
 
 /** The calendar opens on March 2027, the month of the earliest race date. */
 async function chooseRace(distance: string, monthOffset: number, dateLabel: string) {
-  await press(distance, 'radio');
-  await press(/^Race date/);
-  for (let month = 0; month < monthOffset; month += 1) await press('Next month');
-  await press(dateLabel);
+  await pressControl('radio', distance);
+  await pressButton(/^Race date/);
+  for (let month = 0; month < monthOffset; month += 1) await pressButton('Next month');
+  await pressButton(dateLabel);
 }
 
 describe('RaceSetupScreen', () => {
@@ -24,7 +21,7 @@ describe('RaceSetupScreen', () => {
     await openSetup('setup-history');
     await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
     expect(await screen.findByText('16 weeks')).toBeOnTheScreen();
-    await press('Save race');
+    await pressButton('Save race');
     expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
     expect(screen.queryByText('Set a race to get a plan.')).toBeNull();
   });
@@ -32,21 +29,21 @@ describe('RaceSetupScreen', () => {
   it('names the earliest date for a race that is too soon, and keeps the choices', async () => {
     await openSetup('setup-history');
     await chooseRace('10K', 0, 'Wednesday 10 March 2027');
-    await press('Save race');
+    await pressButton('Save race');
     expect(await screen.findByText(/The earliest race date is 17 Mar 2027/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '10K' })).toBeChecked();
   });
 
   it('asks a runner with no history for a level first', async () => {
     await openSetup('setup-no-history');
-    await press(/^Regularly/, 'radio');
+    await pressControl('radio', /^Regularly/);
     expect(await screen.findByText('30 km a week')).toBeOnTheScreen();
   });
 
   it('applies the shorter distance with one tap', async () => {
     await openSetup('setup-low-base');
     await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
-    await press(/^Half marathon, same day/);
+    await pressButton(/^Half marathon, same day/);
     expect(await screen.findByRole('radio', { name: 'Half marathon' })).toBeChecked();
     expect(screen.queryByText('Your longest run would be short')).toBeNull();
   });
@@ -54,25 +51,25 @@ describe('RaceSetupScreen', () => {
   it('restores the choice that an alternative replaced', async () => {
     await openSetup('setup-low-base');
     await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
-    await press(/^Race on/);
+    await pressButton(/^Race on/);
     fireEvent.press(await screen.findByText('Return to my earlier choice'));
     expect(await screen.findByText('Sunday 13 June 2027')).toBeOnTheScreen();
   });
 
   it('keeps an invalid goal time beside its error', async () => {
     await openSetup('setup-history');
-    await press('Marathon', 'radio');
-    await press(/^Goal time/);
+    await pressControl('radio', 'Marathon');
+    await pressButton(/^Goal time/);
     fireEvent.changeText(await screen.findByLabelText('Finish time'), '1:30:00');
-    await press('Done');
+    await pressButton('Done');
     expect((await screen.findAllByText(/beats the world record/))[0]).toBeOnTheScreen();
     expect(screen.getByLabelText('Finish time')).toHaveDisplayValue('1:30:00');
   });
 
   it('asks before discarding edits', async () => {
     await openSetup('setup-history');
-    await press('5K', 'radio');
-    await press('Back');
+    await pressControl('radio', '5K');
+    await pressButton('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

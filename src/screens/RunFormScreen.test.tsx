@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function fillForm(values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) {

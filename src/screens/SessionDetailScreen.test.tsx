@@ -1,27 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSession(name: RegExp) {
   await renderApp({ scenario: 'week-7' });
   fireEvent.press(screen.getByRole('tab', { name: 'Plan' }));
-  await press(name);
+  await pressButton(name);
 }
 
 it('refuses to move a hard session next to the long run', async () => {
   await openSession(/km tempo/);
-  await press(/Move or swap/);
+  await pressButton(/Move or swap/);
   fireEvent.press(screen.getByRole('radio', { name: /^Friday/ }));
   expect(screen.getByRole('button', { name: 'Update my plan' })).toBeDisabled();
 });
 
 it('refuses a tune-up race longer than the long run, and keeps what was typed', async () => {
   await openSession(/^Sat 20/);
-  await press(/tune-up race/);
+  await pressButton(/tune-up race/);
   fireEvent.changeText(screen.getByLabelText('Race distance'), '30,5');
   expect(screen.getByDisplayValue('30,5')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Update my plan' })).toBeDisabled();
@@ -29,6 +26,6 @@ it('refuses a tune-up race longer than the long run, and keeps what was typed', 
 
 it('offers an unlinked run for the session again', async () => {
   await openSession(/^Tue 16/);
-  await press(/Don’t count it/);
+  await pressButton(/Don’t count it/);
   expect(await screen.findByRole('button', { name: 'Count it' })).toBeOnTheScreen();
 });

@@ -1,13 +1,10 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getToday } from '@/services/clock';
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await findButton(name));
-}
 
 it.each([
   ['today-long', /^Gels at 20, .* min, to practise 60 g\/h/],

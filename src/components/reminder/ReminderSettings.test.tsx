@@ -1,11 +1,8 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function toggleReminder() {
   await pressButton('Settings');
