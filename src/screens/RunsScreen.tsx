@@ -54,7 +54,7 @@ export function RunsScreen(): ReactElement {
         extraData={sessionsByRunId}
         initialNumToRender={INITIAL_WEEK_COUNT}
         maxToRenderPerBatch={INITIAL_WEEK_COUNT}
-        windowSize={3}
+        windowSize={7}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <View style={[styles.header, styles.item]}>
