@@ -31,9 +31,7 @@ describe('SettingsScreen', () => {
     await openSettings({ scenario: 'trial-eligible' });
     await pressButton('Delete race');
     await screen.findByText('Delete this race?');
-    expect(
-      screen.getByRole('button', { name: /Spring Marathon/, includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Spring Marathon', { includeHiddenElements: true })).toBeOnTheScreen();
     await pressButton('Delete race');
     expect(await screen.findByRole('button', { name: /Set a race/ })).toBeOnTheScreen();
   });
