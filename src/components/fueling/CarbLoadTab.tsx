@@ -32,7 +32,7 @@ export function CarbLoadTab({ fueling }: { fueling: Fueling }): ReactElement {
       />
     );
   }
-  if (weightKg === null) return <WeightPrompt />;
+  if (weightKg === null) return <WeightPrompt variant="emptyState" />;
 
   const targetG = computeCarbLoadG(weightKg);
   return (

@@ -4,15 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { WeightForm } from '@/components/settings/WeightForm';
 import { Banner } from '@/components/shared/Banner';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { Sheet } from '@/components/shared/Sheet';
 
-export function WeightPrompt(): ReactElement {
+export function WeightPrompt({
+  variant = 'banner',
+}: {
+  variant?: 'banner' | 'emptyState';
+}): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
+  const Prompt = variant === 'banner' ? Banner : EmptyState;
   return (
     <>
-      <Banner
+      <Prompt
         icon={Scale}
         title={t('fueling.noWeight.title')}
         message={t('fueling.noWeight.message')}

@@ -29,6 +29,7 @@ export function CheckoutFooter({
         variant={option.period === 'trial' ? 'caption' : 'price'}
         color={colors.muted}
         align="center"
+        maxFontSizeMultiplier={1.4}
         style={styles.terms}
       >
         {getOptionText(option, 'terms')}

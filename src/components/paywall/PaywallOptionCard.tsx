@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../shared/AppText';
 import { Chip } from '../shared/Chip';
@@ -18,6 +18,8 @@ interface PaywallOptionCardProps {
   onPress: () => void;
 }
 
+const MIN_CARD_WIDTH = 160;
+
 export function PaywallOptionCard({
   option,
   savingPercent,
@@ -27,10 +29,11 @@ export function PaywallOptionCard({
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const getOptionText = useOptionText();
+  const { fontScale } = useWindowDimensions();
   const isTrial = option.period === 'trial';
 
   return (
-    <View style={isFullWidth ? styles.fullWidth : styles.halfWidth}>
+    <View style={[styles.option, { flexBasis: isFullWidth ? '100%' : MIN_CARD_WIDTH * fontScale }]}>
       <OptionCard title={getOptionText(option, 'name')} style={styles.card} {...cardProps}>
         <AppText variant={isTrial ? 'bodySmall' : 'price'}>
           {getOptionText(option, 'detail')}
@@ -49,8 +52,7 @@ export function PaywallOptionCard({
 }
 
 const styles = StyleSheet.create({
-  fullWidth: { width: '100%' },
-  halfWidth: { flexGrow: 1, flexBasis: 160 },
+  option: { flexGrow: 1, flexShrink: 1 },
   card: { paddingVertical: spacing.md },
   badge: {
     position: 'absolute',

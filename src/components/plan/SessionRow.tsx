@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StatusChip } from '@/components/session/StatusChip';
 import { AppText } from '@/components/shared/AppText';
@@ -21,6 +21,9 @@ interface SessionRowProps {
   isToday: boolean;
 }
 
+/** Above this, the name moves below the date and the figures, which would otherwise cover it. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 export const SessionRow = memo(function SessionRow({
   session,
   paces,
@@ -32,9 +35,29 @@ export const SessionRow = memo(function SessionRow({
   const { date, type, status, workout } = session;
   const isRest = type === 'rest';
   const isDropped = status === 'missed' || status === 'skipped';
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+
+  const content = (
+    <View style={[styles.content, isStacked && styles.stackedContent]}>
+      <AppText
+        variant={isRest ? 'bodySmall' : 'strong'}
+        color={isRest || isDropped ? colors.muted : colors.text}
+        style={styles.name}
+      >
+        {describeWorkoutName(workout, text)}
+      </AppText>
+      {status !== 'planned' && <StatusChip status={status} />}
+      {status === 'planned' && session.fuelPractice && (
+        <Chip label={t('plan.week.fuelPractice')} color={sessionColors.long} />
+      )}
+    </View>
+  );
 
   return (
-    <Touchable onPress={() => navigation.navigate('SessionDetail', { date })} style={styles.row}>
+    <Touchable
+      onPress={() => navigation.navigate('SessionDetail', { date })}
+      style={[styles.row, isStacked && styles.stackedRow]}
+    >
       <View
         style={[
           styles.marker,
@@ -44,19 +67,7 @@ export const SessionRow = memo(function SessionRow({
       <AppText variant="mono" color={isToday ? colors.accent : colors.muted} style={styles.date}>
         {isToday ? t('common.today') : formatter.formatDate(date, 'weekdayDay')}
       </AppText>
-      <View style={styles.content}>
-        <AppText
-          variant={isRest ? 'bodySmall' : 'strong'}
-          color={isRest || isDropped ? colors.muted : colors.text}
-          style={styles.name}
-        >
-          {describeWorkoutName(workout, text)}
-        </AppText>
-        {status !== 'planned' && <StatusChip status={status} />}
-        {status === 'planned' && session.fuelPractice && (
-          <Chip label={t('plan.week.fuelPractice')} color={sessionColors.long} />
-        )}
-      </View>
+      {!isStacked && content}
       {!isRest && (
         <View style={styles.figures}>
           <AppText variant="mono" color={isDropped ? colors.muted : colors.text}>
@@ -69,6 +80,7 @@ export const SessionRow = memo(function SessionRow({
           )}
         </View>
       )}
+      {isStacked && content}
     </Touchable>
   );
 });
@@ -83,16 +95,19 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  stackedRow: { flexWrap: 'wrap' },
   marker: { width: 3, height: 22, borderRadius: radii.full },
   date: { minWidth: 46 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
+  stackedContent: { flexBasis: '100%' },
   name: { flexShrink: 1, fontSize: 14 },
-  figures: { alignItems: 'flex-end' },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -48,7 +48,13 @@ export function DistanceTiles({ value, onChange }: DistanceTilesProps): ReactEle
                 </AppText>
               </ProgressRing>
             </View>
-            <AppText variant="captionStrong" color={isSelected ? colors.accent : colors.secondary}>
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+              color={isSelected ? colors.accent : colors.secondary}
+            >
               {t(`raceSetup.shortDistances.${distance}`)}
             </AppText>
           </Touchable>
@@ -59,10 +65,9 @@ export function DistanceTiles({ value, onChange }: DistanceTilesProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: 64,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xxs,

@@ -20,6 +20,7 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   subtitle: 1.6,
   figure: 1.7,
+  chip: 1.5,
 };
 
 export function AppText({

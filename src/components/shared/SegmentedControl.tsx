@@ -44,6 +44,9 @@ export function SegmentedControl<Value extends string | number>({
               variant="strong"
               color={isSelected ? colors.text : colors.muted}
               align="center"
+              // A single word shrinks instead of breaking.
+              numberOfLines={option.label.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.4}
               style={styles.label}
             >

@@ -43,6 +43,7 @@ export function StackHeader({
           role="heading"
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}
