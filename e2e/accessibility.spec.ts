@@ -3,7 +3,6 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { openScenario } from './app';
 import { SHOTS } from '@dev/screenshots/shots';
-import { runSteps } from '@dev/screenshots/steps';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
@@ -36,7 +35,7 @@ for (const scenario of SCENARIOS) {
     await openScenario(page, scenario, { api: 'memory' });
 
     for (const [shotName, steps] of shots) {
-      await runSteps(page, 'en', steps);
+      for (const step of steps) await step(page, 'en');
       expect.soft(await listBlockingViolations(page), shotName).toEqual([]);
     }
   });

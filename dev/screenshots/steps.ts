@@ -67,7 +67,3 @@ export const choosePhoto: Step = async (page, language) => {
   await press('share.photo.choose')(page, language);
   await (await fileChooser).setFiles(PHOTO_PATH);
 };
-
-export async function runSteps(page: Page, language: Language, steps: Step[]): Promise<void> {
-  for (const step of steps) await step(page, language);
-}
