@@ -6,7 +6,11 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Language } from './language';
 import { MS_PER_MINUTE, type LocalDate, type Weekday } from '@/domain/calendar/localDate';
 
-const LOCALES = { en: enGB, tr };
+// date-fns abbreviates Saturday as `Cts`; Turkish phones and calendars write `Cmt`.
+const localizeTurkishDay: typeof tr.localize.day = (day, options) =>
+  tr.localize.day(day, options).replace('Cts', 'Cmt');
+
+const LOCALES = { en: enGB, tr: { ...tr, localize: { ...tr.localize, day: localizeTurkishDay } } };
 
 const DATE_PATTERNS = {
   day: { en: 'd', tr: 'd' },
@@ -17,7 +21,7 @@ const DATE_PATTERNS = {
   dayLongMonth: { en: 'd MMMM', tr: 'd MMMM' },
   weekday: { en: 'EEE', tr: 'EEE' },
   longWeekday: { en: 'EEEE', tr: 'EEEE' },
-  weekdayDay: { en: 'EEE d', tr: 'EEE d' },
+  weekdayDay: { en: 'EEE d', tr: 'd EEE' },
   weekdayDayMonth: { en: 'EEE d MMM', tr: 'd MMM EEE' },
   full: { en: 'EEEE d MMMM yyyy', tr: 'd MMMM yyyy EEEE' },
 } satisfies Record<string, Record<Language, string>>;

@@ -33,7 +33,7 @@ describe('describeWorkoutName', () => {
   });
 
   it('writes a decimal comma in Turkish', () => {
-    expect(describeWorkoutName(tempo, turkish)).toBe('3 × 1,6 km tempo');
+    expect(describeWorkoutName(tempo, turkish)).toBe('3 × 1,6 km tempo koşusu');
   });
 
   it('keeps track repeats in metres when the unit is miles', () => {

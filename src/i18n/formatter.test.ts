@@ -39,6 +39,10 @@ describe('createFormatter', () => {
     expect(turkish.formatDuration(durationSec)).toBe(expected);
   });
 
+  it('abbreviates Saturday as Cmt in Turkish', () => {
+    expect(turkish.formatDate('2027-02-20', 'weekdayDayMonth')).toBe('20 Şub Cmt');
+  });
+
   it('upper-cases i as İ in Turkish', () => {
     expect(turkish.toUpperCase('gelişim')).toBe('GELİŞİM');
   });

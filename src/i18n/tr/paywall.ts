@@ -5,7 +5,7 @@ export const paywall: typeof en = {
   generalTitle: 'Yarışa kadar her gün yanında bir koç.',
   generalText: 'Yarışını seç; Pro, planını şu anki koşularına göre kursun.',
   lapsedTitle: 'Planın bıraktığın yerde seni bekliyor.',
-  lapsedText: 'Pro’yu yenile; planın, bu arada koştuklarına göre devam etsin.',
+  lapsedText: 'Abone ol; planın şu anki seviyenden devam etsin.',
   planTitles: {
     '5k': '{{weekCount}} haftalık 5K planın hazır.',
     '10k': '{{weekCount}} haftalık 10K planın hazır.',
@@ -21,7 +21,7 @@ export const paywall: typeof en = {
   trial: {
     name: '{{dayCount}} gün ücretsiz dene',
     detail: 'Ödeme gerekmez',
-    action: 'Ücretsiz denemeyi başlat',
+    action: '{{dayCount}} günlük denemeyi başlat',
     terms: '{{date}} günü kendiliğinden biter. Ücret alınmaz.',
   },
   annual: {

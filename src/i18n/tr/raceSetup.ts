@@ -31,7 +31,7 @@ export const raceSetup: typeof en = {
   level: {
     heading: 'Şu an ne kadar koşuyorsun?',
     intro:
-      'Yakın tarihli koşu bulamadık; sana en yakın olanı seç. Sayıları sonra değiştirebilirsin.',
+      'Son haftalardan bir koşunu göremedik; sana en uygun olanı seç. Sayıları sonra değiştirebilirsin.',
     title: 'Seviye',
     names: {
       new: 'Yeni başlıyorum',

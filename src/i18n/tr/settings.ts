@@ -26,8 +26,8 @@ export const settings: typeof en = {
     title: 'Yarış',
     set: 'Yarış seç',
     setHint: 'Mesafeyi ve tarihi seç, planın hazır olsun',
-    hidden: 'Yarışın ve planın duruyor',
-    hiddenHint: 'Görmek ve düzenlemek için Pro’yu yenile',
+    hidden: 'Yarışın ve planın saklanıyor',
+    hiddenHint: 'Görmek ve düzenlemek için Pro’ya geç',
     delete: 'Yarışı sil',
     deleteTitle: 'Bu yarış silinsin mi?',
     deleteText:
