@@ -1,5 +1,4 @@
 import expoConfig from 'eslint-config-expo/flat.js';
-import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
@@ -54,6 +53,27 @@ const restrictedSyntax = [
   },
 ];
 
+const TEXT_PROP =
+  '/^(aria-(label|valuetext)|accessibilityHint|placeholder|eyebrow|suffix|error|(sub)?title|caption|description|detail|footer|(foot)?note|hint|message|reassurance|summary|text|label|.+Label)$/';
+
+// eslint-plugin-i18next skips JSX inside callbacks and props, where most of this app's text is.
+const TEXT_PARENTS = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${TEXT_PROP}]`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_PROP}]`,
+];
+const WORD = '/[A-Za-z]{2}/';
+const LITERAL_TEXT = `:matches(Literal[raw=/^['"]/][value=${WORD}], TemplateLiteral[quasis.0.value.raw=${WORD}], TemplateLiteral[quasis.1.value.raw=${WORD}]):not(.key)`;
+
+const literalTextSyntax = [
+  `JSXText[value=${WORD}]`,
+  ...TEXT_PARENTS.flatMap((parent) => [
+    `${parent} > ${LITERAL_TEXT}`,
+    `${parent} > :matches(ConditionalExpression, LogicalExpression) > ${LITERAL_TEXT}`,
+  ]),
+].map((selector) => ({ selector, message: 'Literal text: add a key to src/i18n and use t().' }));
+
 export default defineConfig([
   globalIgnores([
     '**/dist/',
@@ -91,20 +111,8 @@ export default defineConfig([
   {
     files: ['src/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
     ignores: TEST_FILES,
-    plugins: { i18next },
     settings: { 'import/resolver': { typescript: true } },
     rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['aria-label', 'accessibility(Label|Hint)', 'label', 'title', 'placeholder'],
-          },
-          callees: { include: ['showToast'] },
-          words: { exclude: ['[^A-Za-zÇĞİÖŞÜçğıöşü]+'] },
-        },
-      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-console': 'error',
@@ -118,6 +126,11 @@ export default defineConfig([
         })),
       ],
     },
+  },
+  {
+    files: ['src/{navigation,screens,components,hooks}/**/*.{ts,tsx}', 'App.tsx'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax, ...literalTextSyntax] },
   },
   {
     files: ['src/domain/**/*.ts'],
