@@ -27,7 +27,7 @@ export const sessionColors: Record<SessionType, string> = {
 };
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const radii = { sm: 6, md: 12, control: 16, card: 20, sheet: 28, full: 999 } as const;
+export const radii = { md: 12, control: 16, card: 20, sheet: 28, full: 999 } as const;
 export const iconSizes = { sm: 16, md: 20, lg: 24 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
