@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, gt, gte, lt } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import type { AppDatabase } from './database';
@@ -6,6 +6,7 @@ import { keptRestDays, races, savedPlans, sessions, trainingWeeks } from './sche
 import type { LocalDate } from '@/domain/calendar/localDate';
 import type { Plan, Session, TrainingWeek } from '@/domain/plan/types';
 import { createExcludedColumns } from './createExcludedColumns';
+import { findCurrentRace } from './raceQueries';
 import { updateStreakRanges } from './streakQueries';
 
 const { raceId: weekRaceId, ...weekColumns } = getTableColumns(trainingWeeks);
@@ -80,6 +81,26 @@ export function upsertSavedPlan(db: AppDatabase, raceId: string, plan: Plan): vo
     .values({ raceId, plan })
     .onConflictDoUpdate({ target: savedPlans.raceId, set: createExcludedColumns(savedPlans) })
     .run();
+}
+
+/** Lists the plan's rest days before `today` that no reshaping has stored as kept yet. */
+export function listPendingRestDates(db: AppDatabase, today: LocalDate): LocalDate[] {
+  const race = findCurrentRace(db);
+  if (!race) return [];
+  return db
+    .select({ date: sessions.date })
+    .from(sessions)
+    .innerJoin(races, eq(races.id, sessions.raceId))
+    .where(
+      and(
+        eq(sessions.raceId, race.id),
+        eq(sessions.type, 'rest'),
+        gte(sessions.date, races.planComputedOn),
+        lt(sessions.date, today),
+      ),
+    )
+    .all()
+    .map(({ date }) => date);
 }
 
 export function insertKeptRestDays(db: AppDatabase, dates: LocalDate[]): void {

@@ -1,4 +1,5 @@
 import { findPersonalBest } from '@/db/bestEffortQueries';
+import { listPendingRestDates } from '@/db/planQueries';
 import { findCurrentRace } from '@/db/raceQueries';
 import { findLatestRunSummary, listRunSummaries } from '@/db/runQueries';
 import { listKeptRestDates } from '@/db/streakQueries';
@@ -30,7 +31,10 @@ export function readProgress(services: Pick<AccountServices, 'db' | 'clock'>): P
   const { startDate, endDate } = getChartRange(today);
   const runs = listRunSummaries(db, startDate, endDate);
   const runDates = runs.map(({ date }) => date);
-  const keptRestDates = listKeptRestDates(db, getStreakDaysStartDate(today), today);
+  const keptRestDates = [
+    ...listKeptRestDates(db, getStreakDaysStartDate(today), today),
+    ...listPendingRestDates(db, today),
+  ];
   const race = findCurrentRace(db);
   return {
     hasRuns: findLatestRunSummary(db) !== null,

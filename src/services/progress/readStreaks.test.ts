@@ -97,6 +97,15 @@ describe('readStreaks with a plan', () => {
     expect(readStreaks(training.services).currentDayCount).toBe(12);
   });
 
+  it('counts the rest day of yesterday before the first sync of today', async () => {
+    const { services, clock, health } = await createTraining();
+    const options = { date: '2027-02-17', distanceKm: 9, timeZone: 'UTC', startMinute: 5 * 60 };
+    health.addRuns([generateRun({ kind: 'easy', ...options })]);
+    await syncDay(services);
+    clock.setDate('2027-02-19');
+    expect(readStreaks(services).currentDayCount).toBe(13);
+  });
+
   it('is unchanged when the race is deleted', async () => {
     const { services } = await createTraining();
     deleteRace(services);
