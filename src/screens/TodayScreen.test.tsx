@@ -26,7 +26,14 @@ it.each([
 it('hides the session from a lapsed runner, and says that the plan is kept', async () => {
   await renderApp({ scenario: 'today-lapsed' });
   expect(screen.getByText('Your plan is kept')).toBeOnTheScreen();
-  expect(screen.queryByText('This week')).toBeNull();
+  expect(screen.queryByText(/tempo/i)).toBeNull();
+});
+
+it('shows a free runner the distance of this week and the streak', async () => {
+  await renderApp({ scenario: 'progress-first-run' });
+  expect(
+    await findButton(/This week 6\.2.km Last week 0.km Current streak 1.day$/),
+  ).toBeOnTheScreen();
 });
 
 it('undoes "Slept badly" on a second press', async () => {

@@ -10,6 +10,7 @@ import { NoRace } from '@/components/today/NoRace';
 import { PlanDay } from '@/components/today/PlanDay';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { UpsellCard } from '@/components/today/UpsellCard';
+import { WeekSummaryCard } from '@/components/today/WeekSummaryCard';
 import { deriveTodayState } from '@/domain/today/deriveTodayState';
 import { useDailySync } from '@/hooks/useDailySync';
 import { useIsPro } from '@/hooks/useIsPro';
@@ -34,6 +35,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <>
           <LastRunCard />
+          <WeekSummaryCard />
           <UpsellCard />
         </>
       )}
