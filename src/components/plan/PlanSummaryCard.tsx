@@ -10,6 +10,7 @@ import { ProgressRing } from '@/components/shared/ProgressRing';
 import { colors, spacing } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/calendar/localDate';
 import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
+import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import { projectPlan } from '@/domain/raceSetup/projectPlan';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Training } from '@/services/plan/readTraining';
@@ -45,7 +46,7 @@ export function PlanSummaryCard({ training }: { training: Training }): ReactElem
         </View>
       </View>
       <ProjectionChart
-        projection={projectPlan(race, plan.weeks)}
+        projection={projectPlan(race, listActualWeeks(training))}
         currentIndex={startedWeeks.length - 1}
       />
     </Card>

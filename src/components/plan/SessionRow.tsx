@@ -10,6 +10,7 @@ import { colors, MIN_TOUCH_SIZE, radii, sessionColors, spacing } from '@/constan
 import { estimateWorkoutSec } from '@/domain/fitness/duration';
 import type { PaceGuide } from '@/domain/fitness/types';
 import type { Session } from '@/domain/plan/types';
+import type { CombinedRunTotals } from '@/domain/today/types';
 import { isTimedWorkout } from '@/domain/today/workoutShape';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeAmount } from '@/i18n/describeSession';
@@ -18,6 +19,8 @@ import { describeWorkoutName } from '@/i18n/describeWorkout';
 interface SessionRowProps {
   session: Session;
   paces: PaceGuide | null;
+  /** The runs that complete the session, whose totals replace the planned figures. */
+  run: CombinedRunTotals | null;
   isToday: boolean;
 }
 
@@ -27,6 +30,7 @@ const MAX_INLINE_FONT_SCALE = 1.3;
 export const SessionRow = memo(function SessionRow({
   session,
   paces,
+  run,
   isToday,
 }: SessionRowProps): ReactElement {
   const text = useTextContext();
@@ -71,11 +75,13 @@ export const SessionRow = memo(function SessionRow({
       {!isRest && (
         <View style={styles.figures}>
           <AppText variant="mono" color={isDropped ? colors.muted : colors.text}>
-            {describeAmount(session, text)}
+            {run?.distanceKm
+              ? formatter.formatDistance(run.distanceKm)
+              : describeAmount(session, text)}
           </AppText>
-          {!isTimedWorkout(workout) && (
+          {(run || !isTimedWorkout(workout)) && (
             <AppText variant="caption">
-              {formatter.formatDuration(estimateWorkoutSec(workout, paces))}
+              {formatter.formatDuration(run?.durationSec ?? estimateWorkoutSec(workout, paces))}
             </AppText>
           )}
         </View>

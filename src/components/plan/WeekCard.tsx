@@ -14,12 +14,16 @@ import type { LocalDate } from '@/domain/calendar/localDate';
 import type { PaceGuide } from '@/domain/fitness/types';
 import { sumSessionKm } from '@/domain/plan/planSelectors';
 import type { Session, TrainingWeek } from '@/domain/plan/types';
+import type { RunSummary } from '@/domain/runs/types';
+import { sumRuns } from '@/domain/today/sumRuns';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 
 interface WeekCardProps {
   week: TrainingWeek;
   sessions: Session[];
+  /** The runs that complete one of `sessions`. */
+  sessionRuns: RunSummary[];
   /** The distance run in the week, without the race. */
   runKm: number;
   paces: PaceGuide | null;
@@ -31,6 +35,7 @@ interface WeekCardProps {
 export const WeekCard = memo(function WeekCard({
   week,
   sessions,
+  sessionRuns,
   runKm,
   paces,
   isExpanded,
@@ -84,6 +89,7 @@ export const WeekCard = memo(function WeekCard({
             key={session.id}
             session={session}
             paces={paces}
+            run={sumRuns(sessionRuns.filter(({ id }) => session.runIds.includes(id)))}
             isToday={session.date === today}
           />
         ))}

@@ -46,10 +46,13 @@ export function WeekList({ training }: { training: Training }): ReactElement {
 
   function renderWeek({ item: week }: { item: TrainingWeek }): ReactElement {
     const isExpanded = expansionByDate[week.startDate] ?? week === remainingWeeks[0];
+    const sessions = listWeekSessions(plan, week);
+    const runIds = sessions.flatMap((session) => session.runIds);
     return (
       <WeekCard
         week={week}
-        sessions={listWeekSessions(plan, week)}
+        sessions={sessions}
+        sessionRuns={training.runs.filter(({ id }) => runIds.includes(id))}
         runKm={sumWeekRunKm(training, week)}
         paces={training.paces}
         isExpanded={isExpanded}

@@ -69,7 +69,7 @@ export function TrainingRows(rowProps: RowsProps): ReactElement {
           distance: `${values.weeklyDistance} ${formatter.unitLabel}`,
         })}
         subtitle={t(
-          isBaseImported(values, context)
+          isBaseImported(values, context) && !context.savedRace
             ? 'raceSetup.base.longestImported'
             : 'raceSetup.base.longest',
           {

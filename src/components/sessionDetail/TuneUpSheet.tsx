@@ -4,8 +4,8 @@ import type { SessionSectionProps } from './types';
 import { ActionPreviewSheet } from '@/components/reshape/ActionPreviewSheet';
 import { TextField } from '@/components/shared/TextField';
 import { parseDecimal } from '@/domain/input/parseDecimal';
-import { getMaxTuneUpKm, validateTuneUp } from '@/domain/plan/edits/tuneUps';
-import { RACE_DISTANCE_KM } from '@/domain/plan/race';
+import { getMaxTuneUpKm, MIN_TUNE_UP_KM, validateTuneUp } from '@/domain/plan/edits/tuneUps';
+import { RACE_DISTANCE_KM, roundUpToRaceDistance } from '@/domain/plan/race';
 import { convertToKm } from '@/domain/units/distance';
 import { useTextContext } from '@/hooks/useTextContext';
 
@@ -25,13 +25,16 @@ export function TuneUpSheet({ session, training, onClose }: TuneUpSheetProps): R
   );
 
   const distance = parseDecimal(distanceText);
-  const distanceKm = convertToKm(distance ?? 0, formatter.unit);
+  const distanceKm = roundUpToRaceDistance(convertToKm(distance ?? 0, formatter.unit));
   const refusal = validateTuneUp(race, plan, { date, distanceKm }, today);
 
   function describeError(): string | undefined {
     if (distanceText.trim() === '') return undefined;
     if (distance === null) return t('session.tuneUp.invalidDistance');
-    return refusal ? t(`changes.tuneUpRefusals.${refusal}`, { maxDistance }) : undefined;
+    const minDistance = formatter.formatDistance(MIN_TUNE_UP_KM, 3);
+    return refusal
+      ? t(`changes.tuneUpRefusals.${refusal}`, { minDistance, maxDistance })
+      : undefined;
   }
 
   return (

@@ -23,7 +23,7 @@ export function AfterRace({ state, race }: { state: AfterRaceState; race: Race }
   const text = useTextContext();
   const { t, formatter } = text;
   const navigation = useNavigation();
-  const { run, isFinished, recovery } = state;
+  const { run, runId, isFinished, recovery } = state;
   return (
     <>
       <Card tint={run ? colors.accent : colors.secondary}>
@@ -35,6 +35,14 @@ export function AfterRace({ state, race }: { state: AfterRaceState; race: Race }
           <RaceResult race={race} run={run} isFinished={isFinished} />
         ) : (
           <NoResult race={race} />
+        )}
+        {runId !== null && (
+          <Button
+            label={t('today.afterRace.openRun')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('RunDetail', { runId })}
+          />
         )}
       </Card>
       <RecoveryCard recovery={recovery} hasRun={run !== null} />

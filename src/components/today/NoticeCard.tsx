@@ -11,6 +11,7 @@ import type { Notice } from '@/domain/today/types';
 import { useDismissNotice } from '@/hooks/useDismissedNotices';
 import { usePlanAction } from '@/hooks/usePlanAction';
 import { useTextContext } from '@/hooks/useTextContext';
+import { useToday } from '@/hooks/useToday';
 import { describeAmount, describePrescription } from '@/i18n/describeSession';
 
 interface NoticeProps<Kind extends Notice['kind']> {
@@ -41,11 +42,13 @@ function LinkNotice({ notice }: NoticeProps<'link'>): ReactElement {
   const text = useTextContext();
   const { t, formatter } = text;
   const { apply } = usePlanAction();
+  const today = useToday();
   const { run, session } = notice.suggestion;
+  const dayKey = run.date === session.date ? 'sameDay' : 'otherDay';
   return (
     <Banner
       icon={Link2}
-      message={t(`today.notices.link.${run.date === session.date ? 'sameDay' : 'otherDay'}`, {
+      message={t(`today.notices.link.${dayKey}${run.date === today ? 'Today' : ''}`, {
         amount:
           run.distanceKm > 0
             ? formatter.formatDistance(run.distanceKm)

@@ -10,6 +10,17 @@ export const RACE_DISTANCE_KM: Record<RaceDistance, number> = {
   marathon: 42.195,
 };
 
+/** Covers 3.1, 6.2, 13.1 and 26.2 miles, which are up to 0.23 % short of the races they name. */
+const ROUNDED_DISTANCE_TOLERANCE_RATIO = 0.0025;
+
+/** Returns the race distance that `distanceKm` falls just short of, or else `distanceKm`. */
+export function roundUpToRaceDistance(distanceKm: number): number {
+  const raceKm = Object.values(RACE_DISTANCE_KM).find(
+    (km) => distanceKm <= km && distanceKm >= km * (1 - ROUNDED_DISTANCE_TOLERANCE_RATIO),
+  );
+  return raceKm ?? distanceKm;
+}
+
 /** The running that a plan starts from. */
 export interface TrainingBase {
   source: 'imported' | 'selfReported';

@@ -18,6 +18,8 @@ export type ChangeReason =
   | 'illnessReturn'
   | 'awayRest'
   | 'awayEasy'
+  | 'raceRest'
+  | 'raceEasy'
   | 'tuneUp'
   | 'beforeTuneUp'
   | 'afterTuneUp'
@@ -86,11 +88,19 @@ export interface Plan {
   sessions: Session[];
 }
 
+/** The last date without running after a race, and the last with easy running only. */
+export interface RecoveryDates {
+  restEndDate: LocalDate;
+  easyEndDate: LocalDate;
+}
+
 export type PlanEditDetails =
   | { kind: 'skip'; date: LocalDate }
   /** Exchanges the sessions of two dates. A move is an exchange with a rest day. */
   | { kind: 'move'; date: LocalDate; toDate: LocalDate }
   | { kind: 'away'; date: LocalDate; endDate: LocalDate; mode: 'rest' | 'easy' }
+  /** Added with a race that is saved while the runner recovers from the one before. */
+  | ({ kind: 'raceRecovery' } & RecoveryDates)
   | { kind: 'illnessStart' }
   /** The runner is better and has had 24 hours without fever. */
   | { kind: 'illnessEnd' }
@@ -160,7 +170,7 @@ export interface MoveTarget {
   refusal: MoveRefusal | null;
 }
 
-/** Its text is `changes.tuneUpRefusals.<refusal>`, with the parameter `maxDistance`. */
+/** Its text is `changes.tuneUpRefusals.<refusal>`, with `minDistance` and `maxDistance`. */
 export type TuneUpRefusal = 'notEligible' | 'tooShort' | 'tooLong' | 'tooCloseToRace';
 
 export interface LinkSuggestion {

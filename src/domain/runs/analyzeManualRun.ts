@@ -1,4 +1,5 @@
 import { getInstantInZone, getUtcOffsetMin } from '../calendar/timeZone';
+import { roundUpToRaceDistance } from '../plan/race';
 import { computeAveragePaceEfforts } from './bestEfforts';
 import type { CurrentTime, ManualRun } from './parseManualRun';
 import type { AnalyzedRecording } from './types';
@@ -37,7 +38,9 @@ export function analyzeManualRun(
     detail: {
       cadence: null,
       analysis: null,
-      bestEfforts: isEstimate ? [] : computeAveragePaceEfforts(run.distanceKm, run.durationSec),
+      bestEfforts: isEstimate
+        ? []
+        : computeAveragePaceEfforts(roundUpToRaceDistance(run.distanceKm), run.durationSec),
     },
     hasStartTime: startMinute !== null,
     isSeparateRun,

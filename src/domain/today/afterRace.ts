@@ -1,6 +1,7 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
 import { findSession } from '../plan/planSelectors';
 import type { Race, RaceDistance } from '../plan/race';
+import type { RecoveryDates } from '../plan/types';
 import { listRaceResults } from '../planHistory/raceResults';
 import type { RunSummary } from '../runs/types';
 import { sumRuns } from './sumRuns';
@@ -14,9 +15,17 @@ const RECOVERY_DAYS: Record<RaceDistance, { restDayCount: number; easyDayCount: 
   marathon: { restDayCount: 7, easyDayCount: 21 },
 };
 
+function getRecoveryDates({ distance, date }: Race): RecoveryDates {
+  const { restDayCount, easyDayCount } = RECOVERY_DAYS[distance];
+  return {
+    restEndDate: addLocalDays(date, restDayCount),
+    easyEndDate: addLocalDays(date, easyDayCount),
+  };
+}
+
 function getRecoveryAdvice(race: Race, today: LocalDate): RecoveryAdvice {
-  const { restDayCount, easyDayCount } = RECOVERY_DAYS[race.distance];
-  const easyEndDate = addLocalDays(race.date, easyDayCount);
+  const { restDayCount } = RECOVERY_DAYS[race.distance];
+  const { easyEndDate } = getRecoveryDates(race);
   const elapsedDayCount = Math.max(0, countDaysBetween(race.date, today) - 1);
   const remainingDayCount = restDayCount - elapsedDayCount;
   if (remainingDayCount > 0) return { stage: 'rest', remainingDayCount, easyEndDate };
@@ -33,6 +42,12 @@ function listRaceRuns({ race, plan, runs }: TodayInput): RunSummary[] {
     .slice(0, 1);
 }
 
+/** Returns null unless the runner ran on race day and `today` is within the recovery. */
+export function findOngoingRecovery(input: TodayInput): RecoveryDates | null {
+  const dates = getRecoveryDates(input.race);
+  return input.today <= dates.easyEndDate && listRaceRuns(input).length > 0 ? dates : null;
+}
+
 export function deriveAfterRaceState(input: TodayInput): AfterRaceState {
   const { race, today } = input;
   const raceRuns = listRaceRuns(input);
@@ -42,6 +57,7 @@ export function deriveAfterRaceState(input: TodayInput): AfterRaceState {
   return {
     kind: 'afterRace',
     run,
+    runId: firstRun?.id ?? null,
     isFinished: listRaceResults(race, [], wholeRuns).some(({ date }) => date === race.date),
     recovery: getRecoveryAdvice(race, today),
   };

@@ -112,3 +112,12 @@ describe('after the race', () => {
     expect(deriveState(followUntil(MONDAY).openOn(date))).toMatchObject({ run: null, recovery });
   });
 });
+
+it('presents a tune-up race under its own name and purpose', () => {
+  const driver = new PlanDriver(createTestRace()).followUntil('2027-01-17');
+  driver.addEdit({ kind: 'tuneUp', date: '2027-01-17', distanceKm: 10 });
+  expect(deriveTodayState({ ...driver.input, plan: driver.plan })).toMatchObject({
+    session: { workout: { name: { key: 'tuneUp' } } },
+    changeReason: null,
+  });
+});

@@ -13,9 +13,10 @@ function getDayKind({ type, status }: Session): PlanDayState['kind'] {
   return status === 'done' || status === 'skipped' ? status : 'run';
 }
 
-/** A moved run still has its own purpose, which says more than that it was moved. */
+/** A run that the runner moved or made a race has its own purpose, which says more than the edit. */
 function getDayChangeReason({ type, changeReason }: Session): ChangeReason | null {
-  return changeReason === 'moved' && type !== 'rest' ? null : changeReason;
+  const isChosen = changeReason === 'moved' || changeReason === 'tuneUp';
+  return isChosen && type !== 'rest' ? null : changeReason;
 }
 
 function getUnchangedNote(

@@ -89,3 +89,20 @@ it('repeats the short long run warning from the first day of the taper, below th
     secondary: [{ kind: 'shortLongRun' }],
   });
 });
+
+it('gives no summary of a gap while the runner is still away', () => {
+  const driver = followUntil(TUESDAY).addEdit({
+    kind: 'away',
+    date: TUESDAY,
+    endDate: '2027-01-25',
+    mode: 'rest',
+  });
+  expect(rankDriverNotices(driver.openOn('2027-01-21'))).toEqual(NO_NOTICES);
+});
+
+it('warns at the taper where the sufficient long runs were planned and not run', () => {
+  const race = createTestRace({ base: { source: 'imported', weeklyKm: 60, longestRunKm: 18 } });
+  const driver = new PlanDriver(race).followUntil('2027-01-18');
+  driver.openOn('2027-04-05');
+  expect(rankDriverNotices(driver).secondary).toMatchObject([{ kind: 'shortLongRun' }]);
+});

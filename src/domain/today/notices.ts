@@ -5,6 +5,7 @@ import { getGapSummary } from '../plan/status/gapSummary';
 import { getIllnessState, getSoreNiggleState } from '../plan/status/healthStatus';
 import { findRepeatedlyMissedWeekday } from '../plan/status/missedWeekday';
 import type { ChangeReason } from '../plan/types';
+import { listActualWeeks } from '../raceSetup/listActualWeeks';
 import { projectPlan } from '../raceSetup/projectPlan';
 import type { Notice, PlanDayState, TodayInput } from './types';
 
@@ -19,6 +20,8 @@ const MISSED_RUN_REASONS: (ChangeReason | null)[] = [
   'longRunToEasy',
   'singleRunCap',
 ];
+
+const TIME_OFF_REASONS: (ChangeReason | null)[] = ['awayRest', 'raceRest'];
 
 function listHealthNotices({ dayChecks, edits, today }: TodayInput): Notice[] {
   const notices: Notice[] = [];
@@ -65,8 +68,9 @@ function listAdherenceNotices(input: TodayInput, day: PlanDayState): Notice[] {
   const { race, plan, runs, today } = input;
   const gap = getGapSummary(race, plan, runs, today);
   if (gap) {
-    // On race day there is no week left to restart.
-    return day.daysToRace > 0 ? [{ id: `gap:${race.id}:${gap.startDate}`, kind: 'gap', gap }] : [];
+    // On race day there is no week left to restart, and during planned time off it is too early.
+    const canRestart = day.daysToRace > 0 && !TIME_OFF_REASONS.includes(day.session.changeReason);
+    return canRestart ? [{ id: `gap:${race.id}:${gap.startDate}`, kind: 'gap', gap }] : [];
   }
 
   const notices = listMissedRunNotices(input, day);
@@ -78,9 +82,9 @@ function listAdherenceNotices(input: TodayInput, day: PlanDayState): Notice[] {
   ];
 }
 
-function listTaperNotices({ race, plan }: TodayInput, day: PlanDayState): Notice[] {
+function listTaperNotices(input: TodayInput, day: PlanDayState): Notice[] {
   if (day.week.phase !== 'taper') return [];
-  const { isUnderprepared, longestRunKm } = projectPlan(race, plan.weeks);
+  const { isUnderprepared, longestRunKm } = projectPlan(input.race, listActualWeeks(input));
   return isUnderprepared ? [{ id: 'shortLongRun', kind: 'shortLongRun', longestRunKm }] : [];
 }
 

@@ -63,6 +63,8 @@ export interface AfterRaceState {
   kind: 'afterRace';
   /** Null where no run was recorded on race day. */
   run: CombinedRunTotals | null;
+  /** The first recording of `run`. */
+  runId: string | null;
   /** False where `run` is too short to be the whole race, or is an estimate. */
   isFinished: boolean;
   recovery: RecoveryAdvice;

@@ -13,7 +13,7 @@ const RACE_REASONS: Record<RaceDistance, WorkoutReasonKey> = {
 
 export function createRaceWorkout(request: WorkoutRequest): Workout {
   const { targetKm, runWalk, raceDistance } = request;
-  const name = { key: 'race' } as const;
+  const name = { key: request.daysToRace > 0 ? 'tuneUp' : 'race' } as const;
   if (
     runWalk === 'longRuns' ||
     (runWalk === 'beginner' && request.weekNumber <= RUN_WALK_WEEK_COUNT)

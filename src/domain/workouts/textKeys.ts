@@ -14,7 +14,8 @@ export type WorkoutNameKey =
   | 'repeats'
   | 'racePace'
   | 'racePaceRepeats'
-  | 'race';
+  | 'race'
+  | 'tuneUp';
 
 type RestReasonKey =
   | 'restBeforeRace'

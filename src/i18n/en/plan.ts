@@ -66,6 +66,7 @@ export const plan = {
       keepOriginal: 'Kept the original session',
       linkRun: 'Counted a run for {{date}}',
       unlinkRun: 'Unlinked a run',
+      raceRecovery: 'Recovery after your last race',
       raceEdit: 'Edited the race',
     },
   },

@@ -81,6 +81,7 @@ export const today = {
     tuneUp: 'Tune-up race added.',
     keepOriginal: 'Original session kept.',
     linkRun: 'Run counted.',
+    raceEdit: 'Race updated.',
     unlinkRun: 'Run no longer counted.',
   },
   changes: {
@@ -143,6 +144,9 @@ export const today = {
       addRun: 'I did run it',
     },
     link: {
+      sameDayToday: 'You ran {{amount}} today. Count it as today’s session ({{session}})?',
+      otherDayToday:
+        'You ran {{amount}} today. Count it as {{sessionDay}}’s session ({{session}})?',
       sameDay: 'You ran {{amount}} on {{runDay}}. Count it as that day’s session ({{session}})?',
       otherDay:
         'You ran {{amount}} on {{runDay}}. Count it as {{sessionDay}}’s session ({{session}})?',
@@ -166,6 +170,7 @@ export const today = {
     noRunTitle: 'How did it go?',
     noRunMessage:
       'No run came in for race day. Add it if you ran. If not, the training still counts.',
+    openRun: 'See splits and share',
     addResult: 'Add my result',
     goalBeaten: 'That is {{time}} inside your goal.',
     recoveryTitle: 'Now recover',

@@ -52,6 +52,7 @@ export const workouts = {
     racePace: '{{distance}} at race pace',
     racePaceRepeats: '{{repeatCount}} × {{distance}} at race pace',
     race: 'Race day',
+    tuneUp: 'Tune-up race',
   } satisfies Record<WorkoutNameKey, string>,
   reason: {
     restBeforeRace: 'Feet up. Lay out your kit, eat what you know and get to bed early.',

@@ -68,6 +68,7 @@ export const plan: typeof en = {
       keepOriginal: 'Asıl antrenman korundu',
       linkRun: 'Koşu sayıldı: {{date}}',
       unlinkRun: 'Koşu artık plana sayılmıyor',
+      raceRecovery: 'Son yarıştan sonra toparlanma',
       raceEdit: 'Yarış düzenlendi',
     },
   },

@@ -83,6 +83,7 @@ export const today: typeof en = {
     tuneUp: 'Hazırlık yarışı eklendi.',
     keepOriginal: 'Asıl antrenman korundu.',
     linkRun: 'Koşu plana sayıldı.',
+    raceEdit: 'Yarışın güncellendi.',
     unlinkRun: 'Koşu artık plana sayılmıyor.',
   },
   changes: {
@@ -145,6 +146,9 @@ export const today: typeof en = {
       addRun: 'Aslında koştum',
     },
     link: {
+      sameDayToday: 'Bugün {{amount}} koştun. Bugünkü antrenman ({{session}}) olarak sayalım mı?',
+      otherDayToday:
+        'Bugün {{amount}} koştun. {{sessionDay}} antrenmanı ({{session}}) olarak sayalım mı?',
       sameDay:
         '{{runDay}} günü {{amount}} koştun. O günün antrenmanı ({{session}}) olarak sayalım mı?',
       otherDay:
@@ -169,6 +173,7 @@ export const today: typeof en = {
     noRunTitle: 'Nasıl geçti?',
     noRunMessage:
       'Yarış gününe ait koşu gelmedi. Koştuysan ekle. Koşmadıysan bile emeğin boşa gitmedi.',
+    openRun: 'Yarışını incele ve paylaş',
     addResult: 'Sonucumu ekle',
     goalBeaten: 'Hedefinden {{time}} daha hızlı.',
     recoveryTitle: 'Şimdi toparlanma zamanı',

@@ -52,6 +52,7 @@ export const workouts: typeof en = {
     racePace: '{{distance}} yarış temposu',
     racePaceRepeats: '{{repeatCount}} × {{distance}} yarış temposu',
     race: 'Yarış günü',
+    tuneUp: 'Hazırlık yarışı',
   },
   reason: {
     restBeforeRace: 'Bugün ayaklarını uzat. Eşyalarını hazırla, bildiğin yemeği ye, erken yat.',

@@ -19,7 +19,7 @@ type ActionServices = PlanServices & Pick<AccountServices, 'createId'>;
 type DayReportAction = { kind: 'sleptBadly' } | { kind: 'niggle'; niggle: Niggle };
 
 /** A report or an edit that the runner enters today. */
-export type PlanAction = DayReportAction | PlanEditDetails;
+export type PlanAction = DayReportAction | Exclude<PlanEditDetails, { kind: 'raceRecovery' }>;
 
 /** An action of today as it was stored, which `undoPlanAction` removes. */
 export type AppliedPlanAction = DayReportAction | PlanEdit | { kind: 'raceEdit' };

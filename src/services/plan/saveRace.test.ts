@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { readTraining } from './readTraining';
 import { deleteRace, saveRace } from './saveRace';
+import { listPlanChanges } from '@/db/planChangeQueries';
 import { getPlan } from '@/db/planQueries';
 import { listRunSummaries } from '@/db/runQueries';
 import { keptRestDays, sessions } from '@/db/schema/plan';
@@ -43,6 +44,40 @@ describe('saveRace', () => {
     const { services, readPlan } = await createTestTraining({ daysToRace: -1, leadDayCount: 34 });
     saveRace(services, createSetup('2027-06-09'));
     expect(readPlan().sessions).toHaveLength(35);
+  });
+});
+
+describe('saveRace on the day after a marathon', () => {
+  async function listRunsOfNextPlan(isCompleted = true) {
+    const { services } = await createTestTraining({
+      daysToRace: -1,
+      leadDayCount: 34,
+      isCompleted: ({ type }) => isCompleted || type !== 'race',
+    });
+    const setup = { ...createSetup('2027-06-08'), base: LEVEL_BASES.experienced };
+    const race = saveRace(services, setup);
+    const runs = getPlan(services.db, race.id).sessions.filter(({ type }) => type !== 'rest');
+    return { runs, changes: listPlanChanges(services.db, race.id) };
+  }
+
+  it('plans no run for 7 days after the marathon', async () => {
+    const { runs } = await listRunsOfNextPlan();
+    expect(runs.filter(({ date }) => date <= '2027-02-23')).toEqual([]);
+  });
+
+  it('plans only easy runs for 21 days after the marathon', async () => {
+    const { runs } = await listRunsOfNextPlan();
+    const types = runs.filter(({ date }) => date <= '2027-03-09').map(({ type }) => type);
+    expect(new Set(types)).toEqual(new Set(['easy']));
+  });
+
+  it('plans no recovery where the marathon was not run', async () => {
+    const { runs } = await listRunsOfNextPlan(false);
+    expect(runs.some(({ date }) => date <= '2027-02-19')).toBe(true);
+  });
+
+  it('records no change to the new plan', async () => {
+    expect((await listRunsOfNextPlan()).changes).toEqual([]);
   });
 });
 

@@ -1,32 +1,62 @@
 import type { AccountServices } from '../appServices';
 import { getToday } from '../clock';
-import { applyPlanInput, updatePlan } from './applyPlanInput';
-import { readFitness, type PlanServices } from './readTraining';
+import { reshapeTraining, updatePlan } from './applyPlanInput';
+import { readFitness, readTraining, readTrainingInputs, type PlanServices } from './readTraining';
+import { insertPlanEdit } from '@/db/planEditQueries';
 import { upsertSavedPlan, writePlan } from '@/db/planQueries';
 import { deleteCurrentRace, insertRace } from '@/db/raceQueries';
+import { runWithRollback } from '@/db/runWithRollback';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
 import type { Race, RaceSetup } from '@/domain/plan/race';
+import type { Plan, RecoveryDates } from '@/domain/plan/types';
+import { findOngoingRecovery } from '@/domain/today/afterRace';
 import { assertRaceDate } from './assertRaceDate';
 
-/** Saves a new race and builds its plan from today. An earlier race is archived. */
-export function saveRace(
-  services: PlanServices & Pick<AccountServices, 'createId'>,
-  setup: RaceSetup,
-): Race {
-  const { clock, createId } = services;
+type SaveServices = PlanServices & Pick<AccountServices, 'createId'>;
+
+/** Returns the recovery from the current race, which a race saved today has to observe. */
+export function readRaceRecovery(services: PlanServices): RecoveryDates | null {
+  const training = readTraining(services);
+  return training && findOngoingRecovery(training);
+}
+
+function writeRace(services: SaveServices, setup: RaceSetup): { race: Race; plan: Plan } {
+  const { db, clock, createId } = services;
   const startDate = getToday(clock);
   assertRaceDate(setup.date, startDate);
 
   const race: Race = { ...setup, id: createId(), createdAt: clock.now(), startDate };
+  const recovery = readRaceRecovery(services);
   const fitness = readFitness(services, race.recentResult ? [race.recentResult] : []);
-  const plan = buildPlan({ race, easyPaceSecPerKm: getEasyPaceSecPerKm(fitness) });
-  applyPlanInput(services, (db) => {
-    insertRace(db, race);
-    upsertSavedPlan(db, race.id, plan);
-    writePlan(db, race.id, null, plan);
-  });
-  return race;
+  const savedPlan = buildPlan({ race, easyPaceSecPerKm: getEasyPaceSecPerKm(fitness) });
+  insertRace(db, race);
+  upsertSavedPlan(db, race.id, savedPlan);
+  writePlan(db, race.id, null, savedPlan);
+  if (recovery) {
+    insertPlanEdit(db, race.id, {
+      kind: 'raceRecovery',
+      ...recovery,
+      id: createId(),
+      madeOn: startDate,
+    });
+  }
+
+  // The runner never sees `savedPlan`, so its first reshaping is not recorded as a change.
+  const plan = reshapeTraining(readTrainingInputs(services, race, savedPlan), savedPlan);
+  writePlan(db, race.id, savedPlan, plan);
+  return { race, plan };
+}
+
+/** Saves a new race and builds its plan from today. An earlier race is archived. */
+export function saveRace(services: SaveServices, setup: RaceSetup): Race {
+  return services.db.transaction((db) => writeRace({ ...services, db }, setup).race);
+}
+
+/** Returns the plan that `saveRace` would store, and stores nothing. */
+export function previewSavedPlan(services: PlanServices, setup: RaceSetup): Plan {
+  const createId = (): string => 'preview';
+  return runWithRollback(services.db, () => writeRace({ ...services, createId }, setup).plan);
 }
 
 /** Deletes the current race with all that belongs to it. Runs and kept rest days stay. */

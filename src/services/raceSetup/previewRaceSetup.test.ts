@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { readTraining } from '../plan/readTraining';
 import { saveRace } from '../plan/saveRace';
 import { previewEditedRace, previewNewRace } from './previewRaceSetup';
+import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import { projectPlan } from '@/domain/raceSetup/projectPlan';
 import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -25,7 +26,7 @@ describe('previewNewRace', () => {
   it('projects the plan that saving stores', async () => {
     const { services, training } = await createSavedRace();
     expect(previewNewRace(services, setup).projection).toEqual(
-      projectPlan(setup, training.plan.weeks),
+      projectPlan(setup, listActualWeeks(training)),
     );
   });
 

@@ -1,6 +1,7 @@
 import { getToday } from '../clock';
 import { previewRaceEdit } from '../plan/editRace';
 import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
+import { previewSavedPlan, readRaceRecovery } from '../plan/saveRace';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
 import type { FinishRange, Fitness } from '@/domain/fitness/types';
@@ -10,6 +11,7 @@ import { planWeekVolumes } from '@/domain/plan/build/weekVolumes';
 import type { RaceSetup } from '@/domain/plan/race';
 import { countPlanWeeks } from '@/domain/plan/raceDate';
 import type { PlanDiff, Session } from '@/domain/plan/types';
+import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import {
   listAlternatives,
   projectPlan,
@@ -35,8 +37,10 @@ export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePr
   const fitness = readSetupFitness(services, setup);
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const race = { ...setup, id: 'preview', createdAt: services.clock.now(), startDate: today };
-  const plan = buildPlan({ race, easyPaceSecPerKm });
-  const projection = projectPlan(setup, plan.weeks);
+  const plan = readRaceRecovery(services)
+    ? previewSavedPlan(services, setup)
+    : buildPlan({ race, easyPaceSecPerKm });
+  const projection = projectPlan(setup, listActualWeeks({ race, plan, runs: [], today }));
   return {
     projection,
     alternatives: projection.isUnderprepared
@@ -61,13 +65,20 @@ export function previewEditedRace(
   const fitness = hasNewResult ? readSetupFitness(services, setup) : training.fitness;
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const { plan, diff } = previewRaceEdit(services, setup);
-  const projection = projectPlan(setup, plan.weeks);
+  const projection = projectPlan(setup, listActualWeeks({ ...training, race: setup, plan }));
   return {
     projection,
     alternatives: projection.isUnderprepared
       ? listAlternatives(setup, today, (candidate) => {
           const race = { ...previousRace, ...candidate };
-          return rebuildPlan({ race, previousRace, previousPlan, today, easyPaceSecPerKm }).weeks;
+          const rebuiltPlan = rebuildPlan({
+            race,
+            previousRace,
+            previousPlan,
+            today,
+            easyPaceSecPerKm,
+          });
+          return listActualWeeks({ ...training, race, plan: rebuiltPlan });
         })
       : [],
     finishRange: predictFinishRange(setup, fitness),

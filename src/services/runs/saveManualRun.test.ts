@@ -115,3 +115,13 @@ it('refuses to edit an imported run', async () => {
   const [run] = await importWatchRun();
   expect(() => updateManualRun(services, run.id, MANUAL_RUN)).toThrow(RangeError);
 });
+
+it('sets the half marathon best from a run entered as 13.1 miles', () => {
+  addManualRun(services, { ...MANUAL_RUN, distanceKm: 21.082, durationSec: 6200 });
+  expect(findPersonalBest(services.db, 'half')?.durationSec).toBe(6200);
+});
+
+it('sets no half marathon best from a run of 13 miles', () => {
+  addManualRun(services, { ...MANUAL_RUN, distanceKm: 20.921, durationSec: 6200 });
+  expect(findPersonalBest(services.db, 'half')).toBeNull();
+});

@@ -18,10 +18,16 @@ interface Move {
   toDate: LocalDate;
 }
 
-const NO_RUN_REASONS: readonly (ChangeReason | null)[] = ['soreRest', 'illnessRest', 'awayRest'];
+const NO_RUN_REASONS: readonly (ChangeReason | null)[] = [
+  'soreRest',
+  'illnessRest',
+  'awayRest',
+  'raceRest',
+];
 const EASY_ONLY_REASONS: readonly (ChangeReason | null)[] = [
   'soreReturn',
   'illnessReturn',
+  'raceEasy',
   'awayEasy',
   'beforeTuneUp',
   'afterTuneUp',

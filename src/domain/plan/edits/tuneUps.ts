@@ -10,7 +10,7 @@ import {
 import type { Race } from '../race';
 import type { Plan, TuneUpRefusal } from '../types';
 
-const MIN_TUNE_UP_KM = 1;
+export const MIN_TUNE_UP_KM = 1;
 export const EASY_DAYS_BEFORE_TUNE_UP = 2;
 const KM_PER_RECOVERY_DAY = 3;
 

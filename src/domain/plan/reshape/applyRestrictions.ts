@@ -7,10 +7,16 @@ import type { Restriction, RestrictionReason } from './planEvents';
 const TIRED_LONG_RUN_RATIO = 0.9;
 const SORE_RETURN_RATIO = 0.5;
 const ILLNESS_RETURN_RATIO = 0.7;
+const RACE_RECOVERY_RATIO = 0.7;
 
 /** These affect only a hard session or a long run: an easy or rest day stays as it is. */
 const MORNING_REASONS: readonly RestrictionReason[] = ['mildNiggle', 'sleptBadly', 'readiness'];
-const REST_REASONS: readonly RestrictionReason[] = ['illnessRest', 'soreRest', 'awayRest'];
+const REST_REASONS: readonly RestrictionReason[] = [
+  'illnessRest',
+  'soreRest',
+  'awayRest',
+  'raceRest',
+];
 
 export function isRestRestriction({ reason }: Restriction): boolean {
   return REST_REASONS.includes(reason);
@@ -59,6 +65,7 @@ function computeLimit(planned: Slot, reason: RestrictionReason): Slot | null {
   if (REST_REASONS.includes(reason)) return REST_SLOT;
   if (reason === 'soreReturn') return reduceSlot(planned, 'easy', SORE_RETURN_RATIO);
   if (reason === 'illnessReturn') return reduceSlot(planned, 'easy', ILLNESS_RETURN_RATIO);
+  if (reason === 'raceEasy') return reduceSlot(planned, 'easy', RACE_RECOVERY_RATIO);
   if (!MORNING_REASONS.includes(reason) || isIntenseSlot(planned)) return toEasySlot(planned);
   return planned.type === 'long' ? reduceSlot(planned, 'long', TIRED_LONG_RUN_RATIO) : null;
 }

@@ -8,9 +8,11 @@ import type { PlanEdit, ReshapeInput } from '../types';
 const RESTRICTION_REASONS = [
   'illnessRest',
   'soreRest',
+  'raceRest',
   'awayRest',
   'soreReturn',
   'illnessReturn',
+  'raceEasy',
   'awayEasy',
   'afterTuneUp',
   'beforeTuneUp',
@@ -59,6 +61,7 @@ export function listPlanEvents(input: ReshapeInput, asOfDate: LocalDate): PlanEv
       .flatMap((check) => listCheckRestrictions(check, keptDates.has(check.date))),
     ...listUnclearedSoreRestrictions(input.dayChecks, asOfDate),
     ...listEdits('away').map(toAwayRestriction),
+    ...listEdits('raceRecovery').flatMap(listRaceRecoveryRestrictions),
     ...tuneUps.flatMap(listTuneUpRestrictions),
     ...listIllnessRestrictions(edits, asOfDate),
   ];
@@ -107,6 +110,14 @@ function listUnclearedSoreRestrictions(dayChecks: DayCheck[], asOfDate: LocalDat
 
 function toAwayRestriction({ mode, madeOn, date, endDate }: EditOfKind<'away'>): Restriction {
   return { reason: mode === 'rest' ? 'awayRest' : 'awayEasy', madeOn, startDate: date, endDate };
+}
+
+function listRaceRecoveryRestrictions(edit: EditOfKind<'raceRecovery'>): Restriction[] {
+  const { madeOn, restEndDate, easyEndDate } = edit;
+  return [
+    { reason: 'raceRest', madeOn, startDate: madeOn, endDate: restEndDate },
+    { reason: 'raceEasy', madeOn, startDate: madeOn, endDate: easyEndDate },
+  ];
 }
 
 function listTuneUpRestrictions({ madeOn, date, distanceKm }: EditOfKind<'tuneUp'>): Restriction[] {
