@@ -201,7 +201,7 @@ export const today = {
     readyTitle: 'Your plan is ready',
     readyMessage: '{{race}}, {{date}}. Unlock Pro to see today’s run.',
     lapsedTitle: 'Your plan is kept',
-    lapsedMessage: 'Renew Pro to pick up where you are now.',
+    lapsedMessage: 'Pro has ended. Subscribe, and your plan picks up from where you are now.',
     plan: 'A daily plan, built back from your race',
     reshape: 'Adapts to missed runs and bad nights',
     readiness: 'Morning readiness from your watch',

@@ -179,9 +179,9 @@ export const today: typeof en = {
     recoveryTitle: 'Şimdi toparlanma zamanı',
     recoveryIfRunTitle: 'Yarıştıysan önce toparlan',
     recoveryRest_one:
-      '{{count}} gün koşma: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
+      '{{count}} gün koşuya ara ver: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
     recoveryRest_other:
-      '{{count}} gün koşma: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
+      '{{count}} gün koşuya ara ver: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
     recoveryEasy: '{{date}} tarihine kadar koşularını kısa ve hafif tut.',
     recoveredTitle: 'Sen hazır olunca',
     recovered: 'Toparlanacak vaktin oldu. Yeni planın şu anki seviyenden başlar.',
@@ -203,13 +203,13 @@ export const today: typeof en = {
     title: 'Bugün ne koşacağını ve nedenini bil',
     readyTitle: 'Planın hazır',
     readyMessage: '{{race}}, {{date}}. Bugünkü koşunu görmek için Pro’ya geç.',
-    lapsedTitle: 'Planın duruyor',
-    lapsedMessage: 'Pro’yu yenile, planın koştuklarına göre devam etsin.',
+    lapsedTitle: 'Planın seni bekliyor',
+    lapsedMessage: 'Pro süren doldu. Abone olursan planın şu anki seviyenden devam eder.',
     plan: 'Yarış gününe göre kurulan günlük plan',
     reshape: 'Kaçan koşuya ve kötü uykuya göre uyarlanır',
     readiness: 'Saatinle her sabah toparlanma takibi',
     action: 'Pro’yu incele',
-    renew: 'Pro’yu yenile',
+    renew: 'Pro ile devam et',
   },
   beforePlan: 'Planın {{date}} günü başlıyor. O gün bugünse telefonunun tarihini kontrol et.',
 };
