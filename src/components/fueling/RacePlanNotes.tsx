@@ -6,13 +6,13 @@ import { IconNote } from '@/components/session/IconNote';
 import { Banner } from '@/components/shared/Banner';
 import { Card } from '@/components/shared/Card';
 import { colors } from '@/constants/theme';
-import { DEFAULT_PACE_SEC_PER_KM } from '@/domain/fitness/prediction';
 import { STANDARD_CARB_RATE_G_PER_HOUR } from '@/domain/fueling/carbRate';
 import {
   convertSodiumToSaltG,
   MAX_SODIUM_MG_PER_HOUR,
   SALT_TAB_SODIUM_MG,
 } from '@/domain/fueling/sodium';
+import { RACE_DISTANCE_KM } from '@/domain/plan/race';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeFinishTime } from '@/i18n/describeFueling';
 import type { TextContext } from '@/i18n/describeWorkout';
@@ -34,7 +34,7 @@ function describeSalt(
   ].join(' ');
 }
 
-function listNotes({ fuelPlan, finish }: Fueling, text: TextContext): Note[] {
+function listNotes({ fuelPlan, finish, race }: Fueling, text: TextContext): Note[] {
   const { t, formatter } = text;
   const { rates, saltTabCount, caffeineMg } = fuelPlan;
   const notes: Note[] = [];
@@ -67,9 +67,10 @@ function listNotes({ fuelPlan, finish }: Fueling, text: TextContext): Note[] {
     });
   }
   if (finish.source !== 'goal') {
+    const paceSecPerKm = finish.durationSec / RACE_DISTANCE_KM[race.distance];
     const message = t(`fueling.notes.finish.${finish.source}`, {
       time: describeFinishTime(finish.durationSec, text),
-      pace: formatter.formatPace(DEFAULT_PACE_SEC_PER_KM) + formatter.paceUnitLabel,
+      pace: formatter.formatPace(paceSecPerKm) + formatter.paceUnitLabel,
     });
     notes.push({
       icon: Timer,

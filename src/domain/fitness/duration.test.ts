@@ -29,6 +29,16 @@ describe('estimateWorkoutSec', () => {
     expect(estimateWorkoutSec(createWorkout({ ...longRun, runWalk: 'longRuns' }), null)).toBe(4248);
   });
 
+  it('assumes a beginner pace with walk breaks for a run-walk race when paces is null', () => {
+    const request = createWorkoutRequest({
+      type: 'race',
+      runWalk: 'longRuns',
+      targetKm: 5,
+      daysToRace: 0,
+    });
+    expect(estimateWorkoutSec(createWorkout(request), null)).toBe(2403);
+  });
+
   it('adds up the prescribed times of a beginner session', () => {
     const request = createWorkoutRequest({ runWalk: 'beginner', weekNumber: 1, targetKm: 3.2 });
     expect(estimateWorkoutSec(createWorkout(request), null)).toBe(1800);

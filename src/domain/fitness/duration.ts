@@ -1,4 +1,8 @@
-import { LONG_RUN_WALK_CYCLE, WALK_PACE_SEC_PER_KM } from '../workouts/runWalkWorkouts';
+import {
+  BEGINNER_PACE_SEC_PER_KM,
+  LONG_RUN_WALK_CYCLE,
+  WALK_PACE_SEC_PER_KM,
+} from '../workouts/runWalkWorkouts';
 import type { PaceZone, Workout, WorkoutStep } from '../workouts/types';
 import { getMiddlePace, getStepPaceRange } from './paces';
 import { DEFAULT_PACE_SEC_PER_KM } from './prediction';
@@ -21,11 +25,19 @@ export function estimateStepSec(step: WorkoutStep, paces: PaceGuide | null): num
 
 function estimateStepPace(step: WorkoutStep, paces: PaceGuide | null): number {
   if (step.kind === 'walk') return WALK_PACE_SEC_PER_KM;
-  if (step.isRacePace) return paces ? getMiddlePace(paces.race) : DEFAULT_PACE_SEC_PER_KM;
+  if (step.isRacePace && paces) return getMiddlePace(paces.race);
+  if (step.isRacePace) {
+    return step.kind === 'runWalk'
+      ? computeRunWalkPace(BEGINNER_PACE_SEC_PER_KM)
+      : DEFAULT_PACE_SEC_PER_KM;
+  }
   const runPace = paces
     ? getMiddlePace(getStepPaceRange(step, paces))
     : DEFAULT_PACE_SEC_PER_KM * DEFAULT_PACE_RATIOS[step.zone];
-  if (step.kind !== 'runWalk') return runPace;
+  return step.kind === 'runWalk' ? computeRunWalkPace(runPace) : runPace;
+}
+
+function computeRunWalkPace(runPace: number): number {
   const { runSec, walkSec } = LONG_RUN_WALK_CYCLE;
   return (runSec + walkSec) / (runSec / runPace + walkSec / WALK_PACE_SEC_PER_KM);
 }

@@ -58,6 +58,8 @@ export function createSessionFactory(
       previousType: slots[day - 1]?.type ?? null,
       nextType: slots[day + 1]?.type ?? null,
       runWalk: selectRunWalk(race, progressionNumber),
+      hasCovered5k:
+        race.base.source === 'imported' && race.base.longestRunKm >= RACE_DISTANCE_KM['5k'],
       allowsIntensity: slot.allowsIntensity && week.number > 0,
     });
     return { type, targetKm, workout };

@@ -229,6 +229,19 @@ describe('createWorkout content', () => {
     expect(runSec).toEqual([60, 90, 120, 120, 180, 240, 360, 360, 600, undefined]);
   });
 
+  it('starts a beginner at 240 s of running when hasCovered5k is true', () => {
+    const request = createWorkoutRequest({ runWalk: 'beginner', hasCovered5k: true });
+    const runSec = [1, 6, 7].map(
+      (weekNumber) => createWorkout({ ...request, weekNumber, targetKm: 3.2 }).name.params?.runSec,
+    );
+    expect(runSec).toEqual([240, 240, 360]);
+  });
+
+  it('gives the cycle in the reason of a run-walk race', () => {
+    const { reason } = createWorkout(createWorkoutRequest({ type: 'race', runWalk: 'longRuns' }));
+    expect(reason.params).toEqual({ runSec: 240, walkSec: 60 });
+  });
+
   it.each(['long', 'race'] as const)(
     'makes a %s session run-walk when runWalk is longRuns',
     (type) => {

@@ -1,6 +1,6 @@
 import type { RaceDistance } from '../plan/race';
 import { createSingleBlock, RACE_PACE_ZONE } from './blocks';
-import { RUN_WALK_WEEK_COUNT } from './runWalkWorkouts';
+import { LONG_RUN_WALK_CYCLE, RUN_WALK_WEEK_COUNT } from './runWalkWorkouts';
 import type { WorkoutReasonKey } from './textKeys';
 import type { Workout, WorkoutRequest, WorkoutStep } from './types';
 
@@ -27,7 +27,7 @@ export function createRaceWorkout(request: WorkoutRequest): Workout {
     return {
       name,
       paceZone: 2,
-      reason: { key: 'raceRunWalk' },
+      reason: { key: 'raceRunWalk', params: { ...LONG_RUN_WALK_CYCLE } },
       blocks: [{ repeatCount: 1, steps: [step] }],
     };
   }

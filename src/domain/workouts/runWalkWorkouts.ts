@@ -32,15 +32,20 @@ const WEEKLY_CYCLES: readonly RunWalkCycle[] = [
 export const RUN_WALK_WEEK_COUNT = WEEKLY_CYCLES.length;
 
 /** Converts minutes to distance. It is never shown as a pace. */
-const BEGINNER_PACE_SEC_PER_KM = 450;
+export const BEGINNER_PACE_SEC_PER_KM = 450;
 const WARM_UP_SEC = 300;
 const MAX_WARM_UP_SHARE = 0.15;
 const WARM_UP_INCREMENT_SEC = 60;
 
 const GENERAL_REASONS = ['runWalkSlow', 'runWalkBreaks', 'runWalkHabit'] as const;
 
+function selectCycle({ hasCovered5k }: WorkoutRequest, weekNumber: number): RunWalkCycle {
+  const cycle = WEEKLY_CYCLES[weekNumber - 1] ?? FIRST_CYCLE;
+  return hasCovered5k && cycle.runSec < LONG_RUN_WALK_CYCLE.runSec ? LONG_RUN_WALK_CYCLE : cycle;
+}
+
 export function createBeginnerWorkout(request: WorkoutRequest): Workout {
-  const cycle = WEEKLY_CYCLES[request.weekNumber - 1] ?? FIRST_CYCLE;
+  const cycle = selectCycle(request, request.weekNumber);
   const blocks = createTimedBlocks(request.targetKm, cycle);
   return {
     name: { key: 'runWalk', params: { runSec: cycle.runSec, walkSec: cycle.walkSec } },
@@ -90,11 +95,12 @@ function floorToMeter(distanceKm: number): number {
   return Math.floor(distanceKm * METERS_PER_KM) / METERS_PER_KM;
 }
 
-function selectReasonKey({ type, typeIndex, weekNumber }: WorkoutRequest): WorkoutReasonKey {
+function selectReasonKey(request: WorkoutRequest): WorkoutReasonKey {
+  const { type, typeIndex, weekNumber, hasCovered5k } = request;
   if (type === 'long') return 'runWalkLong';
   if (typeIndex > 0) return getCyclicItem(GENERAL_REASONS, weekNumber + typeIndex);
-  if (weekNumber <= 1) return 'runWalkFirst';
+  if (weekNumber <= 1) return hasCovered5k ? 'runWalkProgress' : 'runWalkFirst';
   const isRepeatedCycle =
-    WEEKLY_CYCLES[weekNumber - 1]?.runSec === WEEKLY_CYCLES[weekNumber - 2]?.runSec;
+    selectCycle(request, weekNumber).runSec === selectCycle(request, weekNumber - 1).runSec;
   return isRepeatedCycle ? 'runWalkRepeat' : 'runWalkProgress';
 }

@@ -56,6 +56,8 @@ export interface WorkoutRequest {
   nextType: SessionType | null;
   /** `beginner`: every run is run-walk, by minutes. `longRuns`: only long runs and the race are. */
   runWalk: 'none' | 'beginner' | 'longRuns';
+  /** A recent recorded run is 5 km or longer, so a beginner skips the shortest cycles. */
+  hasCovered5k?: boolean;
   /** False while hard running is suspended: the workout then stays in zones 1–2. */
   allowsIntensity: boolean;
 }

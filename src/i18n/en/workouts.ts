@@ -136,7 +136,7 @@ export const workouts = {
     race10k: 'Settle early, stay focused through the middle, then race to the line.',
     raceHalf: 'The first third should feel easy. Save your racing for the last.',
     raceMarathon: 'Start slower than you want to, fuel early and try nothing new.',
-    raceRunWalk: 'Take your walk breaks from the very start, and enjoy the day.',
+    raceRunWalk: 'Run {{runTime}} and walk {{walkTime}} from the very start, and enjoy the day.',
     raceTuneUp: 'A practice race: rehearse your routine, and see where your fitness is.',
   } satisfies Record<WorkoutReasonKey, string>,
 };

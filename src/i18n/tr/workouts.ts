@@ -137,7 +137,7 @@ export const workouts: typeof en = {
     race10k: 'Ritmini erken bul, ortada odağını koru, sonra çizgiye kadar yarış.',
     raceHalf: 'İlk üçte bir kolay gelmeli. Yarışmayı son bölüme sakla.',
     raceMarathon: 'İstediğinden yavaş başla, erken beslen, yeni hiçbir şey deneme.',
-    raceRunWalk: 'Yürüyüş molalarını en baştan ver ve günün tadını çıkar.',
+    raceRunWalk: 'En baştan itibaren {{runTime}} koş, {{walkTime}} yürü. Günün tadını çıkar.',
     raceTuneUp: 'Hazırlık yarışı: rutinini prova et, formunun nerede olduğunu gör.',
   },
 };

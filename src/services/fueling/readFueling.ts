@@ -2,6 +2,7 @@ import type { AccountServices } from '../appServices';
 import type { Training } from '../plan/readTraining';
 import { findFuelSettings, listFuelLogsSince, listLatestFuelLogs } from '@/db/fuelingQueries';
 import { getProfile } from '@/db/profileQueries';
+import { estimateWorkoutSec } from '@/domain/fitness/duration';
 import { estimateFinishSec, type FinishEstimate } from '@/domain/fitness/prediction';
 import { buildFuelPlan } from '@/domain/fueling/buildFuelPlan';
 import { GUT_TRAINING_LOG_COUNT } from '@/domain/fueling/carbRate';
@@ -9,6 +10,7 @@ import { assessGutTraining, type GutTraining } from '@/domain/fueling/gutTrainin
 import { findPracticeRun, type PracticeContext } from '@/domain/fueling/practice';
 import { DEFAULT_FUEL_SETTINGS } from '@/domain/fueling/settings';
 import type { FuelLog, FuelPlan, FuelSettings, PracticeRun } from '@/domain/fueling/types';
+import { findSession } from '@/domain/plan/planSelectors';
 import type { Race } from '@/domain/plan/race';
 
 /** What is stored about fueling for one race. Both lists of logs are newest first. */
@@ -45,10 +47,19 @@ export function readFuelingRecords(
   };
 }
 
-export function deriveFueling(training: Training, records: FuelingRecords): Fueling {
-  const { race, plan, fitness, paces, runs } = training;
-  const { settings, weightKg, caffeineOk, latestLogs: logs, planLogs } = records;
+/** Without a goal or a prediction, the race session's estimate includes its walk breaks. */
+function estimateFinish({ race, plan, fitness }: Training): FinishEstimate {
   const finish = estimateFinishSec(race, fitness);
+  const session = findSession(plan, race.date);
+  return finish.source === 'default' && session?.type === 'race'
+    ? { ...finish, durationSec: estimateWorkoutSec(session.workout, null) }
+    : finish;
+}
+
+export function deriveFueling(training: Training, records: FuelingRecords): Fueling {
+  const { race, plan, paces, runs } = training;
+  const { settings, weightKg, caffeineOk, latestLogs: logs, planLogs } = records;
+  const finish = estimateFinish(training);
   const { durationSec } = finish;
   const practiceContext = { raceDurationSec: durationSec, gel: settings.gel, logs, paces, runs };
   return {
