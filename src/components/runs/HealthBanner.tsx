@@ -29,8 +29,11 @@ export function HealthBanner({ isQuiet = false }: HealthBannerProps): ReactEleme
   }
 
   const state = lastError ?? access;
-  if (state === 'granted' || (isQuiet && (state === 'notAsked' || state === 'unavailable')))
-    return null;
+  const hasNeverConnected =
+    state === 'notAsked' ||
+    state === 'unavailable' ||
+    (state === 'denied' && lastImportAt === null);
+  if (state === 'granted' || (isQuiet && hasNeverConnected)) return null;
 
   const actions = {
     notAsked: { label: t('runs.health.notAsked.action', { store }), onPress: connect },
