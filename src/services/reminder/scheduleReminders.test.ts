@@ -55,6 +55,19 @@ it('writes the title in the language and unit of the runner', async () => {
   expect((await listScheduled('tr', 'mi'))[0]?.title).toMatch(/^Bugün: .+ · toplam \d+(,\d)? mil$/);
 });
 
+it('gives a run-walk session in minutes', async () => {
+  const environment = createTestEnvironment();
+  const services = await seedTraining(environment, {
+    weeklyKm: 0,
+    daysToRace: 67,
+    setup: { distance: '5k', goalTimeSec: null, runDays: [3, 5, 0] },
+  });
+  await updateReminder(services, { isEnabled: true, minuteOfDay: 480 }, 'Reminder');
+  const text = { t: i18n.getFixedT('en'), formatter: createFormatter('en', 'km') };
+  await scheduleReminders(services, readReminders(services), text);
+  expect(environment.notifications.state.scheduled[0]?.title).toMatch(/ · \d+ min in total$/);
+});
+
 it('gives the reason for a change as the body', async () => {
   const { services, listScheduled } = await createFixture();
   applyPlanAction(services, { kind: 'niggle', niggle: 'sore' });
