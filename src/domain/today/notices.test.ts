@@ -37,6 +37,13 @@ it('stops reporting a missed run once a later run is done', () => {
   expect(rankDriverNotices(driver)).toEqual(NO_NOTICES);
 });
 
+it('does not attribute a change to a run missed in the previous week', () => {
+  const driver = followUntil(SUNDAY).openOn('2027-01-19');
+  driver.report({ niggle: 'sore' });
+  driver.openOn('2027-01-21').report({ niggle: 'none' });
+  expect(rankDriverNotices(driver)).toEqual(NO_NOTICES);
+});
+
 it('omits a dismissed notice', () => {
   const driver = followUntil(TUESDAY).openOn(WEDNESDAY);
   expect(rankDriverNotices(driver, ['missed:race:2027-01-12'])).toEqual(NO_NOTICES);

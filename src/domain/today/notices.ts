@@ -49,10 +49,13 @@ function listMissedRunNotices({ plan, today }: TodayInput, day: PlanDayState): N
     .at(-1);
   if (latestSession?.status !== 'missed') return [];
 
+  const wasYesterday = latestSession.date === addLocalDays(today, -1);
+  if (!wasYesterday && latestSession.date < day.week.startDate) return [];
+
   const changedSession = day.weekSessions.find(
     (session) => isOpenRun(session) && MISSED_RUN_REASONS.includes(session.changeReason),
   );
-  if (!changedSession && latestSession.date !== addLocalDays(today, -1)) return [];
+  if (!changedSession && !wasYesterday) return [];
   return [
     {
       id: `missed:${latestSession.id}`,
