@@ -1,3 +1,4 @@
+import type { en } from './en';
 import { app } from './tr/app';
 import { changes } from './tr/changes';
 import { coach } from './tr/coach';
@@ -22,7 +23,7 @@ import { watch } from './tr/watch';
 import { welcome } from './tr/welcome';
 import { workouts } from './tr/workouts';
 
-export const tr = {
+export const tr: typeof en = {
   app,
   changes,
   coach,
