@@ -23,13 +23,13 @@ export function TabNavigator(): ReactElement {
   const navigation = useNavigation();
   const proTabProps = {
     layout: renderProLayout,
-    listeners: {
+    listeners: ({ route }: { route: { name: keyof TabParamList } }) => ({
       tabPress: (event: { preventDefault: () => void }) => {
         if (isPro) return;
         event.preventDefault();
-        navigation.navigate('Paywall');
+        navigation.navigate('Paywall', { unlockedTab: route.name });
       },
-    },
+    }),
   };
 
   return (

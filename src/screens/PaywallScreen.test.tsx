@@ -26,6 +26,13 @@ describe('PaywallScreen', () => {
     expect(env.billing.state.purchase).toBeNull();
   });
 
+  it('opens the tab that led to it once Pro is unlocked', async () => {
+    await renderApp({ prepare: (env) => seedAccount(env, { tier: 'free' }) });
+    fireEvent.press(await screen.findByRole('tab', { name: /^Plan/ }));
+    await pressButton('Start 7-day free trial');
+    expect(await screen.findByRole('tab', { name: /^Plan/, selected: true })).toBeOnTheScreen();
+  });
+
   it('shows the saved plan’s projection', async () => {
     await openPaywall({ scenario: 'trial-eligible' });
     expect(await screen.findByText('Your 16 weeks to the marathon are ready.')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,10 +14,13 @@ import { LegalLinks } from '@/components/welcome/LegalLinks';
 import { colors, spacing } from '@/constants/theme';
 import { isUnlockResult, useCheckout, type CheckoutRequest } from '@/hooks/useCheckout';
 import { usePaywallOptions } from '@/hooks/usePaywallOptions';
+import type { RootStackParamList } from '@/types/navigation';
 
-export function PaywallScreen(): ReactElement {
+export function PaywallScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const paywallOptions = usePaywallOptions();
   const checkout = useCheckout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -29,7 +32,9 @@ export function PaywallScreen(): ReactElement {
     if (checkout.isPending) return;
     checkout.mutate(request, {
       onSuccess: (result) => {
-        if (isUnlockResult(result)) navigation.goBack();
+        if (!isUnlockResult(result)) return;
+        if (route.params) navigation.popTo('Tabs', { screen: route.params.unlockedTab });
+        else navigation.goBack();
       },
     });
   }

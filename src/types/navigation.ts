@@ -26,7 +26,8 @@ export type RootStackParamList = {
   FormCapture: undefined;
   FormResult: { formCheckId: string };
   Watch: undefined;
-  Paywall: undefined;
+  /** `unlockedTab` opens after a purchase, in place of the screen below. */
+  Paywall: { unlockedTab: keyof TabParamList } | undefined;
   Settings: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };
