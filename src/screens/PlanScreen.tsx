@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AwaySheet } from '@/components/plan/AwaySheet';
 import { PlanMenuSheet } from '@/components/plan/PlanMenuSheet';
 import { WeekList } from '@/components/plan/WeekList';
+import { NiggleSheet } from '@/components/reshape/NiggleSheet';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
@@ -18,7 +19,7 @@ export function PlanScreen(): ReactElement {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const training = useTraining();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'away' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'away' | 'health' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   if (!training) {
@@ -61,8 +62,10 @@ export function PlanScreen(): ReactElement {
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
         onSelectAway={() => setOpenSheet('away')}
+        onSelectHealth={() => setOpenSheet('health')}
         training={training}
       />
+      {openSheet === 'health' && <NiggleSheet isOpen onClose={closeSheet} report={null} />}
       {openSheet === 'away' && <AwaySheet onClose={closeSheet} training={training} />}
     </Screen>
   );

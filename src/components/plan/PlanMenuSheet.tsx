@@ -3,6 +3,7 @@ import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Flag from 'lucide-react-native/icons/flag';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Plane from 'lucide-react-native/icons/plane';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/shared/Button';
@@ -17,11 +18,12 @@ interface PlanMenuSheetProps {
   isOpen: boolean;
   onClose: () => void;
   onSelectAway: () => void;
+  onSelectHealth: () => void;
   training: Training;
 }
 
 export function PlanMenuSheet(props: PlanMenuSheetProps): ReactElement {
-  const { isOpen, onClose, onSelectAway, training } = props;
+  const { isOpen, onClose, onSelectAway, onSelectHealth, training } = props;
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
   const { undo } = usePlanAction();
@@ -56,6 +58,14 @@ export function PlanMenuSheet(props: PlanMenuSheetProps): ReactElement {
             title={t('plan.menu.editRace')}
             subtitle={t('plan.menu.editRaceHint')}
             onPress={() => openRaceSetup('edit')}
+          />
+        )}
+        {today < race.date && (
+          <ListRow
+            icon={Thermometer}
+            title={t('plan.menu.health')}
+            subtitle={t('plan.menu.healthHint')}
+            onPress={onSelectHealth}
           />
         )}
         {today < race.date && (

@@ -32,6 +32,8 @@ export const plan = {
     editRace: 'Edit race and run days',
     editRaceHint: 'Date, goal, run days and weekly maximum',
     nextRace: 'Set your next race',
+    health: 'Feeling ill or sore',
+    healthHint: 'The plan waits, then eases you back in',
     away: 'Plan time away',
     awayHint: 'Rest or keep it easy while you travel',
     changes: 'See what changed',

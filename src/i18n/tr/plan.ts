@@ -35,6 +35,8 @@ export const plan: typeof en = {
     editRaceHint: 'Tarih, hedef, koşu günleri ve haftalık üst sınır',
     nextRace: 'Sıradaki yarışını seç',
     away: 'Seyahat ekle',
+    health: 'Hastayım ya da ağrım var',
+    healthHint: 'Plan seni bekler, sonra yavaş yavaş dönersin',
     awayHint: 'O günlerde dinlen ya da hafif koş',
     changes: 'Değişiklikleri gör',
     changesHint: 'Her değişiklik, nedeniyle birlikte',
