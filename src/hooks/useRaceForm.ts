@@ -15,6 +15,7 @@ import {
   type RaceFormContext,
   type RaceFormErrors,
 } from '@/domain/raceSetup/parseRaceForm';
+import { readLastRaceResult } from '@/services/raceSetup/readLastRaceResult';
 import { readRacePrefill } from '@/services/raceSetup/readRacePrefill';
 
 export type RaceForm = UseFormReturn<RaceFormValues, unknown, RaceSetup>;
@@ -31,12 +32,13 @@ export function useRaceForm(savedRace: RaceSetup | null): RaceFormState {
   const today = useToday();
   // An import that finishes while the form is open must not change the base under the fields.
   const [prefill] = useState(useLocalQuery(['racePrefill'], readRacePrefill));
+  const lastResult = useLocalQuery(['lastRaceResult'], readLastRaceResult);
   const context = { today, unit: formatter.unit, base: savedRace?.base ?? prefill.base, savedRace };
 
   const form = useForm<RaceFormValues, unknown, RaceSetup>({
     defaultValues: savedRace
       ? createSavedRaceValues(savedRace, formatter)
-      : createNewRaceValues(prefill, formatter),
+      : createNewRaceValues(prefill, formatter, lastResult),
     resolver: (formValues) => {
       const { setup, errors } = parseRaceForm(formValues, context);
       return setup ? { values: setup, errors: {} } : { values: {}, errors: toFieldErrors(errors) };

@@ -6,19 +6,24 @@ import { FieldMessage } from '../shared/FieldMessage';
 import { DistanceTiles } from './DistanceTiles';
 import type { RaceFields } from './useRaceFields';
 import { getRaceDateRange } from '@/domain/plan/raceDate';
+import { createSavedRaceValues, getGoalTimeForDistance } from '@/domain/raceSetup/formValues';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export function RaceEssentials({ fields }: { fields: RaceFields }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { values, setValue, validate, getError } = fields;
-  const { today } = fields.context;
+  const { today, savedRace } = fields.context;
   const { earliestDate } = getRaceDateRange(today);
   return (
     <>
       <DistanceTiles
         value={values.distance}
         onChange={(distance) => {
+          if (savedRace) {
+            const savedValues = createSavedRaceValues(savedRace, formatter);
+            setValue('goalTime', getGoalTimeForDistance(distance, values, savedValues));
+          }
           setValue('distance', distance);
           void validate(['goalTime']);
         }}

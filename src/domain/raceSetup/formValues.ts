@@ -3,6 +3,7 @@ import {
   RACE_DISTANCE_KM,
   RACE_DISTANCES,
   type RaceDistance,
+  type RaceResult,
   type RaceSetup,
   type TrainingBase,
 } from '../plan/race';
@@ -44,9 +45,23 @@ export function formatBaseFields(
   };
 }
 
+function formatResultFields(
+  recentResult: RaceResult | null,
+  formatter: FieldFormatter,
+): Pick<RaceFormValues, 'resultDistance' | 'resultTime' | 'resultDate'> {
+  return {
+    resultDistance:
+      RACE_DISTANCES.find((distance) => RACE_DISTANCE_KM[distance] === recentResult?.distanceKm) ??
+      DEFAULT_RESULT_DISTANCE,
+    resultTime: recentResult ? formatter.formatElapsedTime(recentResult.durationSec) : '',
+    resultDate: recentResult?.date ?? null,
+  };
+}
+
 export function createNewRaceValues(
   prefill: RacePrefill,
   formatter: FieldFormatter,
+  recentResult: RaceResult | null = null,
 ): RaceFormValues {
   return {
     distance: null,
@@ -57,9 +72,7 @@ export function createNewRaceValues(
     longRunDay: prefill.longRunDay,
     name: '',
     goalTime: '',
-    resultDistance: DEFAULT_RESULT_DISTANCE,
-    resultTime: '',
-    resultDate: null,
+    ...formatResultFields(recentResult, formatter),
     weeklyMax: '',
     isRunWalk: false,
   };
@@ -76,12 +89,19 @@ export function createSavedRaceValues(race: RaceSetup, formatter: FieldFormatter
     longRunDay: race.longRunDay,
     name: race.name ?? '',
     goalTime: goalTimeSec === null ? '' : formatter.formatElapsedTime(goalTimeSec),
-    resultDistance:
-      RACE_DISTANCES.find((distance) => RACE_DISTANCE_KM[distance] === recentResult?.distanceKm) ??
-      DEFAULT_RESULT_DISTANCE,
-    resultTime: recentResult ? formatter.formatElapsedTime(recentResult.durationSec) : '',
-    resultDate: recentResult?.date ?? null,
+    ...formatResultFields(recentResult, formatter),
     weeklyMax: weeklyMaxKm === null ? '' : formatter.formatDistanceValue(weeklyMaxKm),
     isRunWalk: race.isRunWalk,
   };
+}
+
+/** A saved goal belongs to its distance: it is cleared for another one, and returns with its own. */
+export function getGoalTimeForDistance(
+  distance: RaceDistance,
+  values: Pick<RaceFormValues, 'distance' | 'goalTime'>,
+  savedValues: Pick<RaceFormValues, 'distance' | 'goalTime'>,
+): string {
+  if (distance === values.distance) return values.goalTime;
+  if (distance === savedValues.distance) return values.goalTime || savedValues.goalTime;
+  return values.goalTime === savedValues.goalTime ? '' : values.goalTime;
 }

@@ -2,12 +2,14 @@ import type { AccountServices } from '../appServices';
 import { getToday } from '../clock';
 import { reshapeTraining, updatePlan } from './applyPlanInput';
 import { readFitness, readTraining, readTrainingInputs, type PlanServices } from './readTraining';
+import { recordPlanChange } from '@/db/planChangeQueries';
 import { insertPlanEdit } from '@/db/planEditQueries';
 import { upsertSavedPlan, writePlan } from '@/db/planQueries';
 import { deleteCurrentRace, insertRace } from '@/db/raceQueries';
 import { runWithRollback } from '@/db/runWithRollback';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
+import { diffPlans } from '@/domain/plan/diffPlans';
 import type { Race, RaceSetup } from '@/domain/plan/race';
 import type { Plan, RecoveryDates } from '@/domain/plan/types';
 import { findOngoingRecovery } from '@/domain/today/afterRace';
@@ -42,9 +44,11 @@ function writeRace(services: SaveServices, setup: RaceSetup): { race: Race; plan
     });
   }
 
-  // The runner never sees `savedPlan`, so its first reshaping is not recorded as a change.
   const plan = reshapeTraining(readTrainingInputs(services, race, savedPlan), savedPlan);
   writePlan(db, race.id, savedPlan, plan);
+  // The runner never sees `savedPlan`, so only a recovery makes its first reshaping a change.
+  if (recovery)
+    recordPlanChange(db, race.id, { madeOn: startDate, diff: diffPlans(savedPlan, plan) });
   return { race, plan };
 }
 
