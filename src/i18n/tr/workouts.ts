@@ -32,7 +32,7 @@ export const workouts: typeof en = {
     coolDown: 'Soğuma',
     racePace: 'Yarış temposu',
     steady: 'Orta tempo',
-    tempo: 'Tempo koşusu',
+    tempo: 'Tempo',
     fast: 'Hızlı',
   },
   name: {
