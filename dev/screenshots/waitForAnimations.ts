@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const IDLE_FRAME_COUNT = 8;
-const ANIMATION_TIMEOUT_MS = 4000;
+const ANIMATION_TIMEOUT_MS = 2000;
 
 /** Reanimated animates by mutating styles, which Playwright's `animations` option does not detect. */
 export function waitForAnimations(page: Page): Promise<void> {

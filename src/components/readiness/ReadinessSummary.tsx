@@ -14,7 +14,7 @@ export function ReadinessSummary({ state }: { state: BadgeState }): ReactElement
   return (
     <View style={styles.summary}>
       <ReadinessIcon state={state} size={80} />
-      <AppText variant="title" role="heading" align="center">
+      <AppText variant="title" role="heading" align="center" style={styles.title}>
         {t(`readiness.titles.${state.kind}`)}
       </AppText>
       <AppText align="center">
@@ -28,7 +28,8 @@ const styles = StyleSheet.create({
   summary: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  title: { marginTop: spacing.sm },
 });

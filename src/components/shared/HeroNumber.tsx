@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { fontFamilies } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { AppText } from './AppText';
 
@@ -14,9 +15,10 @@ interface HeroNumberProps {
 }
 
 export function HeroNumber({ value, unit, color, size = 'large' }: HeroNumberProps): ReactElement {
+  const isMedium = useIsNarrowScreen() || size === 'medium';
   return (
     <View accessible style={styles.row}>
-      <AppText variant="hero" color={color} style={size === 'medium' && styles.mediumValue}>
+      <AppText variant="hero" color={color} style={isMedium && styles.mediumValue}>
         {value}
       </AppText>
       {unit !== undefined && (
