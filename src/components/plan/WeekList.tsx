@@ -54,7 +54,8 @@ export function WeekList({ training }: { training: Training }): ReactElement {
         sessions={sessions}
         sessionRuns={training.runs.filter(({ id }) => runIds.includes(id))}
         runKm={sumWeekRunKm(training, week)}
-        paces={training.paces}
+        // Each new run moves the paces, which a collapsed card does not show.
+        paces={isExpanded ? training.paces : null}
         isExpanded={isExpanded}
         onExpandedChange={setExpanded}
       />

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import type { BestEntry } from '@/domain/progress/bestEntries';
 
 import { BestRow } from './BestRow';
 
-export function BestsCard({ bests }: { bests: BestEntry[] }): ReactElement {
+export const BestsCard = memo(function BestsCard({ bests }: { bests: BestEntry[] }): ReactElement {
   const { t } = useTranslation();
   const hasAveragePaceBest = bests.some((best) => best.kind === 'set' && best.isAveragePace);
   return (
@@ -32,7 +32,7 @@ export function BestsCard({ bests }: { bests: BestEntry[] }): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },

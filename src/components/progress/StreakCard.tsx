@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,10 @@ interface StreakCardProps {
   days: StreakDay[];
 }
 
-export function StreakCard({ streaks, days }: StreakCardProps): ReactElement {
+export const StreakCard = memo(function StreakCard({
+  streaks,
+  days,
+}: StreakCardProps): ReactElement {
   const { t } = useTranslation();
   const isActive = streaks.currentDayCount > 0;
   return (
@@ -47,7 +50,7 @@ export function StreakCard({ streaks, days }: StreakCardProps): ReactElement {
       </AppText>
     </Card>
   );
-}
+});
 
 interface StreakFigureProps {
   icon: LucideIcon;

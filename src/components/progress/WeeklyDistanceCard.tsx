@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -24,7 +24,9 @@ interface WeeklyDistanceCardProps {
 const CHART_HEIGHT = 104;
 const MAX_FRACTIONAL_TOTAL_KM = 100;
 
-export function WeeklyDistanceCard({ weeks }: WeeklyDistanceCardProps): ReactElement {
+export const WeeklyDistanceCard = memo(function WeeklyDistanceCard({
+  weeks,
+}: WeeklyDistanceCardProps): ReactElement {
   const text = useTextContext();
   const { formatter } = text;
   const currentIndex = weeks.length - 1;
@@ -50,7 +52,7 @@ export function WeeklyDistanceCard({ weeks }: WeeklyDistanceCardProps): ReactEle
       <PeriodStats weeks={weeks} />
     </Card>
   );
-}
+});
 
 function WeekHero({ week, ageWeeks }: { week: WeekTotals; ageWeeks: number }): ReactElement {
   const text = useTextContext();
