@@ -7,5 +7,7 @@ module.exports = function createMetroConfig(entryDirectory) {
   config.watchFolders = [path.resolve(entryDirectory, '../..')];
   config.resolver.sourceExts.push('sql');
   config.resolver.assetExts.push('wasm');
+  // An export inlines the address, and Metro's cache would otherwise keep that of an earlier export.
+  config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
   return config;
 };

@@ -18,7 +18,12 @@ const PERSISTED_FAKES = [
   'camera',
   'clipFiles',
 ] as const;
-const API_URL = process.env.EXPO_PUBLIC_API_URL;
+
+function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to use the real server');
+  return apiUrl;
+}
 
 /** Keeps the fakes' state across reloads. The first visit fills the health store instead. */
 function persistFakes(environment: DevEnvironment): void {
@@ -50,7 +55,7 @@ export async function openPreviewEnvironment(query: URLSearchParams): Promise<De
   if (!scenarioName) {
     const environment = openLiveEnvironment({
       databaseDriver: createBrowserDriver(true),
-      apiUrl: API_URL,
+      apiUrl: getApiUrl(),
       ...browserOptions,
     });
     persistFakes(environment);
@@ -62,7 +67,7 @@ export async function openPreviewEnvironment(query: URLSearchParams): Promise<De
   });
   return openScenarioEnvironment(scenarioName, {
     databaseDriver: createBrowserDriver(false),
-    apiUrl: query.get('api') === 'server' ? API_URL : undefined,
+    apiUrl: query.get('api') === 'server' ? getApiUrl() : undefined,
     ...browserOptions,
   });
 }
