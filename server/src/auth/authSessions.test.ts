@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { advanceTime, setUpTestServers } from '../../dev/testing/testServer';
 import { DAY_SEC } from '../time';
+import { prepareAuthSessionLookup } from './authSessions';
 
 const startServer = setUpTestServers();
 
@@ -46,6 +47,39 @@ describe('tokens', () => {
     advanceTime(179 * DAY_SEC);
 
     expect((await server.send('GET /me', { token })).status).toBe(200);
+  });
+});
+
+describe('prepareAuthSessionLookup', () => {
+  it('returns each concurrent token its own account from one query', async () => {
+    const server = await startServer();
+    const firstToken = await server.signIn('first@example.com');
+    const secondToken = await server.signIn('second@example.com');
+    const findAuthSession = prepareAuthSessionLookup(server.db);
+    const querySpy = vi.spyOn(server.db.$client, 'query');
+
+    const authSessions = await Promise.all(
+      [secondToken, 'unknown', firstToken, secondToken].map(findAuthSession),
+    );
+
+    expect(authSessions.map((authSession) => authSession?.user.email)).toEqual([
+      'second@example.com',
+      undefined,
+      'first@example.com',
+      'second@example.com',
+    ]);
+    expect(querySpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not return a token that was revoked after an earlier lookup', async () => {
+    const server = await startServer();
+    const token = await server.signIn();
+    const findAuthSession = prepareAuthSessionLookup(server.db);
+    await findAuthSession(token);
+
+    await server.send('POST /auth/sign-out', { token });
+
+    expect(await findAuthSession(token)).toBeUndefined();
   });
 });
 

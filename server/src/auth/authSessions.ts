@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database, QueryExecutor } from '../db/database';
@@ -10,6 +11,7 @@ import { addSeconds, DAY_SEC } from '../time';
 const TOKEN_BYTE_COUNT = 32;
 const TOKEN_LIFETIME_SEC = 180 * DAY_SEC;
 const TOKEN_RENEWAL_INTERVAL_SEC = DAY_SEC;
+const MAX_LOOKUP_BATCH_SIZE = 100;
 
 export interface AuthSession extends AccountRows {
   tokenHash: string;
@@ -42,20 +44,41 @@ export async function createAuthSession(
   return token;
 }
 
-/** Runs on every authenticated request, so it is one prepared statement with the account joined. */
-export function prepareAuthSessionLookup(db: Database): AuthSessionLookup {
+function prepareAuthSessionQuery(
+  db: Database,
+): (tokenHashes: readonly string[]) => Promise<AuthSession[]> {
+  // The subquery hides the array's length from PostgreSQL, which would otherwise plan the join
+  // again for each short array instead of reusing its generic plan.
+  const tokenHashArray = sql`array(select unnest(${sql.placeholder('tokenHashes')}::text[]))`;
   const statement = db
-    .select({ expiresAt: authSessions.expiresAt, ...ACCOUNT_COLUMNS })
+    .select({
+      tokenHash: authSessions.tokenHash,
+      expiresAt: authSessions.expiresAt,
+      ...ACCOUNT_COLUMNS,
+    })
     .from(authSessions)
     .innerJoin(users, eq(users.id, authSessions.userId))
     .innerJoin(entitlements, eq(entitlements.userId, authSessions.userId))
-    .where(eq(authSessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_auth_session');
-  return async (token) => {
-    const tokenHash = hashToken(token);
-    const [row] = await statement.execute({ tokenHash });
-    return row && { tokenHash, ...row };
-  };
+    .where(eq(authSessions.tokenHash, sql`any(${tokenHashArray})`))
+    .prepare('find_auth_sessions');
+  return (tokenHashes) => statement.execute({ tokenHashes });
+}
+
+/**
+ * Runs on every authenticated request, and the database round trip is most of its cost, so the
+ * requests of one event loop iteration share a query. Nothing is cached: each query starts after
+ * its requests have arrived, so it sees every earlier revocation.
+ */
+export function prepareAuthSessionLookup(db: Database): AuthSessionLookup {
+  const selectAuthSessions = prepareAuthSessionQuery(db);
+  const loader = new DataLoader<string, AuthSession | undefined>(
+    async (tokenHashes) => {
+      const rows = await selectAuthSessions(tokenHashes);
+      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+    },
+    { cache: false, maxBatchSize: MAX_LOOKUP_BATCH_SIZE, batchScheduleFn: setImmediate },
+  );
+  return (token) => loader.load(hashToken(token));
 }
 
 /** Slides the expiry forward, with at most one write per renewal interval. */
