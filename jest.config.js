@@ -22,6 +22,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core free, which on two cores doubles the time.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev}/**/*.test.tsx']),
     createProject('android', ['<rootDir>/src/navigation/smoke.test.tsx']),

@@ -8,6 +8,7 @@ export default defineConfig({
   },
   test: {
     testTimeout: 60_000,
+    maxWorkers: '100%',
     projects: [
       // Only adapter tests mock modules. The rest share theirs, so Drizzle and SQLite load once.
       { extends: true, test: { name: 'adapters', include: [ADAPTER_TESTS] } },
