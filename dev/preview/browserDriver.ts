@@ -8,15 +8,19 @@ import { DRIZZLE_OPTIONS, ENABLE_FOREIGN_KEYS_SQL } from '@/db/database';
 import type { DatabaseDriver } from '@/db/databasePool';
 import { migrateDatabase } from '@/db/migrateDatabase';
 
-const SNAPSHOT_DELAY_MS = 200;
-
-/** Returns a query listener that calls `saveSnapshot` shortly after each write. */
+/**
+ * Returns a query listener that calls `saveSnapshot` in a microtask after a write. Transactions are
+ * synchronous, so none is open by then.
+ */
 function createWriteListener(saveSnapshot: () => void): (query: string) => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isScheduled = false;
   return (query) => {
-    if (query.startsWith('select')) return;
-    clearTimeout(timer);
-    timer = setTimeout(saveSnapshot, SNAPSHOT_DELAY_MS);
+    if (isScheduled || query.startsWith('select')) return;
+    isScheduled = true;
+    queueMicrotask(() => {
+      isScheduled = false;
+      saveSnapshot();
+    });
   };
 }
 
