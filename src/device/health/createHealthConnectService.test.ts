@@ -1,5 +1,6 @@
 import { createFakeClock } from '@dev/clock-fake';
 import type { GetChangesResults, RecordResult, RecordType } from 'react-native-health-connect';
+import type { AppStateStatus } from 'react-native';
 import { expect, it, vi } from 'vitest';
 
 import {
@@ -43,10 +44,26 @@ function createDistance(startSec: number, endSec: number, inMeters: number, data
   } as RecordResult<'Distance'>;
 }
 
+function createFakeAppState() {
+  const listeners = new Set<(state: AppStateStatus) => void>();
+  return {
+    currentState: 'active' as AppStateStatus,
+    addEventListener(_type: string, listener: (state: AppStateStatus) => void) {
+      listeners.add(listener);
+      return { remove: () => void listeners.delete(listener) };
+    },
+    setState(state: AppStateStatus) {
+      this.currentState = state;
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+}
+
 function createService(
   records: Records,
   grantedTypes: RecordType[] = ['ExerciseSession', 'Distance', 'HeartRate'],
 ) {
+  const appState = createFakeAppState();
   const healthConnect = {
     getSdkStatus: vi.fn<HealthConnectLibrary['getSdkStatus']>(async () => 3),
     initialize: vi.fn<HealthConnectLibrary['initialize']>(async () => true),
@@ -61,6 +78,7 @@ function createService(
       const { timeRangeFilter: range, dataOriginFilter, pageSize = 2, pageToken = '0' } = options;
       if (!grantedTypes.includes(type) || range.operator !== 'between')
         throw new Error(`Rejected read of ${type}`);
+      if (appState.currentState === 'background') return { records: [] };
       const matches = (records[type as keyof Records] ?? [])
         .filter(({ startTime }) => startTime >= range.startTime && startTime < range.endTime)
         .filter(({ metadata }) => dataOriginFilter?.includes(metadata?.dataOrigin ?? '') ?? true);
@@ -75,7 +93,8 @@ function createService(
   const clock = createFakeClock('Europe/London', () => Date.parse(toTime(20 * DAY_SEC)));
   return {
     healthConnect,
-    service: createHealthConnectService(healthConnect as HealthConnectLibrary, clock),
+    appState,
+    service: createHealthConnectService(healthConnect as HealthConnectLibrary, clock, appState),
   };
 }
 
@@ -214,3 +233,41 @@ it('reads the history again when the token has expired', async () => {
   healthConnect.getChanges.mockResolvedValueOnce({ ...NO_CHANGES, changesTokenExpired: true });
   expect((await service.readRuns(cursor)).recordings).toHaveLength(1);
 });
+
+it('reads a page again when the app entered the background during it', async () => {
+  const { healthConnect, appState, service } = createService({
+    ExerciseSession: [createSession()],
+  });
+  healthConnect.getChanges.mockImplementationOnce(async () => {
+    appState.setState('background');
+    setTimeout(() => appState.setState('active'));
+    return NO_CHANGES;
+  });
+  expect((await service.readRuns(null)).recordings).toMatchObject([{ externalId: 'id0' }]);
+});
+
+it('defers a read until the app is in the foreground', async () => {
+  const { appState, service } = createService({ ExerciseSession: [createSession()] });
+  appState.setState('background');
+  setTimeout(() => appState.setState('active'));
+  expect((await service.readRuns(null)).recordings).toMatchObject([{ externalId: 'id0' }]);
+});
+
+it.each([
+  { order: 'deleted and then inserted', storedSessions: [createSession()], expectedIds: [] },
+  { order: 'inserted and then deleted', storedSessions: [], expectedIds: ['id0'] },
+])(
+  'reports $expectedIds as deleted for a session that was $order',
+  async ({ storedSessions, expectedIds }) => {
+    const { healthConnect, service } = createService({
+      ExerciseSession: [...storedSessions, createSession({}, DAY_SEC)],
+    });
+    const { cursor } = await service.readRuns(null);
+    healthConnect.getChanges.mockResolvedValue({
+      ...NO_CHANGES,
+      upsertionChanges: [{ record: { ...createSession(), recordType: 'ExerciseSession' } }],
+      deletionChanges: [{ recordId: 'id0' }],
+    });
+    expect((await service.readRuns(cursor)).deletedExternalIds).toEqual(expectedIds);
+  },
+);

@@ -8,6 +8,7 @@ import type { HealthAccess, HealthService } from '@/types/health';
 import { toTimeRangeFilter } from './readAllRecords';
 import { readHealthConnectNights, type HealthConnectNightLibrary } from './readHealthConnectNights';
 import { getSessionId, readHealthConnectRun, type ExerciseSession } from './readHealthConnectRun';
+import { readInForeground, type AppStateSource } from './readInForeground';
 import { PAGE_SIZE, readRunPage, type RunSource } from './readRunPage';
 
 export type HealthConnectLibrary = HealthConnectNightLibrary &
@@ -28,6 +29,7 @@ const NIGHT_TYPES = ['RestingHeartRate', 'HeartRateVariabilityRmssd', 'SleepSess
 export function createHealthConnectService(
   healthConnect: HealthConnectLibrary,
   clock: Clock,
+  appState: AppStateSource,
 ): HealthService {
   async function initializeClient(): Promise<boolean> {
     return (await healthConnect.getSdkStatus()) === SDK_AVAILABLE && healthConnect.initialize();
@@ -64,19 +66,19 @@ export function createHealthConnectService(
       return getAccess('denied');
     },
     openSettings: async () => healthConnect.openHealthConnectSettings(),
-    async readRuns(cursor) {
-      await healthConnect.initialize();
-      const now = clock.now();
-      return readRunPage(
-        createRunSource(healthConnect, await listGrantedRunTypes(), now),
-        cursor,
-        now,
-      );
-    },
-    async readNightSamples(range) {
-      await healthConnect.initialize();
-      return readHealthConnectNights(healthConnect, range);
-    },
+    // A read in the background is refused or returns no records, which would end the history early.
+    readRuns: (cursor) =>
+      readInForeground(appState, async () => {
+        await healthConnect.initialize();
+        const now = clock.now();
+        const source = createRunSource(healthConnect, await listGrantedRunTypes(), now);
+        return readRunPage(source, cursor, now);
+      }),
+    readNightSamples: (range) =>
+      readInForeground(appState, async () => {
+        await healthConnect.initialize();
+        return readHealthConnectNights(healthConnect, range);
+      }),
   };
 }
 
@@ -119,10 +121,16 @@ function createRunSource(
       const sessions = changes.upsertionChanges.flatMap(({ record }) =>
         record.recordType === 'ExerciseSession' ? record : [],
       );
+      const deletedIds = changes.deletionChanges.map(({ recordId }) => recordId);
+      // A writer can delete a record and insert it under the same id. The library drops the order.
+      const reinsertedIds = await listStoredIds(
+        healthConnect,
+        sessions.filter((session) => deletedIds.includes(getSessionId(session))),
+      );
       return {
         recordings: await readRecordings(sessions),
         deletedExternalIds: [
-          ...changes.deletionChanges.map(({ recordId }) => recordId),
+          ...deletedIds.filter((id) => !reinsertedIds.includes(id)),
           // Records are editable here: a run can be corrected to a walk.
           ...sessions.filter((session) => !isRun(session)).map(getSessionId),
         ],
@@ -145,6 +153,19 @@ async function readSessions(
     pageSize: PAGE_SIZE,
   });
   return records;
+}
+
+/** Lists the ids of the stored sessions within the time span of any of `sessions`. */
+async function listStoredIds(
+  healthConnect: HealthConnectLibrary,
+  sessions: ExerciseSession[],
+): Promise<string[]> {
+  const pages = await Promise.all(
+    sessions.map(({ startTime, endTime }) =>
+      readSessions(healthConnect, Date.parse(startTime), Date.parse(endTime)),
+    ),
+  );
+  return pages.flat().map(getSessionId);
 }
 
 function isRun({ exerciseType }: ExerciseSession): boolean {

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
 import type { Clock } from '@/types/clock';
@@ -6,5 +7,5 @@ import type { HealthService } from '@/types/health';
 import { createHealthConnectService } from './createHealthConnectService';
 
 export function createHealthService(clock: Clock): HealthService {
-  return createHealthConnectService(HealthConnect, clock);
+  return createHealthConnectService(HealthConnect, clock, AppState);
 }
