@@ -232,3 +232,21 @@ describe('heart rate and cadence', () => {
     expect(analyzeRun(createTotalsRun(5, 1500, { stepCount })).cadence).toBe(cadence);
   });
 });
+
+describe('a pause that lasts until the end of the recording', () => {
+  const run = createTotalsRun(5, 1500, {
+    elapsedSec: 2160,
+    pauses: [
+      { startSec: 600, endSec: 660 },
+      { startSec: 1560, endSec: 2159.5 },
+    ],
+  });
+
+  it('is excluded from elapsedSec', () => {
+    expect(analyzeRun(run).elapsedSec).toBe(1560);
+  });
+
+  it('is excluded from an effort at average pace', () => {
+    expect(analyzeRun(run).bestsSec['5k']).toBe(1560);
+  });
+});

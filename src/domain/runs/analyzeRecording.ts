@@ -1,7 +1,7 @@
 import { toLocalDate } from '../calendar/localDate';
 import { analyzeSamples, computeAverageHr } from './analyzeSamples';
 import { computeAveragePaceEfforts, findBestEfforts } from './bestEfforts';
-import { isPaused } from './pauses';
+import { isPaused, trimFinalPause } from './pauses';
 import { isPlausibleHeartRate } from './plausibility';
 import { buildTrack } from './track';
 import type { AnalyzedRecording, RunRecording } from './types';
@@ -14,7 +14,9 @@ const MAX_CADENCE = 250;
 export function analyzeRecording(recording: RunRecording, utcOffsetMin: number): AnalyzedRecording {
   const { start, distanceKm, pauses } = recording;
   const durationSec = Math.round(recording.durationSec);
-  const elapsedSec = Math.max(durationSec, Math.round(recording.elapsedSec));
+  // Runners pause at the finish and end the recording later.
+  const endSec = trimFinalPause(pauses, recording.elapsedSec);
+  const elapsedSec = Math.max(durationSec, Math.round(endSec));
   const track = buildTrack(recording);
   const heartRates = recording.heartRateSamples.filter(
     (sample) =>

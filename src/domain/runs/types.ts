@@ -14,7 +14,7 @@ export interface RunSummary {
   distanceKm: number;
   /** Active time, without pauses. */
   durationSec: number;
-  /** Time from start to end, with pauses. */
+  /** Time from start to end, with pauses except one that lasts until the end. */
   elapsedSec: number;
   avgHr: number | null;
   /** True for "I did it" saved unchanged. An estimate counts as distance, and sets no best or pace. */
