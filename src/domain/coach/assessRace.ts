@@ -1,9 +1,9 @@
+import { MIN_FINISHED_SHARE } from '../plan/race';
 import { computePace } from '../runs/splits';
 import { hasMajorGpsJump, observeGpsJump, type Pacing } from './pacing';
 import type { Assessment, CoachInput, CoachSession, Finding, Observation } from './types';
 
-/** A watch measures a course slightly short or long. A shorter run did not cover the race. */
-const MIN_FINISHED_SHARE = 0.97;
+/** A longer recording includes more than the race, so its time is not compared with the goal. */
 const MAX_FINISHED_SHARE = 1.05;
 
 const FINDINGS: Record<Pacing['shape'], Finding> = {

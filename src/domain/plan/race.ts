@@ -10,6 +10,9 @@ export const RACE_DISTANCE_KM: Record<RaceDistance, number> = {
   marathon: 42.195,
 };
 
+/** A watch measures a course slightly short. A run under this share did not cover the race. */
+export const MIN_FINISHED_SHARE = 0.97;
+
 /** Covers 3.1, 6.2, 13.1 and 26.2 miles, which are up to 0.23 % short of the races they name. */
 const ROUNDED_DISTANCE_TOLERANCE_RATIO = 0.0025;
 

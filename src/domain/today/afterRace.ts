@@ -1,6 +1,6 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
 import { findSession } from '../plan/planSelectors';
-import type { Race, RaceDistance } from '../plan/race';
+import { MIN_FINISHED_SHARE, RACE_DISTANCE_KM, type Race, type RaceDistance } from '../plan/race';
 import type { RecoveryDates } from '../plan/types';
 import { listRaceResults } from '../planHistory/raceResults';
 import type { RunSummary } from '../runs/types';
@@ -52,8 +52,10 @@ export function deriveAfterRaceState(input: TodayInput): AfterRaceState {
   const { race, today } = input;
   const raceRuns = listRaceRuns(input);
   const [firstRun] = raceRuns;
-  const run = sumRuns(raceRuns);
-  const wholeRuns = firstRun ? [{ ...firstRun, ...run }] : [];
+  // The official time includes pauses.
+  const run = sumRuns(raceRuns.map((raceRun) => ({ ...raceRun, durationSec: raceRun.elapsedSec })));
+  const coversRace = run && run.distanceKm >= MIN_FINISHED_SHARE * RACE_DISTANCE_KM[race.distance];
+  const wholeRuns = firstRun && coversRace ? [{ ...firstRun, ...run }] : [];
   return {
     kind: 'afterRace',
     run,

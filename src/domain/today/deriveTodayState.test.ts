@@ -94,7 +94,20 @@ describe('after the race', () => {
     });
   });
 
-  it.each([20, 34])('does not count %i km as a finished marathon', (distanceKm) => {
+  it('includes a pause in the finish time', () => {
+    const driver = followUntil(RACE_DATE);
+    driver.addRun(42.2);
+    const runs = driver.input.runs.map((run) => ({
+      ...run,
+      durationSec: 14_000,
+      elapsedSec: 14_600,
+    }));
+    expect(deriveTodayState({ ...driver.input, plan: driver.plan, runs })).toMatchObject({
+      run: { durationSec: 14_600 },
+    });
+  });
+
+  it.each([20, 34, 39])('does not count %i km as a finished marathon', (distanceKm) => {
     const driver = followUntil(RACE_DATE);
     driver.addRun(distanceKm);
     expect(deriveState(driver.openOn('2027-04-26'))).toMatchObject({

@@ -61,7 +61,7 @@ export type RecoveryAdvice =
 
 export interface AfterRaceState {
   kind: 'afterRace';
-  /** Null where no run was recorded on race day. */
+  /** Its `durationSec` includes pauses. Null where no run was recorded on race day. */
   run: CombinedRunTotals | null;
   /** The first recording of `run`. */
   runId: string | null;
