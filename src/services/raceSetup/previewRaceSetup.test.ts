@@ -14,9 +14,9 @@ const setup = createDefaultSetup({
   base: { source: 'selfReported', weeklyKm: 40, longestRunKm: 13 },
 });
 
-async function createSavedRace() {
+async function createSavedRace(savedSetup = setup) {
   const services = await createTestServices();
-  saveRace(services, setup);
+  saveRace(services, savedSetup);
   const training = readTraining(services);
   if (!training) throw new Error('saveRace stored no race');
   return { services, training };
@@ -57,6 +57,15 @@ describe('previewNewRace', () => {
 });
 
 describe('previewEditedRace', () => {
+  it('predicts from a result whose distance alone was edited', async () => {
+    const recentResult = { date: '2027-02-01', distanceKm: 5, durationSec: 2400 };
+    const { services, training } = await createSavedRace({ ...setup, recentResult });
+    const editedSetup = { ...setup, recentResult: { ...recentResult, distanceKm: 10 } };
+    expect(previewEditedRace(services, training, editedSetup).finishRange).toEqual(
+      previewNewRace(services, editedSetup).finishRange,
+    );
+  });
+
   it('stores nothing', async () => {
     const { services, training } = await createSavedRace();
     previewEditedRace(services, training, { ...setup, distance: 'half', date: '2027-07-03' });

@@ -1,16 +1,19 @@
+import isEqual from 'fast-deep-equal';
+
 import { getToday } from '../clock';
 import { previewRaceEdit } from '../plan/editRace';
 import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
 import { previewSavedPlan, readRaceRecovery } from '../plan/saveRace';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
-import type { FinishRange, Fitness } from '@/domain/fitness/types';
+import type { FinishRange } from '@/domain/fitness/types';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
 import { rebuildPlan } from '@/domain/plan/build/rebuildPlan';
 import { planWeekVolumes } from '@/domain/plan/build/weekVolumes';
 import type { RaceSetup } from '@/domain/plan/race';
 import { countPlanWeeks } from '@/domain/plan/raceDate';
 import type { PlanDiff, Session } from '@/domain/plan/types';
+import { listRaceResults } from '@/domain/planHistory/raceResults';
 import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import {
   listAlternatives,
@@ -34,7 +37,7 @@ export interface RacePreview {
 
 export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePreview {
   const today = getToday(services.clock);
-  const fitness = readSetupFitness(services, setup);
+  const fitness = readFitness(services, setup.recentResult ? [setup.recentResult] : []);
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const race = { ...setup, id: 'preview', createdAt: services.clock.now(), startDate: today };
   const plan = readRaceRecovery(services)
@@ -61,8 +64,12 @@ export function previewEditedRace(
   setup: RaceSetup,
 ): RacePreview {
   const { today, race: previousRace, plan: previousPlan } = training;
-  const hasNewResult = setup.recentResult?.durationSec !== previousRace.recentResult?.durationSec;
-  const fitness = hasNewResult ? readSetupFitness(services, setup) : training.fitness;
+  const fitness = isEqual(setup.recentResult, previousRace.recentResult)
+    ? training.fitness
+    : readFitness(
+        services,
+        listRaceResults({ ...previousRace, ...setup }, training.edits, training.runs),
+      );
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const { plan, diff } = previewRaceEdit(services, setup);
   const projection = projectPlan(setup, listActualWeeks({ ...training, race: setup, plan }));
@@ -86,8 +93,4 @@ export function previewEditedRace(
     firstRun: null,
     diff,
   };
-}
-
-function readSetupFitness(services: PlanServices, { recentResult }: RaceSetup): Fitness | null {
-  return readFitness(services, recentResult ? [recentResult] : []);
 }
