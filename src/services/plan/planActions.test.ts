@@ -89,6 +89,14 @@ describe.each([
   });
 });
 
+it('restores the earlier niggle of the day when a later report is undone', async () => {
+  const { services, readPlan } = await createTestTraining();
+  applyPlanAction(services, { kind: 'niggle', niggle: 'sore' });
+  const planBefore = readPlan();
+  undoPlanAction(services, applyPlanAction(services, { kind: 'niggle', niggle: 'mild' }));
+  expect(readPlan()).toEqual(planBefore);
+});
+
 describe('listUndoableActions', () => {
   it("lists today's action", async () => {
     const { services } = await createTestTraining();

@@ -4,7 +4,7 @@ import { applyPlanInput, reshapeTraining } from './applyPlanInput';
 import { undoRaceEdit } from './editRace';
 import { readTraining, type PlanServices } from './readTraining';
 import type { AppDatabase } from '@/db/database';
-import { upsertDayReport } from '@/db/dayCheckQueries';
+import { listDayChecks, upsertDayReport } from '@/db/dayCheckQueries';
 import { deletePlanEdits, insertPlanEdit } from '@/db/planEditQueries';
 import { getSavedPlan } from '@/db/planQueries';
 import { findCurrentRace, hasRaceSnapshot } from '@/db/raceQueries';
@@ -21,8 +21,12 @@ type DayReportAction = { kind: 'sleptBadly' } | { kind: 'niggle'; niggle: Niggle
 /** A report or an edit that the runner enters today. */
 export type PlanAction = DayReportAction | Exclude<PlanEditDetails, { kind: 'raceRecovery' }>;
 
-/** An action of today as it was stored, which `undoPlanAction` removes. */
-export type AppliedPlanAction = DayReportAction | PlanEdit | { kind: 'raceEdit' };
+/**
+ * An action of today as it was stored, which `undoPlanAction` removes. `replacedNiggle` is an
+ * earlier report of the same day, which the removal restores.
+ */
+export type AppliedPlanAction =
+  (DayReportAction & { replacedNiggle?: Niggle | null }) | PlanEdit | { kind: 'raceEdit' };
 
 function writeAction(
   db: AppDatabase,
@@ -35,8 +39,9 @@ function writeAction(
     return action;
   }
   if (action.kind === 'niggle') {
+    const [dayCheck] = listDayChecks(db, today, today);
     upsertDayReport(db, today, { niggle: action.niggle });
-    return action;
+    return { ...action, replacedNiggle: dayCheck?.niggle };
   }
   const race = findCurrentRace(db);
   if (!race) throw new Error(`A plan edit of kind ${action.kind} requires a race`);
@@ -64,7 +69,8 @@ export function undoPlanAction(services: PlanServices, action: AppliedPlanAction
   const today = getToday(services.clock);
   applyPlanInput(services, (db) => {
     if (action.kind === 'sleptBadly') upsertDayReport(db, today, { sleptBadly: false });
-    else if (action.kind === 'niggle') upsertDayReport(db, today, { niggle: null });
+    else if (action.kind === 'niggle')
+      upsertDayReport(db, today, { niggle: action.replacedNiggle ?? null });
     else if (action.kind === 'raceEdit') undoRaceEdit({ db, clock: services.clock });
     else deletePlanEdits(db, [action]);
   });
