@@ -28,7 +28,9 @@ describe('projectPlan', () => {
     ['marathon', 40, true],
     ['half', 30, false],
     ['half', 15, true],
-    ['10k', 0, false],
+    ['10k', 15, false],
+    ['10k', 0, true],
+    ['5k', 0, false],
   ] as const)(
     'for a %s from %i km a week sets isUnderprepared to %s',
     (distance, weeklyKm, expected) => {
@@ -62,6 +64,14 @@ describe('listAlternatives', () => {
       },
       { kind: 'laterDate', projection: { isUnderprepared: false } },
       { kind: 'runWalk', setup: { isRunWalk: true }, projection: { isUnderprepared: true } },
+    ]);
+  });
+
+  it('offers a beginner a 5K or a later date in place of a 10K', () => {
+    expect(listAlternatives(createSetup('10k', 0), today, planWeeks)).toMatchObject([
+      { setup: { distance: '5k' }, projection: { isUnderprepared: false } },
+      { kind: 'laterDate', projection: { isUnderprepared: false } },
+      { kind: 'runWalk' },
     ]);
   });
 

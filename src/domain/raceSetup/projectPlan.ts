@@ -28,15 +28,17 @@ export interface PlanAlternative {
 
 type PlanWeeks = (setup: RaceSetup) => readonly WeekVolume[];
 
+/** About 60 % of each race distance. */
 const SUFFICIENT_LONG_RUN_KM: Record<RaceDistance, number> = {
-  '5k': 0,
-  '10k': 0,
+  '5k': 3,
+  '10k': 6,
   half: 13,
   marathon: 25,
 };
 const SHORTER_DISTANCES: Partial<Record<RaceDistance, RaceDistance>> = {
   marathon: 'half',
   half: '10k',
+  '10k': '5k',
 };
 const MAX_ALTERNATIVE_LEAD_DAYS = 365;
 

@@ -160,7 +160,7 @@ export const today = {
     shortLongRun: {
       title: 'Plan for a careful race',
       message:
-        'Your longest run in this plan is {{distance}}, which is short for this race. Start slowly and take walk breaks, or choose a shorter distance.',
+        'Your longest run in this plan is {{distance}}, which is short for this race. Start slowly and take walk breaks, or change your race.',
       action: 'See my options',
     },
   },

@@ -163,7 +163,7 @@ export const today: typeof en = {
     shortLongRun: {
       title: 'Yarışı temkinli koş',
       message:
-        'Bu plandaki en uzun koşun {{distance}}; bu yarış için kısa. Yavaş başlayıp yürüyüş molaları ver ya da daha kısa bir mesafe seç.',
+        'Bu plandaki en uzun koşun {{distance}}; bu yarış için kısa. Yavaş başlayıp yürüyüş molaları ver ya da yarışını değiştir.',
       action: 'Seçeneklerimi gör',
     },
   },
