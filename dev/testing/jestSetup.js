@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, jest */
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 
@@ -11,6 +11,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The library's own clean-up first yields to timers, which would update the tree outside `act`.
+// This hook is registered before the library is loaded, so that it runs first.
+afterEach(() => cleanup());
+const { act, cleanup, configure } = require('@testing-library/react-native');
+
+// React Query notifies its observers from a timer.
+require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) => act(notify));
+
 // A cold module cache on two cores makes the first render of a file slow.
 jest.setTimeout(60_000);
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 10_000 });
