@@ -17,9 +17,7 @@ export function MoveSheet({ session, training, onClose }: MoveSheetProps): React
   const text = useTextContext();
   const { t, formatter } = text;
   const { race, plan, today } = training;
-  const targets = listMoveTargets(race, plan, session.date, today).filter(
-    (target) => target.session.date >= today,
-  );
+  const targets = listMoveTargets(race, plan, session.date, today);
   const [toDate, setToDate] = useState(
     (targets.find(({ refusal }) => !refusal) ?? targets[0])?.session.date ?? session.date,
   );

@@ -26,7 +26,7 @@ export function SessionActions({ session, training }: SessionSectionProps): Reac
 
   const canAddRun = type !== 'rest' && status !== 'done' && date <= today;
   const canMove = listMoveTargets(race, plan, date, today).some(
-    ({ refusal }) => refusal !== 'notMovable' && refusal !== 'pastDate',
+    ({ refusal }) => refusal !== 'notMovable',
   );
   const longestTuneUp = { date, distanceKm: getMaxTuneUpKm(plan, date) };
   const canTuneUp = validateTuneUp(race, plan, longestTuneUp, today) === null;

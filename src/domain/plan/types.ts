@@ -155,8 +155,6 @@ export interface PlanDiff {
 /** Its text is `changes.moveRefusals.<refusal>`. */
 export type MoveRefusal =
   | 'notMovable'
-  | 'pastDate'
-  | 'otherWeek'
   | 'dayUnavailable'
   | 'hardNextToHard'
   | 'hardNextToLong'

@@ -31,8 +31,6 @@ export const changes = {
   },
   moveRefusals: {
     notMovable: 'Only a training run that is still ahead can be moved.',
-    pastDate: 'That day has already passed.',
-    otherWeek: 'A session stays in its own week, so that no week gets overloaded.',
     dayUnavailable: 'That day is already taken or kept for recovery.',
     hardNextToHard: 'Two hard sessions would fall on back-to-back days.',
     hardNextToLong: 'A hard session would fall next to your long run.',

@@ -33,8 +33,6 @@ export const changes: typeof en = {
   },
   moveRefusals: {
     notMovable: 'Yalnızca günü geçmemiş bir antrenmanı taşıyabilirsin.',
-    pastDate: 'O gün geçti.',
-    otherWeek: 'Hiçbir hafta ağırlaşmasın diye antrenman kendi haftasında kalır.',
     dayUnavailable: 'O gün dolu ya da toparlanmaya ayrıldı.',
     hardNextToHard: 'İki zorlu antrenman art arda gelir.',
     hardNextToLong: 'Zorlu bir antrenman uzun koşunla art arda gelir.',

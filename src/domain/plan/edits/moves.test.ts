@@ -3,10 +3,11 @@ import { expect, it } from 'vitest';
 import { createTestRace } from '@dev/plan/createTestRace';
 import { followTestPlan, PlanDriver } from '@dev/plan/PlanDriver';
 
-import { listMoveTargets, validateMove } from './moves';
+import { listMoveTargets } from './moves';
 
 const validateDriverMove = ({ input, plan, today }: PlanDriver, date: string, toDate: string) =>
-  validateMove(input.race, plan, { date, toDate }, today);
+  listMoveTargets(input.race, plan, date, today).find(({ session }) => session.date === toDate)
+    ?.refusal;
 
 it.each([
   ['2027-01-14', '2027-01-15', null],
@@ -14,8 +15,6 @@ it.each([
   ['2027-01-12', '2027-01-13', 'notMovable'],
   ['2027-01-15', '2027-01-16', 'notMovable'],
   ['2027-04-25', '2027-04-24', 'notMovable'],
-  ['2027-01-14', '2027-01-11', 'pastDate'],
-  ['2027-01-17', '2027-01-18', 'otherWeek'],
   ['2027-01-14', '2027-01-16', 'hardNextToLong'],
   ['2027-01-17', '2027-01-15', 'hardNextToLong'],
   ['2027-01-21', '2027-01-18', 'hardNextToLong'],

@@ -13,11 +13,6 @@ import type { Race } from '../race';
 import { isRunWalkWeek } from '../runDays';
 import type { ChangeReason, MoveRefusal, MoveTarget, Plan, Session } from '../types';
 
-interface Move {
-  date: LocalDate;
-  toDate: LocalDate;
-}
-
 const NO_RUN_REASONS: readonly (ChangeReason | null)[] = [
   'soreRest',
   'illnessRest',
@@ -41,31 +36,29 @@ export function listMoveTargets(
   today: LocalDate,
 ): MoveTarget[] {
   const week = findWeek(plan, date);
-  if (!week) return [];
+  const source = findSession(plan, date);
+  if (!week || !source) return [];
   return listWeekSessions(plan, week)
     .filter((session) => session.date >= today && session.date !== date && session.date < race.date)
     .map((session) => ({
       session,
-      refusal: validateMove(race, plan, { date, toDate: session.date }, today),
+      refusal: date < today ? 'notMovable' : validateMove(race, plan, source, session),
     }));
 }
 
-export function validateMove(
+function validateMove(
   race: Race,
   plan: Plan,
-  { date, toDate }: Move,
-  today: LocalDate,
+  source: Session,
+  target: Session,
 ): MoveRefusal | null {
-  const source = findSession(plan, date);
-  const target = findSession(plan, toDate);
-  if (!source || date < today || !isMovable(source)) return 'notMovable';
-  if (toDate < today) return 'pastDate';
-  if (!target || findWeek(plan, date) !== findWeek(plan, toDate)) return 'otherWeek';
-  if (toDate === date || (target.type !== 'rest' && !isMovable(target))) return 'dayUnavailable';
+  if (!isMovable(source)) return 'notMovable';
+  if (target.type !== 'rest' && !isMovable(target)) return 'dayUnavailable';
 
   // Spacing is checked on planned types, because an eased session returns if its cause is undone.
   const getTypeAfterMove = (other: LocalDate): SessionType => {
-    const session = other === date ? target : other === toDate ? source : findSession(plan, other);
+    const session =
+      other === source.date ? target : other === target.date ? source : findSession(plan, other);
     return session ? getPlannedType(session) : 'rest';
   };
   return validateDay(race, target, getTypeAfterMove) ?? validateDay(race, source, getTypeAfterMove);
