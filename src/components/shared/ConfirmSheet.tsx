@@ -17,7 +17,6 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
 }
 
 export function ConfirmSheet({
@@ -26,7 +25,6 @@ export function ConfirmSheet({
   onConfirm,
   cancelLabel,
   isDestructive = false,
-  isLoading,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +34,6 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
         onPress={onConfirm}
       />
       <Button

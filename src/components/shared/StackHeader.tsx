@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title?: string;
-  leading?: 'back' | 'close' | 'none';
+  leading?: 'back' | 'close';
   /** Defaults to going back. */
   onLeadingPress?: () => void;
   action?: ReactNode;
@@ -29,13 +29,11 @@ export function StackHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={leading === 'back' ? ChevronLeft : X}
-            label={t(`common.${leading}`)}
-            onPress={onLeadingPress ?? (() => navigation.goBack())}
-          />
-        )}
+        <IconButton
+          icon={leading === 'back' ? ChevronLeft : X}
+          label={t(`common.${leading}`)}
+          onPress={onLeadingPress ?? (() => navigation.goBack())}
+        />
       </View>
       {title !== undefined && (
         <AppText

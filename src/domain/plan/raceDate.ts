@@ -5,7 +5,7 @@ import {
   type LocalDate,
 } from '../calendar/localDate';
 
-export const MIN_LEAD_DAYS = 28;
+const MIN_LEAD_DAYS = 28;
 const MAX_LEAD_DAYS = 728;
 
 export function getRaceDateRange(today: LocalDate): {

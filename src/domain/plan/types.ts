@@ -194,9 +194,5 @@ export interface GapSummary {
   /** The first date without running. */
   startDate: LocalDate;
   dayCount: number;
-  missedSessionCount: number;
-  /** 0.85, 0.7 or 0.5. */
-  resumeRatio: number;
   resumeWeekKm: number;
-  nextSession: Session | null;
 }

@@ -20,7 +20,7 @@ const RESUME_RATIOS = [
 ];
 
 /** Returns 1 for fewer than 7 days without running. */
-export function getResumeRatio(idleDayCount: number): number {
+function getResumeRatio(idleDayCount: number): number {
   return RESUME_RATIOS.find(({ minGapDays }) => idleDayCount >= minGapDays)?.ratio ?? 1;
 }
 

@@ -2,7 +2,7 @@ import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/l
 import type { RunSummary } from '../../runs/types';
 import { findWeek, isOpenRun } from '../planSelectors';
 import type { Race } from '../race';
-import { getResumeRatio, MIN_GAP_DAYS } from '../reshape/gapRule';
+import { MIN_GAP_DAYS } from '../reshape/gapRule';
 import type { GapSummary, Plan } from '../types';
 
 /** Describes the gap that is under way. Returns null once the runner has run again. */
@@ -24,11 +24,6 @@ export function getGapSummary(
   return {
     startDate,
     dayCount,
-    missedSessionCount: plan.sessions.filter(
-      (session) => session.date >= startDate && session.status === 'missed',
-    ).length,
-    resumeRatio: getResumeRatio(dayCount),
     resumeWeekKm: findWeek(plan, nextSession?.date ?? today)?.plannedKm ?? 0,
-    nextSession: nextSession ?? null,
   };
 }

@@ -57,14 +57,11 @@ describe('getGapSummary', () => {
     expect(getSummary('2027-01-17')).toBeNull();
   });
 
-  it('describes two weeks away and the way back', () => {
+  it('gives the length of a 14-day gap and the distance of the week after it', () => {
     expect(getSummary('2027-01-25')).toMatchObject({
       startDate: '2027-01-11',
       dayCount: 14,
-      missedSessionCount: 8,
-      resumeRatio: 0.7,
       resumeWeekKm: 28,
-      nextSession: { date: '2027-01-26', type: 'easy' },
     });
   });
 });
