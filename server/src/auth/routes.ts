@@ -28,6 +28,8 @@ const codeSchema = z
   .pipe(z.string().length(CODE_DIGIT_COUNT).regex(/^\d+$/))
   .describe(`${CODE_DIGIT_COUNT} digits; spaces and hyphens are ignored`);
 
+const newAccountSettings = { locale: localeSchema.optional(), unit: unitSchema.optional() };
+
 const authSessionSchema = z
   .object({ token: z.string(), account: accountSchema })
   .openapi('AuthSession');
@@ -59,8 +61,7 @@ export const verifyEmailCodeRoute = createRoute({
       z.object({
         email: emailSchema,
         code: codeSchema,
-        locale: localeSchema.optional(),
-        unit: unitSchema.optional(),
+        ...newAccountSettings,
       }),
     ),
   },
@@ -91,8 +92,7 @@ export const signInWithAppleRoute = createRoute({
           .min(MIN_NONCE_LENGTH)
           .describe('The raw value, accepted once. Apple receives its SHA-256 in lower-case hex'),
         authorizationCode: z.string().min(1),
-        locale: localeSchema.optional(),
-        unit: unitSchema.optional(),
+        ...newAccountSettings,
       }),
     ),
   },

@@ -27,6 +27,12 @@ export function validateRaceDate(
   return leadDays > MAX_LEAD_DAYS ? 'tooLate' : null;
 }
 
+export function assertRaceDate(raceDate: LocalDate, today: LocalDate): void {
+  if (validateRaceDate(raceDate, today) === null) return;
+  const { earliestDate, latestDate } = getRaceDateRange(today);
+  throw new RangeError(`raceDate must be ${earliestDate} to ${latestDate}, received ${raceDate}`);
+}
+
 /** Counts the whole 7-day blocks from `startDate` on, the last of which ends on `raceDate`. */
 export function countPlanWeeks(startDate: LocalDate, raceDate: LocalDate): number {
   return Math.floor((countDaysBetween(startDate, raceDate) + 1) / DAYS_PER_WEEK);

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar/localDate';
 import { DEFAULT_PACE_SEC_PER_KM } from '../fitness/prediction';
+import { requiresFuel } from '../fueling/carbRate';
 import { createWorkout } from '../workouts/createWorkout';
 import type { WorkoutRequest } from '../workouts/types';
 import { toKm } from './meters';
@@ -8,8 +9,6 @@ import { RACE_DISTANCE_KM, type Race } from './race';
 import { isRunWalkWeek } from './runDays';
 import { GOAL_RACE_SLOT, type Slot } from './slots';
 import type { Prescription, Session, TrainingWeek } from './types';
-
-const MIN_FUEL_PRACTICE_SEC = 3600;
 
 interface WeekContext {
   week: TrainingWeek;
@@ -76,7 +75,7 @@ export function createSessionFactory(
       type,
       targetKm,
       workout,
-      fuelPractice: type === 'long' && durationSec >= MIN_FUEL_PRACTICE_SEC,
+      fuelPractice: type === 'long' && requiresFuel(durationSec),
       status: 'planned',
       runIds: [],
       original: null,

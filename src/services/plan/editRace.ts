@@ -1,5 +1,4 @@
 import { reshapeTraining, updatePlan } from './applyPlanInput';
-import { assertRaceDate } from './assertRaceDate';
 import { readTraining, readTrainingInputs, type PlanServices, type Training } from './readTraining';
 import { recordPlanChange } from '@/db/planChangeQueries';
 import { deletePlanEdits, insertPlanEdit } from '@/db/planEditQueries';
@@ -11,6 +10,7 @@ import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { listObsoleteEdits, rebuildPlan, requiresRebuild } from '@/domain/plan/build/rebuildPlan';
 import { diffPlans } from '@/domain/plan/diffPlans';
 import type { Race, RaceSetup } from '@/domain/plan/race';
+import { assertRaceDate } from '@/domain/plan/raceDate';
 import { type Plan, type PlanDiff, type PlanEdit } from '@/domain/plan/types';
 
 export interface RaceEditResult {

@@ -13,7 +13,6 @@ import { diffPlans } from '@/domain/plan/diffPlans';
 import type { Race, RaceSetup } from '@/domain/plan/race';
 import type { Plan, RecoveryDates } from '@/domain/plan/types';
 import { findOngoingRecovery } from '@/domain/today/afterRace';
-import { assertRaceDate } from './assertRaceDate';
 
 type SaveServices = PlanServices & Pick<AccountServices, 'createId'>;
 
@@ -26,7 +25,6 @@ export function readRaceRecovery(services: PlanServices): RecoveryDates | null {
 function writeRace(services: SaveServices, setup: RaceSetup): { race: Race; plan: Plan } {
   const { db, clock, createId } = services;
   const startDate = getToday(clock);
-  assertRaceDate(setup.date, startDate);
 
   const race: Race = { ...setup, id: createId(), createdAt: clock.now(), startDate };
   const recovery = readRaceRecovery(services);

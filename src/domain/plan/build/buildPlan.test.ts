@@ -32,7 +32,7 @@ describe('calendar', () => {
 
   it('rejects a race 27 days after startDate', () => {
     expect(() => build({ leadDays: 27 })).toThrow(
-      'race.date must be 2027-02-01 to 2029-01-01, received 2027-01-31',
+      'raceDate must be 2027-02-01 to 2029-01-01, received 2027-01-31',
     );
   });
 

@@ -1,6 +1,6 @@
 import { addLocalDays } from '../../calendar/localDate';
 import type { Race } from '../race';
-import { countPlanWeeks, getRaceDateRange, validateRaceDate } from '../raceDate';
+import { assertRaceDate, countPlanWeeks } from '../raceDate';
 import { createSessionFactory } from '../sessionFactory';
 import type { Plan } from '../types';
 import { scheduleWeeks } from './scheduleWeeks';
@@ -14,12 +14,7 @@ interface BuildInput {
 /** Builds the plan from `race.startDate` to race day. Throws where `validateRaceDate` refuses. */
 export function buildPlan({ race, easyPaceSecPerKm }: BuildInput): Plan {
   const { startDate } = race;
-  if (validateRaceDate(race.date, startDate)) {
-    const { earliestDate, latestDate } = getRaceDateRange(startDate);
-    throw new RangeError(
-      `race.date must be ${earliestDate} to ${latestDate}, received ${race.date}`,
-    );
-  }
+  assertRaceDate(race.date, startDate);
 
   const volumes = planWeekVolumes(race, countPlanWeeks(startDate, race.date), easyPaceSecPerKm);
   const { weeks, slots } = scheduleWeeks(race, startDate, volumes, []);
