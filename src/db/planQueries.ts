@@ -1,13 +1,10 @@
-import { and, asc, eq, getTableColumns, gt, gte, lt } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, gt } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import type { AppDatabase } from './database';
-import { keptRestDays, races, savedPlans, sessions, trainingWeeks } from './schema/plan';
-import type { LocalDate } from '@/domain/calendar/localDate';
+import { races, savedPlans, sessions, trainingWeeks } from './schema/plan';
 import type { Plan, Session, TrainingWeek } from '@/domain/plan/types';
 import { createExcludedColumns } from './createExcludedColumns';
-import { findCurrentRace } from './raceQueries';
-import { updateStreakRanges } from './streakQueries';
 
 const { raceId: weekRaceId, ...weekColumns } = getTableColumns(trainingWeeks);
 
@@ -81,33 +78,4 @@ export function upsertSavedPlan(db: AppDatabase, raceId: string, plan: Plan): vo
     .values({ raceId, plan })
     .onConflictDoUpdate({ target: savedPlans.raceId, set: createExcludedColumns(savedPlans) })
     .run();
-}
-
-/** Lists the plan's rest days before `today` that no reshaping has stored as kept yet. */
-export function listPendingRestDates(db: AppDatabase, today: LocalDate): LocalDate[] {
-  const race = findCurrentRace(db);
-  if (!race) return [];
-  return db
-    .select({ date: sessions.date })
-    .from(sessions)
-    .innerJoin(races, eq(races.id, sessions.raceId))
-    .where(
-      and(
-        eq(sessions.raceId, race.id),
-        eq(sessions.type, 'rest'),
-        gte(sessions.date, races.planComputedOn),
-        lt(sessions.date, today),
-      ),
-    )
-    .all()
-    .map(({ date }) => date);
-}
-
-export function insertKeptRestDays(db: AppDatabase, dates: LocalDate[]): void {
-  if (dates.length === 0) return;
-  db.insert(keptRestDays)
-    .values(dates.map((date) => ({ date })))
-    .onConflictDoNothing()
-    .run();
-  for (const date of dates) updateStreakRanges(db, date);
 }

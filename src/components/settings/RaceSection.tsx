@@ -12,7 +12,7 @@ import { showToast } from '@/hooks/showToast';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import { useRace } from '@/hooks/useRace';
 import { useToday } from '@/hooks/useToday';
-import { deleteRace } from '@/services/plan/saveRace';
+import { deleteRace } from '@/services/plan/deleteRace';
 
 export function RaceSection(): ReactElement {
   const { t } = useTranslation();

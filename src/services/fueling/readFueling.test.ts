@@ -4,7 +4,8 @@ import { expect, it } from 'vitest';
 
 import { editProfile } from '../account/editProfile';
 import { editRace } from '../plan/editRace';
-import { deleteRace, saveRace } from '../plan/saveRace';
+import { deleteRace } from '../plan/deleteRace';
+import { saveRace } from '../plan/saveRace';
 import { deleteRun } from '../runs/deleteRun';
 import {
   deleteFuelLog,

@@ -1,7 +1,8 @@
 import { readTraining, type PlanServices, type Training } from './readTraining';
 import type { AppDatabase } from '@/db/database';
 import { recordPlanChange } from '@/db/planChangeQueries';
-import { getSavedPlan, insertKeptRestDays, writePlan } from '@/db/planQueries';
+import { getSavedPlan, writePlan } from '@/db/planQueries';
+import { insertKeptRestDays } from '@/db/restDayQueries';
 import type { LocalDate } from '@/domain/calendar/localDate';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { diffPlans } from '@/domain/plan/diffPlans';

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { readTraining } from './readTraining';
-import { deleteRace, saveRace } from './saveRace';
+import { deleteRace } from './deleteRace';
+import { saveRace } from './saveRace';
 import { listPlanChanges } from '@/db/planChangeQueries';
 import { getPlan } from '@/db/planQueries';
 import { listRunSummaries } from '@/db/runQueries';

@@ -1,11 +1,11 @@
 import type { AccountServices } from '../appServices';
 import { getToday } from '../clock';
-import { reshapeTraining, updatePlan } from './applyPlanInput';
+import { reshapeTraining } from './applyPlanInput';
 import { readFitness, readTraining, readTrainingInputs, type PlanServices } from './readTraining';
 import { recordPlanChange } from '@/db/planChangeQueries';
 import { insertPlanEdit } from '@/db/planEditQueries';
 import { upsertSavedPlan, writePlan } from '@/db/planQueries';
-import { deleteCurrentRace, insertRace } from '@/db/raceQueries';
+import { insertRace } from '@/db/raceQueries';
 import { runWithRollback } from '@/db/runWithRollback';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
@@ -59,12 +59,4 @@ export function saveRace(services: SaveServices, setup: RaceSetup): Race {
 export function previewSavedPlan(services: PlanServices, setup: RaceSetup): Plan {
   const createId = (): string => 'preview';
   return runWithRollback(services.db, () => writeRace({ ...services, createId }, setup).plan);
-}
-
-/** Deletes the current race with all that belongs to it. Runs and kept rest days stay. */
-export function deleteRace({ db, clock }: PlanServices): void {
-  db.transaction((transaction) => {
-    updatePlan({ db: transaction, clock });
-    deleteCurrentRace(transaction);
-  });
 }

@@ -1,5 +1,5 @@
 import { findPersonalBest } from '@/db/bestEffortQueries';
-import { listPendingRestDates } from '@/db/planQueries';
+import { listPendingRestDates } from '@/db/restDayQueries';
 import { findCurrentRace } from '@/db/raceQueries';
 import { findLatestRunSummary, listRunSummaries } from '@/db/runQueries';
 import { listKeptRestDates } from '@/db/streakQueries';

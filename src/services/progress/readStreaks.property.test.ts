@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { generateRun } from '@dev/runs/generateRun';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { insertKeptRestDays } from '@/db/planQueries';
+import { insertKeptRestDays } from '@/db/restDayQueries';
 import { keptRestDays } from '@/db/schema/plan';
 import { runs } from '@/db/schema/runs';
 import { addLocalDays, listDates, type LocalDate } from '@/domain/calendar/localDate';

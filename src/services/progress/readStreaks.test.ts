@@ -6,7 +6,7 @@ import { createTestTraining, type TestTraining } from '@dev/testing/createTestTr
 import { listDates, type LocalDate } from '@/domain/calendar/localDate';
 
 import { applyPlanAction } from '../plan/planActions';
-import { deleteRace } from '../plan/saveRace';
+import { deleteRace } from '../plan/deleteRace';
 import { connectHealth } from '../runs/connectHealth';
 import { syncDay } from '../syncDay';
 import { readStreaks } from './readStreaks';

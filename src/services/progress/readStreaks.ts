@@ -1,5 +1,5 @@
 import type { AppDatabase } from '@/db/database';
-import { listPendingRestDates } from '@/db/planQueries';
+import { listPendingRestDates } from '@/db/restDayQueries';
 import { findLongestStreakDayCount, findStreakRange, hasRunBetween } from '@/db/streakQueries';
 import { addLocalDays, countDaysBetween, type LocalDate } from '@/domain/calendar/localDate';
 

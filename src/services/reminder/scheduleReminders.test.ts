@@ -10,7 +10,7 @@ import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
 
 import { applyPlanAction } from '../plan/planActions';
-import { deleteRace } from '../plan/saveRace';
+import { deleteRace } from '../plan/deleteRace';
 import { syncDay } from '../syncDay';
 import { readReminders } from './readReminders';
 import { scheduleReminders } from './scheduleReminders';

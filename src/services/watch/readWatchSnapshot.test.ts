@@ -9,7 +9,7 @@ import { expireWatchSnapshot } from '@/domain/watch/expireWatchSnapshot';
 
 import { getToday } from '../clock';
 import { applyPlanAction } from '../plan/planActions';
-import { deleteRace } from '../plan/saveRace';
+import { deleteRace } from '../plan/deleteRace';
 import { syncDay } from '../syncDay';
 import { readWatchSnapshot } from './readWatchSnapshot';
 
