@@ -1,11 +1,8 @@
-import type {
-  LocalNotification,
-  NotificationPermission,
-  NotificationService,
-} from '@/types/notifications';
+import type { LocalNotification, NotificationService } from '@/types/notifications';
+import type { PermissionState } from '@/types/permission';
 
 export interface FakeNotificationState {
-  permission: NotificationPermission;
+  permission: PermissionState;
   /** The runner's answer to the system prompt. */
   promptResponse: 'granted' | 'denied';
   scheduled: LocalNotification[];

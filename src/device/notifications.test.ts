@@ -9,7 +9,7 @@ vi.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync: vi.fn(),
-  requestPermissionsAsync: async () => ({ granted: calls.push('prompt') > 0 }),
+  requestPermissionsAsync: async () => calls.push('prompt'),
   setNotificationChannelAsync: async (id: string) => calls.push(`channel ${id}`),
   cancelAllScheduledNotificationsAsync: async () => calls.push('cancel'),
   scheduleNotificationAsync: vi.fn(async () => calls.push('schedule')),
@@ -22,9 +22,11 @@ beforeEach(() => {
 });
 
 it.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  // Android 13 and later, with the permission held and the app's notifications disabled.
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'undetermined'],
 ])('maps %o to %s', async (status, expected) => {
   vi.mocked(Notifications.getPermissionsAsync).mockResolvedValue(
     status as Notifications.NotificationPermissionsStatus,

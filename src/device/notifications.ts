@@ -1,10 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
-import type {
-  LocalNotification,
-  NotificationPermission,
-  NotificationService,
-} from '@/types/notifications';
+import type { LocalNotification, NotificationService } from '@/types/notifications';
+
+import { toPermissionState } from './toPermissionState';
 
 const CHANNEL_ID = 'morning-reminder';
 
@@ -17,12 +15,12 @@ export function createNotificationService(): NotificationService {
   };
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
 
     async requestPermission(channelName) {
       // Android 13 and later show the prompt only after a channel exists.
       await upsertChannel(channelName);
-      return toPermission(await Notifications.requestPermissionsAsync());
+      return toPermissionState(await Notifications.requestPermissionsAsync());
     },
 
     replaceScheduled: (notifications, channelName) =>
@@ -55,9 +53,4 @@ async function upsertChannel(name: string): Promise<void> {
     name,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-}
-
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
 }

@@ -6,7 +6,7 @@ import { scheduleReminders } from '@/services/reminder/scheduleReminders';
 import { showToast } from './showToast';
 import { useAppServices } from './useAppServices';
 import { useLocalQuery } from './useLocalQuery';
-import { useNotificationPermission } from './useNotificationPermission';
+import { usePermission } from './usePermission';
 import { useTextContext } from './useTextContext';
 
 /**
@@ -16,7 +16,7 @@ import { useTextContext } from './useTextContext';
 export function useReminderSchedule(): void {
   const services = useAppServices();
   const { t, formatter } = useTextContext();
-  const permission = useNotificationPermission();
+  const permission = usePermission('notifications');
   // React Query keeps the reference while the result is deeply equal.
   const reminders = useLocalQuery(['reminders'], readReminders);
 

@@ -11,13 +11,13 @@ import { SetupGuide } from '@/components/formCheck/SetupGuide';
 import { Button } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { usePermission } from '@/hooks/usePermission';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 
 export function FormCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isDenied = useCameraPermission() === 'denied';
+  const isDenied = usePermission('camera') === 'denied';
   const permissionRequest = useLocalMutation(({ camera }) => camera.requestPermission());
 
   function openCamera(): void {

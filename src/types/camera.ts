@@ -1,7 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 
-/** `undetermined` means that the system prompt can still be shown; `denied` that it cannot. */
-export type CameraPermission = 'granted' | 'undetermined' | 'denied';
+import type { PermissionState } from './permission';
+
+export type CameraPermission = PermissionState;
 
 export interface CameraRecorder {
   /**
@@ -20,8 +21,8 @@ export interface CameraViewProps {
 }
 
 export interface CameraService {
-  getPermission: () => Promise<CameraPermission>;
-  requestPermission: () => Promise<CameraPermission>;
+  getPermission: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
   /** Fills its parent with the live picture, and keeps the screen awake. */
   CameraView: ComponentType<CameraViewProps>;
 }

@@ -1,5 +1,4 @@
-/** `undetermined` means that the system prompt can still be shown; `denied` that it cannot. */
-export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+import type { PermissionState } from './permission';
 
 export interface LocalNotification {
   id: string;
@@ -10,8 +9,8 @@ export interface LocalNotification {
 
 /** `channelName` labels the notification channel in Android's system settings. */
 export interface NotificationService {
-  getPermission(): Promise<NotificationPermission>;
-  requestPermission(channelName: string): Promise<NotificationPermission>;
+  getPermission(): Promise<PermissionState>;
+  requestPermission(channelName: string): Promise<PermissionState>;
   /** Cancels every pending notification and schedules `notifications`. */
   replaceScheduled(notifications: LocalNotification[], channelName: string): Promise<void>;
   cancelScheduled(): Promise<void>;

@@ -13,7 +13,7 @@ import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { usePermission } from '@/hooks/usePermission';
 import { useProGate } from '@/hooks/useProGate';
 import { useReminderPreference } from '@/hooks/useReminderPreference';
 
@@ -26,7 +26,7 @@ export function ReminderSettings(): ReactElement {
   const { links } = useAppServices();
   const isPro = useIsPro();
   const requirePro = useProGate();
-  const permission = useNotificationPermission();
+  const permission = usePermission('notifications');
   const { isEnabled, minuteOfDay, updatePreference } = useReminderPreference();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isActive = isEnabled && isPro;

@@ -1,24 +1,20 @@
-import type { PermissionResponse } from 'expo';
 import { Camera, CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraPermission, CameraService, CameraViewProps } from '@/types/camera';
+import type { CameraService, CameraViewProps } from '@/types/camera';
+
+import { toPermissionState } from '../toPermissionState';
 
 const VIDEO_BITS_PER_SEC = 3_000_000;
 
 export function createCameraService(): CameraService {
   return {
-    getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
-    requestPermission: async () => toPermission(await Camera.requestCameraPermissionsAsync()),
+    getPermission: async () => toPermissionState(await Camera.getCameraPermissionsAsync()),
+    requestPermission: async () => toPermissionState(await Camera.requestCameraPermissionsAsync()),
     CameraView: RecordingCameraView,
   };
-}
-
-function toPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 function RecordingCameraView({ ref, onReady, onError }: CameraViewProps): ReactElement {
