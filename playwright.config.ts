@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from './dev/chromium';
@@ -9,6 +11,19 @@ const EXPORT_TIMEOUT_MS = 480_000;
 /** Set PREVIEW_URL to test a preview that is already running, such as that of `npm run dev`. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 process.env.API_URL ??= `http://localhost:${API_PORT}`;
+
+/** For suites on the in-memory API, which need no other server. */
+export const previewServers = runningPreviewUrl
+  ? []
+  : [
+      {
+        command: `npx expo export --platform web && npx sirv dist --quiet --port ${PREVIEW_PORT}`,
+        cwd: resolve(__dirname, 'dev/preview'),
+        env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: process.env.API_URL },
+        port: PREVIEW_PORT,
+        timeout: EXPORT_TIMEOUT_MS,
+      },
+    ];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -35,12 +50,6 @@ export default defineConfig({
           // The server drops its temporary database on SIGTERM.
           gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
         },
-        {
-          command: `npx expo export --platform web && npx sirv dist --quiet --port ${PREVIEW_PORT}`,
-          cwd: 'dev/preview',
-          env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: process.env.API_URL },
-          port: PREVIEW_PORT,
-          timeout: EXPORT_TIMEOUT_MS,
-        },
+        ...previewServers,
       ],
 });
