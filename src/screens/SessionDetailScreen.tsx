@@ -14,7 +14,7 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { findSession } from '@/domain/plan/planSelectors';
 import { useTextContext } from '@/hooks/useTextContext';
-import { useTraining } from '@/hooks/useTraining';
+import { useTrainingAsPrescribed } from '@/hooks/useTrainingAsPrescribed';
 import type { RootStackParamList } from '@/types/navigation';
 
 export function SessionDetailScreen({
@@ -22,7 +22,7 @@ export function SessionDetailScreen({
 }: NativeStackScreenProps<RootStackParamList, 'SessionDetail'>): ReactElement {
   const { t, formatter } = useTextContext();
   const { date } = route.params;
-  const training = useTraining();
+  const training = useTrainingAsPrescribed(date);
   const session = training && findSession(training.plan, date);
 
   return (

@@ -60,6 +60,31 @@ describe('estimateFitness', () => {
     expect(estimateFitnessToday([...createRuns(), ...fastRuns])?.vdot).toBeCloseTo(45.3, 1);
   });
 
+  it('keeps weeklyKm through a three-week taper', () => {
+    expect(estimateFitnessToday([...createRuns(21), createRun(7)])?.weeklyKm).toBe(35);
+  });
+
+  it.each([
+    [340, 340],
+    [390, 360],
+    [440, 400],
+  ])(
+    'takes plan runs at %i s/km after a baseline of 360 as a habitual pace of %i',
+    (paceSecPerKm, expected) => {
+      const planRuns = [...createRuns(), ...createRuns(28), ...createRuns(56)].map((run) => ({
+        ...run,
+        durationSec: run.distanceKm * paceSecPerKm,
+      }));
+      const fitness = estimateFitness({
+        runs: [...createRuns(84), ...planRuns],
+        raceResults: [],
+        today,
+        planStartDate: addLocalDays(today, -83),
+      });
+      expect(fitness?.habitualPaceSecPerKm).toBeCloseTo(expected);
+    },
+  );
+
   it('prefers a recent race result to training runs', () => {
     expect(estimateFitnessToday(createRuns(), [createResult(10)])).toMatchObject({
       vdot: expect.closeTo(49.81, 2),

@@ -1,4 +1,5 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
+import { clamp } from '../math/clamp';
 import { computeMedian } from '../math/statistics';
 import type { RaceResult } from '../plan/race';
 import type { RunSummary } from '../runs/types';
@@ -13,6 +14,8 @@ interface FitnessEvidence {
   runs: readonly FitnessRun[];
   raceResults: readonly RaceResult[];
   today: LocalDate;
+  /** Set during a plan. `runs` must then reach back `FITNESS_WINDOW_DAYS` before this date. */
+  planStartDate?: LocalDate;
 }
 
 export const FITNESS_WINDOW_DAYS = 84;
@@ -27,15 +30,18 @@ const MAX_VDOT = 87;
 export const SLOWEST_EVIDENCE_PACE_SEC_PER_KM = 720;
 /** Recreational runners train a little harder than Daniels' easy range of 62–70 %. */
 const HABITUAL_VDOT_FRACTION = 0.74;
+/** The slow end of the easy range, relative to the habitual pace that the range is built on. */
+const PRESCRIBED_PACE_RATIO = 1.1;
+const LONGEST_TAPER_DAYS = 21;
 
 /** Returns null when neither a race result nor enough runs give evidence. */
-export function estimateFitness({ runs, raceResults, today }: FitnessEvidence): Fitness | null {
+export function estimateFitness(evidence: FitnessEvidence): Fitness | null {
+  const { runs, raceResults, today, planStartDate } = evidence;
   const pastRuns = runs.filter((run) => run.date <= today);
-  const windowStart = addLocalDays(today, -FITNESS_WINDOW_DAYS);
-  const measuredRuns = pastRuns.filter(
-    (run) => run.date >= windowStart && !run.isEstimate && isPlausibleEffort(run),
-  );
-  const training = measuredRuns.length >= MIN_RUN_COUNT ? summarizeTraining(measuredRuns) : null;
+  const measuredRuns = listMeasuredRuns(pastRuns, today);
+  const baselineRuns = planStartDate ? listBaselineRuns(pastRuns, planStartDate) : measuredRuns;
+  const training =
+    measuredRuns.length >= MIN_RUN_COUNT ? summarizeTraining(measuredRuns, baselineRuns) : null;
   const result = findLatestResult(raceResults, today);
   if (!training && !result) return null;
 
@@ -50,8 +56,42 @@ export function estimateFitness({ runs, raceResults, today }: FitnessEvidence): 
     vdot: blendedVdot * detrainingFactor,
     source: resultWeight >= 0.5 ? 'raceResult' : 'runs',
     habitualPaceSecPerKm: training && training.habitualPaceSecPerKm / detrainingFactor,
-    weeklyKm: computeMeanWeeklyKm(pastRuns, today),
+    weeklyKm: Math.max(
+      computeMeanWeeklyKm(pastRuns, today),
+      computeMeanWeeklyKm(pastRuns, addLocalDays(today, -LONGEST_TAPER_DAYS)),
+    ),
   };
+}
+
+/** Lists the runs that are evidence, from `FITNESS_WINDOW_DAYS` before `date` onward. */
+function listMeasuredRuns(runs: readonly FitnessRun[], date: LocalDate): FitnessRun[] {
+  const windowStart = addLocalDays(date, -FITNESS_WINDOW_DAYS);
+  return runs.filter((run) => run.date >= windowStart && !run.isEstimate && isPlausibleEffort(run));
+}
+
+/** Lists the runs made before any pace was prescribed: those before the plan, or else its first. */
+function listBaselineRuns(runs: readonly FitnessRun[], planStartDate: LocalDate): FitnessRun[] {
+  const measuredRuns = listMeasuredRuns(runs, planStartDate).sort((first, second) =>
+    first.date.localeCompare(second.date),
+  );
+  const earlierRunCount = measuredRuns.filter((run) => run.date < planStartDate).length;
+  return measuredRuns.slice(0, Math.max(MIN_RUN_COUNT, earlierRunCount));
+}
+
+function computeMedianPace(runs: readonly FitnessRun[]): number {
+  return computeMedian(runs.map((run) => run.durationSec / run.distanceKm));
+}
+
+/**
+ * The plan asks for easy runs slower than the baseline. Only slowing beyond its easy range counts,
+ * or following the plan would lower the fitness and slow the paces again.
+ */
+function computeHabitualPace(
+  runs: readonly FitnessRun[],
+  baselineRuns: readonly FitnessRun[],
+): number {
+  const paceSecPerKm = computeMedianPace(runs);
+  return clamp(computeMedianPace(baselineRuns), paceSecPerKm / PRESCRIBED_PACE_RATIO, paceSecPerKm);
 }
 
 /** False for an effort that is too short to judge, a walk, or faster than a world record. */
@@ -67,11 +107,14 @@ function isPlausibleEffort({
   );
 }
 
-function summarizeTraining(runs: readonly FitnessRun[]): {
+function summarizeTraining(
+  runs: readonly FitnessRun[],
+  baselineRuns: readonly FitnessRun[],
+): {
   vdot: number;
   habitualPaceSecPerKm: number;
 } {
-  const habitualPaceSecPerKm = computeMedian(runs.map((run) => run.durationSec / run.distanceKm));
+  const habitualPaceSecPerKm = computeHabitualPace(runs, baselineRuns);
   // The median of the best three ignores one mismeasured run, and moves only when a second agrees.
   const bestVdots = runs
     .map((run) => computeVdot(run.distanceKm, run.durationSec))

@@ -7,7 +7,7 @@ export interface Fitness {
   source: 'raceResult' | 'runs';
   /** The median pace of recent runs, slowed after a break. Null with too few runs. */
   habitualPaceSecPerKm: number | null;
-  /** The mean week of the last 28 days. */
+  /** The mean week of 28 days, now or three weeks ago if larger, so that a taper does not lower it. */
   weeklyKm: number;
 }
 

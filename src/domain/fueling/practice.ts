@@ -85,6 +85,6 @@ export function findPracticeRun(session: Session, context: PracticeContext): Pra
   };
 }
 
-export function isPromptDue({ date }: PracticeRun, today: LocalDate): boolean {
+export function isPromptDue({ date }: Pick<PracticeRun, 'date'>, today: LocalDate): boolean {
   return countDaysBetween(date, today) <= MAX_PROMPT_AGE_DAYS;
 }

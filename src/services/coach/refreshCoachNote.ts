@@ -9,10 +9,9 @@ import { addLocalDays } from '@/domain/calendar/localDate';
 import { assessRun } from '@/domain/coach/assessRun';
 import { selectVariantIndex } from '@/domain/coach/selectVariantIndex';
 import type { CoachNote, CoachSession } from '@/domain/coach/types';
-import { estimateFitness, FITNESS_WINDOW_DAYS } from '@/domain/fitness/estimateFitness';
-import { createPaceGuide } from '@/domain/fitness/paces';
+import { FITNESS_WINDOW_DAYS } from '@/domain/fitness/estimateFitness';
 import { isGoalRace } from '@/domain/plan/planSelectors';
-import { listRaceResults } from '@/domain/planHistory/raceResults';
+import { computePrescribedPaces, getFitnessStartDate } from '@/domain/planHistory/planFitness';
 import type { RunSummary } from '@/domain/runs/types';
 
 import type { AccountServices } from '../appServices';
@@ -36,7 +35,7 @@ export function refreshCoachNote(
   const assessment = assessRun({
     run,
     earlierRuns,
-    session: readCoachSession(db, run, earlierRuns),
+    session: readCoachSession(db, run),
   });
 
   const rows = listNearbyCoachNotes(db, run);
@@ -55,23 +54,18 @@ export function refreshCoachNote(
   return note;
 }
 
-/** Uses only `earlierRuns` for the paces, so that later gains in fitness do not rewrite the note. */
-function readCoachSession(
-  db: AppDatabase,
-  run: RunSummary,
-  earlierRuns: RunSummary[],
-): CoachSession | null {
+function readCoachSession(db: AppDatabase, run: RunSummary): CoachSession | null {
   const match = findSessionMatch(db, run);
   // One of several recordings is only a part of its session, and cannot be held to the whole.
   if (!match || match.session.runIds.length > 1) return null;
   const { session, race } = match;
-  const raceResults = listRaceResults(race, listPlanEdits(db, race.id), earlierRuns);
-  const fitness = estimateFitness({ runs: earlierRuns, raceResults, today: run.date });
+  const edits = listPlanEdits(db, race.id);
+  const fitnessRuns = listRunSummaries(db, getFitnessStartDate(race), run.date);
   return {
     type: session.type,
     targetKm: session.targetKm,
     workout: session.workout,
-    paces: createPaceGuide(race, fitness),
+    paces: computePrescribedPaces({ race, edits, fitnessRuns }, run.date),
     goalTimeSec: isGoalRace(session) ? race.goalTimeSec : null,
   };
 }

@@ -7,11 +7,13 @@ import { estimateFinishSec, type FinishEstimate } from '@/domain/fitness/predict
 import { buildFuelPlan } from '@/domain/fueling/buildFuelPlan';
 import { GUT_TRAINING_LOG_COUNT } from '@/domain/fueling/carbRate';
 import { assessGutTraining, type GutTraining } from '@/domain/fueling/gutTraining';
-import { findPracticeRun, type PracticeContext } from '@/domain/fueling/practice';
+import { findPracticeRun, isPromptDue, type PracticeContext } from '@/domain/fueling/practice';
 import { DEFAULT_FUEL_SETTINGS } from '@/domain/fueling/settings';
 import type { FuelLog, FuelPlan, FuelSettings, PracticeRun } from '@/domain/fueling/types';
 import { findSession } from '@/domain/plan/planSelectors';
 import type { Race } from '@/domain/plan/race';
+import type { Session } from '@/domain/plan/types';
+import { computePrescribedPaces } from '@/domain/planHistory/planFitness';
 
 /** What is stored about fueling for one race. Both lists of logs are newest first. */
 export interface FuelingRecords {
@@ -62,6 +64,11 @@ export function deriveFueling(training: Training, records: FuelingRecords): Fuel
   const finish = estimateFinish(training);
   const { durationSec } = finish;
   const practiceContext = { raceDurationSec: durationSec, gel: settings.gel, logs, paces, runs };
+  // A run changes the paces, and with them the servings. A prompt repeats those of the morning's note.
+  const createSessionContext = (session: Session): PracticeContext =>
+    session.type === 'long' && isPromptDue(session, training.today)
+      ? { ...practiceContext, paces: computePrescribedPaces(training, session.date) }
+      : practiceContext;
   return {
     ...records,
     race,
@@ -71,7 +78,7 @@ export function deriveFueling(training: Training, records: FuelingRecords): Fuel
     practiceContext,
     unloggedRuns: plan.sessions
       .filter(({ status, date }) => status === 'done' && !planLogs.some((log) => log.date === date))
-      .flatMap((session) => findPracticeRun(session, practiceContext) ?? [])
+      .flatMap((session) => findPracticeRun(session, createSessionContext(session)) ?? [])
       .reverse(),
   };
 }

@@ -12,6 +12,7 @@ import type { Fitness, PaceGuide } from '@/domain/fitness/types';
 import type { Race, RaceResult } from '@/domain/plan/race';
 import { getReshapeRange } from '@/domain/plan/reshape/reshapePlan';
 import type { Plan, PlanEdit } from '@/domain/plan/types';
+import { estimatePlanFitness, getFitnessStartDate } from '@/domain/planHistory/planFitness';
 import { listRaceResults } from '@/domain/planHistory/raceResults';
 import type { DayCheck } from '@/domain/readiness/types';
 import type { RunSummary } from '@/domain/runs/types';
@@ -28,6 +29,8 @@ export interface Training {
   runs: RunSummary[];
   /** Those within `getReshapeRange(race)`, oldest first. */
   dayChecks: DayCheck[];
+  /** `runs`, and the earlier ones from `getFitnessStartDate(race)`. */
+  fitnessRuns: RunSummary[];
   fitness: Fitness | null;
   paces: PaceGuide | null;
 }
@@ -51,16 +54,22 @@ export function readTraining(services: PlanServices): Training | null {
 export function readTrainingInputs(services: PlanServices, race: Race, plan: Plan): Training {
   const { db, clock } = services;
   const { startDate, endDate } = getReshapeRange(race);
-  const runs = listRunSummaries(db, startDate, endDate);
+  const today = getToday(clock);
+  const fitnessRuns = listRunSummaries(db, getFitnessStartDate(race), endDate);
+  const runs = fitnessRuns.filter(({ date }) => date >= startDate);
   const edits = listPlanEdits(db, race.id);
-  const fitness = readFitness(services, listRaceResults(race, edits, runs));
+  const fitness =
+    today <= race.date
+      ? estimatePlanFitness({ race, edits, fitnessRuns }, today)
+      : readFitness(services, listRaceResults(race, edits, runs));
   return {
-    today: getToday(clock),
+    today,
     race,
     plan,
     edits,
     runs,
     dayChecks: listDayChecks(db, startDate, endDate),
+    fitnessRuns,
     fitness,
     paces: createPaceGuide(race, fitness),
   };

@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import { getToday } from '../clock';
 import { previewRaceEdit } from '../plan/editRace';
 import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
@@ -13,7 +11,7 @@ import { planWeekVolumes } from '@/domain/plan/build/weekVolumes';
 import type { RaceSetup } from '@/domain/plan/race';
 import { countPlanWeeks } from '@/domain/plan/raceDate';
 import type { PlanDiff, Session } from '@/domain/plan/types';
-import { listRaceResults } from '@/domain/planHistory/raceResults';
+import { estimatePlanFitness } from '@/domain/planHistory/planFitness';
 import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import {
   listAlternatives,
@@ -64,12 +62,7 @@ export function previewEditedRace(
   setup: RaceSetup,
 ): RacePreview {
   const { today, race: previousRace, plan: previousPlan } = training;
-  const fitness = isEqual(setup.recentResult, previousRace.recentResult)
-    ? training.fitness
-    : readFitness(
-        services,
-        listRaceResults({ ...previousRace, ...setup }, training.edits, training.runs),
-      );
+  const fitness = estimatePlanFitness({ ...training, race: { ...previousRace, ...setup } }, today);
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const { plan, diff } = previewRaceEdit(services, setup);
   const projection = projectPlan(setup, listActualWeeks({ ...training, race: setup, plan }));

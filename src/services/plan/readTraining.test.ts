@@ -1,0 +1,29 @@
+import { expect, it } from 'vitest';
+
+import { predictFinishRange } from '@/domain/fitness/prediction';
+import { computePrescribedPaces } from '@/domain/planHistory/planFitness';
+import { followPlan, requireTraining } from '@dev/scenarios/seedTraining';
+import { createTestTraining } from '@dev/testing/createTestTraining';
+
+const SAVED_TODAY = { daysToRace: 111, leadDayCount: 111 };
+
+it('predicts no slower finish on race day for a runner who kept to every prescribed pace', async () => {
+  const environment = await createTestTraining(SAVED_TODAY);
+  const { services, race } = environment;
+  const predictFastSec = () =>
+    Number(predictFinishRange(race, requireTraining(services).fitness)?.fastSec);
+  const initialFastSec = predictFastSec();
+
+  await followPlan(environment, services, race.date);
+  expect(predictFastSec()).toBeLessThanOrEqual(initialFastSec);
+});
+
+it('recovers the paces of an earlier morning after later runs have changed them', async () => {
+  const environment = await createTestTraining({ ...SAVED_TODAY, weeklyKm: 0 });
+  const { services } = environment;
+  await followPlan(environment, services, '2027-03-10');
+
+  const training = requireTraining(services);
+  expect(training.paces).not.toBeNull();
+  expect(computePrescribedPaces(training, '2027-02-20')).toBeNull();
+});
