@@ -6,12 +6,16 @@ async function expectText(text: string | RegExp) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 }
 
-it('requires a stomach score, then saves the log from Today', async () => {
+it('requires a gutScore', async () => {
   await renderApp({ scenario: 'fueling-prompt' });
   await pressButton('Log my fuel');
   await pressButton('Save');
   await expectText('Choose how your stomach felt, from 1 to 5.');
+});
 
+it('saves a log from the prompt on Today', async () => {
+  await renderApp({ scenario: 'fueling-prompt' });
+  await pressButton('Log my fuel');
   await pressControl('radio', /^5 of 5/);
   await pressButton('Save');
 
@@ -19,31 +23,44 @@ it('requires a stomach score, then saves the log from Today', async () => {
   expect(screen.queryByText('Log my fuel')).toBeNull();
 });
 
-it('edits a log, then deletes it after confirmation', async () => {
+async function openUpsetLog() {
   await renderApp({ scenario: 'fueling-upset' });
   await pressControl('tab', 'Fueling');
   await pressControl('tab', 'Practice log');
   await expectText('Ease back next time');
 
   await pressButton(/2 of 5 · Upset/);
+}
+
+it('saves an edited log', async () => {
+  await openUpsetLog();
   await pressControl('radio', /^3 of 5/);
   await pressButton('Save');
   await expectText('Nearly there');
+});
 
-  await pressButton(/3 of 5 · Unsettled/);
+it('deletes a log after confirmation', async () => {
+  await openUpsetLog();
   await pressButton('Delete log');
   await pressButton('Delete');
   await expectText(/more comfortable long runs? unlocks? 90 g\/h/);
 });
 
-it('rejects an out-of-range gel at its field, and replans for a valid one', async () => {
+async function openFuelSettings() {
   await renderApp({ scenario: 'fueling-caffeine' });
   await pressControl('tab', 'Fueling');
   await pressButton(/^Gel, weather and caffeine/);
+}
+
+it('rejects an out-of-range gel at its field', async () => {
+  await openFuelSettings();
   fireEvent.changeText(screen.getByLabelText('Carbs in one gel'), '250');
   await pressButton('Save');
   await expectText('Enter an amount between 15 and 60 g.');
+});
 
+it('rebuilds the race plan from changed settings', async () => {
+  await openFuelSettings();
   fireEvent.changeText(screen.getByLabelText('Carbs in one gel'), '40');
   await pressControl('radio', 'Hot');
   await pressButton('Save');

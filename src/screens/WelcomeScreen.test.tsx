@@ -27,28 +27,37 @@ async function renderWithApple(prepare = undefined, options = {}) {
   return { ...env, appleSignIn };
 }
 
+async function renderWithPendingDeletion() {
+  const env = await renderWithApple(async (environment) => {
+    const services = await seedAccount(environment, { tier: 'free' });
+    await requestAccountDeletion(services, await loadAuthSession(services));
+    environment.fakeApi.state.network = 'offline';
+  });
+  await screen.findByText('Account deletion is pending');
+  return env;
+}
+
 describe('WelcomeScreen', () => {
-  it('reports an unreachable server, and nothing for a cancelled Apple sheet', async () => {
+  it('reports an unreachable server', async () => {
     const env = await renderWithApple();
     env.fakeApi.state.network = 'offline';
     await pressButton('Sign in with Apple');
     expect(await screen.findByRole('alert')).toHaveTextContent(/^Connect to sign in/);
+  });
 
+  it('shows no error and sends no request for a cancelled Apple sheet', async () => {
+    const env = await renderWithApple();
     env.appleSignIn.state.outcome = 'cancel';
+    const requestCredential = jest.spyOn(env.appleSignIn, 'requestCredential');
     await pressButton('Sign in with Apple');
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() => expect(requestCredential).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Sign in with Apple' });
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(env.fakeApi.requests).toHaveLength(1);
+    expect(env.fakeApi.requests).toEqual([]);
   });
 
   it('sends a deletion from an earlier launch before the next sign-in', async () => {
-    const env = await renderWithApple(async (environment) => {
-      const services = await seedAccount(environment, { tier: 'free' });
-      await requestAccountDeletion(services, await loadAuthSession(services));
-      environment.fakeApi.state.network = 'offline';
-    });
-    await screen.findByText('Account deletion is pending');
+    const env = await renderWithPendingDeletion();
     env.fakeApi.state.network = 'online';
     env.fakeApi.requests.length = 0;
     await pressButton('Sign in with Apple');
@@ -60,12 +69,7 @@ describe('WelcomeScreen', () => {
   });
 
   it('fails a sign-in after one timeout when a pending deletion gets no response', async () => {
-    const env = await renderWithApple(async (environment) => {
-      const services = await seedAccount(environment, { tier: 'free' });
-      await requestAccountDeletion(services, await loadAuthSession(services));
-      environment.fakeApi.state.network = 'offline';
-    });
-    await screen.findByText('Account deletion is pending');
+    const env = await renderWithPendingDeletion();
     env.fakeApi.state.network = 'hang';
     const fetch = jest.fn(env.fakeApi.fetch);
     env.services.api = createApiClient({ baseUrl: 'http://localhost', fetch, timeoutMs: 20 });

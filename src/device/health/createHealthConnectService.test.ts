@@ -156,14 +156,16 @@ it("sums every page of the session's own distance, without the phone's", async (
   expect((await service.readRuns(null)).recordings[0].distanceKm).toBe(10);
 });
 
-it('reads a treadmill run without distance, and no walk', async () => {
-  const ExerciseSession = [
-    createSession({ exerciseType: 57 }),
-    createSession({ exerciseType: 79 }, DAY_SEC),
-  ];
-  expect(
-    (await createService({ ExerciseSession }).service.readRuns(null)).recordings,
-  ).toMatchObject([{ externalId: 'id0', distanceKm: 0 }]);
+it('reads a treadmill run without distance', async () => {
+  const { service } = createService({ ExerciseSession: [createSession({ exerciseType: 57 })] });
+  expect((await service.readRuns(null)).recordings).toMatchObject([
+    { externalId: 'id0', distanceKm: 0 },
+  ]);
+});
+
+it('does not read a walk', async () => {
+  const { service } = createService({ ExerciseSession: [createSession({ exerciseType: 79 })] });
+  expect((await service.readRuns(null)).recordings).toEqual([]);
 });
 
 it('continues past a page that holds only walks', async () => {

@@ -4,18 +4,21 @@ import { selectTips } from './tips';
 
 const evenContact = { differencePct: 2, marginPct: 12 };
 
-it('targets 5 % more steps below 165 and flags a bounce above 6 %', () => {
-  expect(selectTips({ cadence: 160, bouncePct: 7, contact: evenContact })).toEqual([
-    { key: 'raiseCadence', cadence: 160, targetCadence: 168 },
-    { key: 'reduceBounce', bouncePct: 7 },
-  ]);
+it.each([
+  [160, { key: 'raiseCadence', cadence: 160, targetCadence: 168 }],
+  [165, { key: 'keepCadence', cadence: 165 }],
+])('gives a cadence of %d the tip %j', (cadence, expected) => {
+  expect(selectTips({ cadence, bouncePct: 5, contact: evenContact })[0]).toEqual(expected);
 });
 
-it('keeps a cadence of 165 and a bounce of 6 %', () => {
-  expect(selectTips({ cadence: 165, bouncePct: 6, contact: evenContact })).toEqual([
-    { key: 'keepCadence', cadence: 165 },
-    { key: 'keepBounce', bouncePct: 6 },
-  ]);
+it.each([
+  [7, 'reduceBounce'],
+  [6, 'keepBounce'],
+])('gives a bouncePct of %d the tip %s', (bouncePct, key) => {
+  expect(selectTips({ cadence: 170, bouncePct, contact: evenContact })[1]).toEqual({
+    key,
+    bouncePct,
+  });
 });
 
 it.each([

@@ -82,12 +82,14 @@ describe('listAlternatives', () => {
     );
   });
 
-  it('offers no date when a year is not enough, and no run-walk when it is already chosen', () => {
-    const alternatives = listAlternatives(
-      { ...createSetup('marathon', 10), isRunWalk: true },
-      today,
-      planWeeks,
-    );
-    expect(alternatives.map(({ kind }) => kind)).toEqual(['shorterDistance']);
+  it('offers no date when a year is not enough', () => {
+    const alternatives = listAlternatives(createSetup('marathon', 10), today, planWeeks);
+    expect(alternatives.map(({ kind }) => kind)).toEqual(['shorterDistance', 'runWalk']);
+  });
+
+  it('offers no run-walk when it is already chosen', () => {
+    const setup = { ...createSetup('marathon', 10), isRunWalk: true };
+    const alternatives = listAlternatives(setup, today, planWeeks);
+    expect(alternatives.map(({ kind }) => kind)).not.toContain('runWalk');
   });
 });
