@@ -109,7 +109,7 @@ const EVENT_HANDLERS: Record<EventKind, (driver: PlanDriver, event: PlanEvent) =
   },
 };
 
-/** Applies `event` as a runner could: one that the app would refuse does nothing. */
+/** Applies `event` as a runner could: one that the app would refuse is a no-op. */
 export function applyPlanEvent(driver: PlanDriver, event: PlanEvent): void {
   EVENT_HANDLERS[event.kind](driver, event);
 }

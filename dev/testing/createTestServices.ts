@@ -7,7 +7,7 @@ import type { LocalDate } from '@/domain/calendar/localDate';
 import { openAccountServices, type AccountServices } from '@/services/appServices';
 
 export interface TestOptions {
-  /** The clock stands still at 07:04 on this date. By default it is Wednesday 2027-02-17. */
+  /** The clock is frozen at 07:04 on this date. By default it is Wednesday 2027-02-17. */
   today?: LocalDate;
   timeZone?: string;
   databaseDriver?: DatabaseDriver;

@@ -40,7 +40,7 @@ export function usePendingDeletions(): UseQueryResult<DeletionStatus | null> {
 /**
  * Returns a function that retries the queued deletions now. A sign-in awaits it, so that a runner
  * who comes back gets a new account. It rejects when the server is unreachable, so that the sign-in
- * does not wait for a second timeout. Welcome holds the query under every sign-in.
+ * does not wait for a second timeout. Welcome keeps the query mounted during a sign-in.
  */
 export function useFlushDeletions(): () => Promise<void> {
   const queryClient = useQueryClient();

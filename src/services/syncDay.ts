@@ -4,7 +4,7 @@ import { importRuns } from './runs/importRuns';
 
 /**
  * Brings the account up to date with the health store and the date. Runs come first, so that a
- * session is marked missed only after its run has had the chance to arrive.
+ * session is marked missed only after the health store has been read.
  */
 export async function syncDay(
   services: AccountServices,

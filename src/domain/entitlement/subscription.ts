@@ -22,7 +22,7 @@ function evaluateTerm(source: EntitlementSource, expiresAt: number, now: number)
 
 /**
  * The server reports the free tier from `expiresAt` on, so a cached Pro tier past that instant
- * means that it has not been reached since. A purchase counts until the server has judged it.
+ * means that it has not been reached since. A purchase counts until the server accepts or refuses it.
  */
 export function computeSubscription(
   entitlement: Entitlement,

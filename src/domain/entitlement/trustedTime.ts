@@ -11,7 +11,7 @@ export function getTrustedTime(anchor: TimeAnchor, deviceNow: number): number {
 
 /**
  * Moves the anchor to `deviceNow`. After the device clock is set back, trusted time continues
- * from where it was, where a plain maximum would stand still until the clock caught up.
+ * from where it was, where a plain maximum would stay constant until the device clock exceeded it.
  */
 export function advanceTimeAnchor(anchor: TimeAnchor, deviceNow: number): TimeAnchor {
   return { trustedAt: getTrustedTime(anchor, deviceNow), deviceAt: deviceNow };

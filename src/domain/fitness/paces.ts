@@ -14,7 +14,7 @@ const INTERVAL_FRACTION = 0.975;
 const PACE_TOLERANCE_SEC = 5;
 const RECOVERY_OFFSET_SEC = 30;
 
-/** Returns null when `fitness` is null: steps then carry effort cues, and no invented pace. */
+/** Returns null when `fitness` is null: steps then carry effort cues, and no pace. */
 export function createPaceGuide(race: RaceTarget, fitness: Fitness | null): PaceGuide | null {
   if (!fitness) return null;
   const { vdot } = fitness;

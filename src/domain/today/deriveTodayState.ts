@@ -13,7 +13,7 @@ function getDayKind({ type, status }: Session): PlanDayState['kind'] {
   return status === 'done' || status === 'skipped' ? status : 'run';
 }
 
-/** A run that the runner moved or made a race has its own purpose, which says more than the edit. */
+/** Null for a moved run or a tune-up race, which shows the reason of its workout instead. */
 function getDayChangeReason({ type, changeReason }: Session): ChangeReason | null {
   const isChosen = changeReason === 'moved' || changeReason === 'tuneUp';
   return isChosen && type !== 'rest' ? null : changeReason;

@@ -106,7 +106,7 @@ export function rankNotices(
     ...listTaperNotices(input, day),
   ];
   const [first] = notices;
-  // The taper warning stays for weeks and cannot be dismissed, so it never pushes the session down.
+  // The taper warning stays for weeks and cannot be dismissed, so it is never the primary notice.
   return first && first.kind !== 'shortLongRun'
     ? { primary: first, secondary: notices.slice(1) }
     : { primary: null, secondary: notices };

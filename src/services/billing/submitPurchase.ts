@@ -21,7 +21,7 @@ function dequeuePurchase(
   upsertEntitlement(db, { unreportedPurchase: null, receiptRefusal });
 }
 
-/** Hands the receipt to the server. A queued purchase stays queued until it is accepted or refused. */
+/** Sends the receipt to the server. A queued purchase stays queued until it is accepted or refused. */
 export async function submitPurchase(
   services: Services,
   token: string,

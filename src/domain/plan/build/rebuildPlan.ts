@@ -116,7 +116,7 @@ function computeJoinLimit(
   const usesBase = !hasPastWeeks || !isSameBase(previousRace.base, race.base);
   const baseLimit = usesBase ? computeFirstWeekLimit(race.base) : {};
   if (joinWeek.number === 0 || joinWeek.startDate === joinDate) return baseLimit;
-  // Race week is too light, and has no long run, to stand for the runner's level.
+  // Race week has a reduced volume and no long run, so it is not a valid volume limit.
   if (joinWeek.longRunKm === 0 && race.date !== previousRace.date) return baseLimit;
   return limitVolume(toVolume(joinWeek), baseLimit);
 }

@@ -61,7 +61,7 @@ export function limitDay(state: DayState, limit: Slot, reason: ChangeReason): vo
           meters: Math.min(current.meters, limit.meters),
           allowsIntensity: current.allowsIntensity && limit.allowsIntensity,
         };
-  // A change of type tells the runner more than a later change of distance, so its reason stays.
+  // The reason of a type change takes precedence over that of a later distance change.
   const isShortened = next.meters < current.meters && current.type === planned.type;
   if (next.type !== current.type || isShortened) state.reason = reason;
   state.current = next;

@@ -73,7 +73,7 @@ describe('findRepeatedlyMissedWeekday', () => {
     return findRepeatedlyMissedWeekday(driver.followUntil('2027-01-25').plan, '2027-01-25');
   };
 
-  it('finds a weekday missed three weeks running', () => {
+  it('finds a weekday missed in three consecutive weeks', () => {
     expect(findAfterMissing(['2027-01-05', '2027-01-12', '2027-01-19'])).toBe(2);
   });
 
