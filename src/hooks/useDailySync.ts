@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryFunctionContext } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,11 +27,12 @@ export function useDailySync(): DailySync {
   const { readCount, setReadCount } = useImportProgress();
   const [isSyncing, setIsSyncing] = useState(false);
 
-  async function runSync(): Promise<null> {
+  async function runSync({ signal }: QueryFunctionContext): Promise<null> {
     try {
       await syncDay(services, setReadCount);
     } catch {
-      showToast({ message: t('common.saveFailed'), tone: 'error' });
+      // `signal` aborts on sign-out, and deleting the account then closes the database.
+      if (!signal.aborted) showToast({ message: t('common.saveFailed'), tone: 'error' });
     }
     setReadCount(0);
     await refreshLocalQueries(queryClient);
