@@ -13,6 +13,7 @@ import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction
 import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import { projectPlan } from '@/domain/raceSetup/projectPlan';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeFinishRange } from '@/i18n/describeWorkout';
 import type { Training } from '@/services/plan/readTraining';
 
 export function PlanSummaryCard({ training }: { training: Training }): ReactElement {
@@ -68,9 +69,7 @@ function FinishPrediction({ training: { race, fitness } }: { training: Training 
     <>
       <AppText variant="caption">{t('plan.summary.likelyFinish')}</AppText>
       {range ? (
-        <AppText variant="subtitle">
-          {`${formatTime(range.fastSec)}–${formatTime(range.slowSec)}`}
-        </AppText>
+        <AppText variant="subtitle">{describeFinishRange(range, formatter)}</AppText>
       ) : (
         <AppText variant="strong">{t('plan.summary.noPrediction')}</AppText>
       )}
