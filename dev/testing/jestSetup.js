@@ -14,10 +14,7 @@ jest.mock(
 // The library's own clean-up first yields to timers, which would update the tree outside `act`.
 // This hook is registered before the library is loaded, so that it runs first.
 afterEach(() => cleanup());
-const { act, cleanup, configure } = require('@testing-library/react-native');
-
-// React Query notifies its observers from a timer.
-require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) => act(notify));
+const { cleanup, configure } = require('@testing-library/react-native');
 
 // A cold module cache on two cores makes the first render of a file slow.
 jest.setTimeout(60_000);
