@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from './formatter';
-import { estimateStepSec } from '@/domain/fitness/duration';
 import { getStepPaceRange } from '@/domain/fitness/paces';
 import type { FinishRange, PaceGuide } from '@/domain/fitness/types';
 import { roundToStep } from '@/domain/math/rounding';
@@ -17,7 +16,6 @@ export interface TextContext {
 
 export interface StepDescription {
   kind: WorkoutStep['kind'];
-  zone: PaceZone;
   /** `Warm-up` */
   label: string;
   /** `800 m`, `2.4 km` or `90 s` */
@@ -25,7 +23,6 @@ export interface StepDescription {
   /** A pace range with its unit, or an effort cue. */
   target: string;
   hasPace: boolean;
-  durationSec: number;
 }
 
 export interface BlockDescription {
@@ -95,12 +92,10 @@ function describeStep(
   const pace = paces && isPacedStep(step) ? formatStepPace(step, paces, text) : null;
   return {
     kind: step.kind,
-    zone: step.zone,
     label: describeStepLabel(step, text),
     amount: formatStepAmount(step, text),
     target: pace ?? describeEffort(step, text),
     hasPace: pace !== null,
-    durationSec: estimateStepSec(step, paces),
   };
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { colors, createGlow, radii, spacing, withAlpha } from '@/constants/theme';
+import { clamp } from '@/domain/math/clamp';
 
 interface TickScaleProps {
   min: number;
@@ -26,10 +27,7 @@ export function TickScale({
   formatValue,
 }: TickScaleProps): ReactElement {
   const tickStep = (max - min) / TICK_INTERVAL_COUNT;
-  const needleIndex = Math.max(
-    0,
-    Math.min(TICK_INTERVAL_COUNT, Math.round((value - min) / tickStep)),
-  );
+  const needleIndex = clamp(Math.round((value - min) / tickStep), 0, TICK_INTERVAL_COUNT);
   const needleStyle = [
     styles.needle,
     { backgroundColor: color, boxShadow: createGlow(color, 12, 0.7) },

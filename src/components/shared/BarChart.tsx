@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { colors, createGlow, spacing, withAlpha } from '@/constants/theme';
+import { clamp } from '@/domain/math/clamp';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
 import { AppText } from './AppText';
@@ -65,9 +66,10 @@ export function BarChart({
 
   // The whole plot is the target, since a bar can be as narrow as 2 pt.
   function selectBarAt({ nativeEvent }: GestureResponderEvent): void {
-    const index = Math.max(
+    const index = clamp(
+      Math.floor((nativeEvent.locationX / plotWidth) * bars.length),
       0,
-      Math.min(bars.length - 1, Math.floor((nativeEvent.locationX / plotWidth) * bars.length)),
+      bars.length - 1,
     );
     playSelectionHaptic();
     if (onSelect) onSelect(index);
