@@ -5,6 +5,7 @@ import type { RunRecording } from '@/domain/runs/types';
 import type { Clock } from '@/types/clock';
 import type { HealthAccess, HealthService } from '@/types/health';
 
+import { listReadableTypes } from './listReadableTypes';
 import { toTimeRangeFilter } from './readAllRecords';
 import { readHealthConnectNights, type HealthConnectNightLibrary } from './readHealthConnectNights';
 import { getSessionId, readHealthConnectRun, type ExerciseSession } from './readHealthConnectRun';
@@ -36,12 +37,8 @@ export function createHealthConnectService(
   }
 
   async function listGrantedRunTypes(): Promise<string[]> {
-    const permissions = await healthConnect.getGrantedPermissions();
-    return RUN_TYPES.filter((type) =>
-      permissions.some(
-        ({ accessType, recordType }) => accessType === 'read' && recordType === type,
-      ),
-    );
+    const readableTypes = await listReadableTypes(healthConnect);
+    return RUN_TYPES.filter((type) => readableTypes.includes(type));
   }
 
   async function getAccess(accessWithoutGrant: HealthAccess): Promise<HealthAccess> {

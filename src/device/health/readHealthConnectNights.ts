@@ -3,6 +3,7 @@ import type * as HealthConnect from 'react-native-health-connect';
 import { findSleepWindows } from '@/domain/readiness/sleepPeriods';
 import type { MetricSample, NightSamples, TimeInterval } from '@/domain/readiness/types';
 
+import { listReadableTypes } from './listReadableTypes';
 import { readAllRecords } from './readAllRecords';
 
 export type HealthConnectNightLibrary = Pick<
@@ -20,14 +21,12 @@ export async function readHealthConnectNights(
   healthConnect: HealthConnectNightLibrary,
   range: TimeInterval,
 ): Promise<NightSamples> {
-  const permissions = await healthConnect.getGrantedPermissions();
+  const readableTypes = await listReadableTypes(healthConnect);
   const readGranted = async <Type extends HealthConnect.RecordType>(
     type: Type,
     interval: TimeInterval,
   ): Promise<HealthConnect.RecordResult<Type>[]> =>
-    permissions.some(({ accessType, recordType }) => accessType === 'read' && recordType === type)
-      ? readAllRecords(healthConnect, type, interval)
-      : [];
+    readableTypes.includes(type) ? readAllRecords(healthConnect, type, interval) : [];
 
   const [sessions, restingHr, hrv] = await Promise.all([
     readGranted('SleepSession', range),
