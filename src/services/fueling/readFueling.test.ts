@@ -54,21 +54,33 @@ it('prefills the servings of the morning’s note after a result has changed the
   });
 });
 
-it('raises the race rate with three comfortable logs, and lowers it when one is deleted', async () => {
+it('raises the race rate with three comfortable logs', async () => {
   const { services } = await createTrainedRunner();
   expect(readFueling(services).fuelPlan.rates?.carbsG).toBe(90);
+});
+
+it('lowers the race rate when one of three logs is deleted', async () => {
+  const { services } = await createTrainedRunner();
   deleteFuelLog(services.db, LAST_LONG_RUN_DATE);
   expect(readFueling(services).fuelPlan.rates?.carbsG).toBe(60);
 });
 
-it('follows the weight and the goal time, and keeps the logs through a race edit', async () => {
-  const { services, race } = await createTrainedRunner();
+it('follows the weight', async () => {
+  const { services } = await createTrainedRunner();
   editProfile(services, { weightKg: 50, caffeineOk: true });
-  editRace(services, { ...race, goalTimeSec: 5 * 3600, date: '2027-04-18' });
-  expect(readFueling(services).fuelPlan).toMatchObject({
-    caffeineMg: 150,
-    rates: { carbsG: 90, fluidMl: 400 },
-  });
+  expect(readFueling(services).fuelPlan.caffeineMg).toBe(150);
+});
+
+it('follows the goal time', async () => {
+  const { services, race } = await createTrainedRunner();
+  editRace(services, { ...race, goalTimeSec: 5 * 3600 });
+  expect(readFueling(services).fuelPlan.rates?.fluidMl).toBe(400);
+});
+
+it('keeps the logs through a change of the race date', async () => {
+  const { services, race } = await createTrainedRunner();
+  editRace(services, { ...race, date: '2027-04-18' });
+  expect(readFueling(services).latestLogs).toHaveLength(3);
 });
 
 it('leaves earlier logs unchanged when the gel changes', async () => {
