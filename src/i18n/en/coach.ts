@@ -221,7 +221,7 @@ const tips: Record<TipTopic, Variants> = {
     'Keep the day before your next hard session very easy.',
   ],
   afterRace: [
-    'Take a few days of rest or walking before you run hard again.',
+    'Rest or walk until your legs feel normal, then start back with easy runs.',
     'Write down what worked while it is fresh: the pace, the breakfast, the kit.',
     'Eat well, sleep long, and keep your next runs short and easy.',
   ],

@@ -5,11 +5,11 @@ export const changes: typeof en = {
     sleptBadly: 'Kötü uyudun, bugünü hafiflettik. Sonraki günlere hiçbir şey eklenmiyor.',
     readiness: 'Gece değerlerin hâlâ toparlandığını gösteriyor, bugünü hafiflettik.',
     mildNiggle: 'Hafif koşarsan ağrın yatışmaya fırsat bulur. Artarsa koşuyu bırak.',
-    soreRest: 'Şimdi iki gün dinlenmek seni iki haftalık aradan kurtarabilir. Bırak ağrı yatışsın.',
+    soreRest:
+      'Şimdi dinlenmek seni haftalarca sürecek bir aradan kurtarabilir. Bırak ağrı yatışsın.',
     soreReturn: 'Ağrıyan yeri yoklamak için koşun yarıya indi. Yürürken ağrın yoksa koş.',
     illnessRest: 'İyileşene ve 24 saati ateşsiz geçirene kadar dinlen.',
-    illnessReturn:
-      'Hastalıktan sonra üç gün kısa ve hafif koşuyorsun. Kendini iyi hissetmeden koşma.',
+    illnessReturn: 'Hastalıktan sonraki ilk üç gün hafif geçiyor. Kendini iyi hissetmeden koşma.',
     awayRest: 'Seyahattesin, koşu yok. Telafi etmen gereken bir şey yok.',
     awayEasy: 'Seyahattesin, o yüzden koşuların hafif kalıyor.',
     tuneUp: 'Bu antrenmanın yerini hazırlık yarışın alıyor.',
@@ -25,7 +25,7 @@ export const changes: typeof en = {
     longRunShare: 'Hafta planlanandan kısa kaldı, denge bozulmasın diye uzun koşu da kısaldı.',
     longRunToEasy: 'Bu haftaki mesafe uzun koşuyu taşımaya yetmiyor, yerine hafif bir koşu var.',
     singleRunCap: 'Son 30 gündeki en uzun koşunu %10’dan fazla aşmasın diye kısaldı.',
-    lowCompletion: 'Önceki hafta planın yarısından azını koştuğun için mesafe artmıyor.',
+    lowCompletion: 'Önceki hafta planın yarısının altında kaldığı için mesafe artmıyor.',
     recentVolume: 'Son dört haftada gerçekten koştuğun mesafeye yaklaştırıldı.',
     reprojected: 'Yükün birden artmasın diye önceki koşularına göre ayarlandı.',
     restored: 'Planlanan hâline döndü.',

@@ -217,7 +217,7 @@ export const coach: typeof en = {
       'Sıradaki zorlu antrenmandan önceki günü çok hafif geçir.',
     ],
     afterRace: [
-      'Yeniden zorlanmadan önce birkaç gün dinlen ya da yürü.',
+      'Bacakların kendine gelene kadar dinlen ya da yürü, sonra hafif koşularla dön.',
       'İşe yarayanları unutmadan yaz: tempo, kahvaltı, kıyafet.',
       'İyi ye, bol uyu, sıradaki koşularını kısa ve hafif tut.',
     ],

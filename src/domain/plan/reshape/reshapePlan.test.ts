@@ -194,6 +194,11 @@ describe('illness', () => {
     expect(describeWeek(driver.plan, MONDAY).slice(3, 6)).toEqual(['easy 8', 'rest', 'easy 4.9']);
   });
 
+  it('halves a long run that falls in the first three days back', () => {
+    const driver = followTestPlan(TUESDAY).addEdit({ kind: 'illnessStart' }).openOn(SUNDAY);
+    expect(describeWeek(driver.addEdit({ kind: 'illnessEnd' }).plan, MONDAY)[6]).toBe('easy 7.7');
+  });
+
   it('falls under the gap rule when it lasts a week', () => {
     const driver = followTestPlan(MONDAY).addEdit({ kind: 'illnessStart' }).openOn('2027-01-19');
     expect(driver.addEdit({ kind: 'illnessEnd' }).getWeek().plannedKm).toBe(34);
