@@ -7,6 +7,7 @@ import type { ManualRunOptions } from '@/domain/runs/analyzeManualRun';
 import type { ManualRun, ManualRunFields } from '@/domain/runs/parseManualRun';
 import type { RunSummary } from '@/domain/runs/types';
 import { describeManualRunErrors } from '@/i18n/describeManualRunErrors';
+import { addSessionRun } from '@/services/runs/addSessionRun';
 import { deleteRun } from '@/services/runs/deleteRun';
 import {
   addManualRun,
@@ -67,7 +68,9 @@ export function useRunForm(params: RunFormParams): RunForm {
   const deletion = useLocalMutation(deleteRun);
   const addition = useLocalMutation(
     (services, { run, ...options }: ManualRunOptions & { run: ManualRun }) =>
-      addManualRun(services, run, options),
+      params.sessionDate
+        ? addSessionRun(services, run, params.sessionDate, options)
+        : addManualRun(services, run, options),
   );
   const update = useLocalMutation((services, { runId, run }: { runId: string; run: ManualRun }) =>
     updateManualRun(services, runId, run, { isEstimate }),

@@ -14,7 +14,7 @@ import { useTraining } from './useTraining';
 
 export type RunFormParams = NonNullable<RootStackParamList['RunForm']>;
 
-type Prefill = Pick<Run, 'distanceKm' | 'durationSec' | 'isEstimate'>;
+type Prefill = Pick<Run, 'distanceKm' | 'isEstimate'> & Partial<Pick<Run, 'durationSec'>>;
 
 interface RunFormDefaults {
   fields: ManualRunFields;
@@ -35,7 +35,7 @@ export function useRunFormDefaults({ sessionDate, runId }: RunFormParams): RunFo
     fields: {
       date: run?.date ?? sessionDate ?? today,
       distance: prefill ? formatter.formatDistanceValue(prefill.distanceKm, 2) : '',
-      duration: prefill ? formatter.formatElapsedTime(prefill.durationSec) : '',
+      duration: prefill?.durationSec ? formatter.formatElapsedTime(prefill.durationSec) : '',
       startTime: run?.hasStartTime ? formatter.formatTimeOfDay(run.start, run.utcOffsetMin) : '',
       avgHr: String(run?.avgHr ?? ''),
     },
@@ -45,6 +45,8 @@ export function useRunFormDefaults({ sessionDate, runId }: RunFormParams): RunFo
 function estimatePlannedRun({ plan, paces }: Training, date: LocalDate): Prefill | null {
   const session = findSession(plan, date);
   if (!session || session.type === 'rest') return null;
+  // A finish time is the runner's own, so it is never guessed.
+  if (session.type === 'race') return { distanceKm: session.targetKm, isEstimate: false };
   const durationMin = Math.round(estimateWorkoutSec(session.workout, paces) / SECONDS_PER_MINUTE);
   return {
     distanceKm: session.targetKm,

@@ -44,6 +44,19 @@ describe('RunFormScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('completes the session with a much shorter run added through "I did it"', async () => {
+    await openPrefilledForm();
+    await fillForm({ Distance: '3', Duration: '18' });
+    await pressButton('Save run');
+    expect(await screen.findByText('Done')).toBeOnTheScreen();
+  });
+
+  it('leaves the finish time of a race for the runner to enter', async () => {
+    await renderApp({ scenario: 'today-race-day' });
+    await pressButton('I did it');
+    expect(await screen.findByLabelText('Duration')).toHaveDisplayValue('');
+  });
+
   it('disables future dates', async () => {
     await openForm({});
     await pressButton(/^Date,/);

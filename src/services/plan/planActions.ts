@@ -80,10 +80,14 @@ export function undoPlanAction(services: PlanServices, action: AppliedPlanAction
 export function listUndoableActions(services: PlanServices): AppliedPlanAction[] {
   const training = readTraining(services);
   if (!training) return [];
-  const { today, race, edits, dayChecks } = training;
+  const { today, race, edits, dayChecks, runs } = training;
   const dayCheck = dayChecks.find(({ date }) => date === today);
 
-  const actions: AppliedPlanAction[] = edits.filter(({ madeOn }) => madeOn === today);
+  const isOfDeletedRun = (edit: PlanEdit): boolean =>
+    'runId' in edit && !runs.some(({ id }) => id === edit.runId);
+  const actions: AppliedPlanAction[] = edits.filter(
+    (edit) => edit.madeOn === today && !isOfDeletedRun(edit),
+  );
   if (dayCheck?.sleptBadly) actions.push({ kind: 'sleptBadly' });
   if (dayCheck?.niggle) actions.push({ kind: 'niggle', niggle: dayCheck.niggle });
   if (hasRaceSnapshot(services.db, race.id, today)) actions.push({ kind: 'raceEdit' });
