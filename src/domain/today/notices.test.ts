@@ -54,12 +54,12 @@ it('has no notice while the plan is outdated', () => {
   expect(rankDriverNotices(driver, [], WEDNESDAY)).toEqual(NO_NOTICES);
 });
 
-it('ranks a run that can be linked before the miss that it would correct', () => {
+it('offers to link a run of another distance, and reports no miss for its date', () => {
   const driver = followUntil(TUESDAY);
   driver.addRun(2);
   expect(rankDriverNotices(driver.openOn(WEDNESDAY))).toMatchObject({
     primary: { kind: 'link' },
-    secondary: [{ kind: 'missed' }],
+    secondary: [],
   });
 });
 

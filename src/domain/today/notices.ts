@@ -43,11 +43,13 @@ function listLinkNotices({ plan, runs, today }: TodayInput): Notice[] {
 }
 
 /** A miss that changed the week is reported until the next run, and any other for one day. */
-function listMissedRunNotices({ plan, today }: TodayInput, day: PlanDayState): Notice[] {
+function listMissedRunNotices({ plan, runs, today }: TodayInput, day: PlanDayState): Notice[] {
   const latestSession = plan.sessions
     .filter((session) => session.date <= today && session.type !== 'rest' && !isOpenRun(session))
     .at(-1);
   if (latestSession?.status !== 'missed') return [];
+  // A runner who ran another distance that day is asked to link it, and not told of a miss.
+  if (runs.some(({ date }) => date === latestSession.date)) return [];
 
   const wasYesterday = latestSession.date === addLocalDays(today, -1);
   if (!wasYesterday && latestSession.date < day.week.startDate) return [];

@@ -2,13 +2,15 @@ import { addLocalDays, countDaysBetween, type LocalDate } from '../../calendar/l
 import type { RunSummary } from '../../runs/types';
 import { findSession } from '../planSelectors';
 import type { LinkSuggestion, Plan, Session } from '../types';
+import { MATCH_TOLERANCE_RATIO } from './runIndex';
 
 const MAX_RUN_AGE_DAYS = 2;
 const LINKABLE_DAY_OFFSETS = [0, -1, 1];
 
 /**
  * Pairs each unmatched run of the last three days, newest first, with the unfinished session
- * within one day of it that is closest in distance. A session is suggested once.
+ * within one day of it that is closest in distance. Where none is within the match tolerance, the
+ * session of its own date comes first. A session is suggested once.
  */
 export function listLinkSuggestions(
   plan: Plan,
@@ -24,7 +26,7 @@ export function listLinkSuggestions(
   );
 
   const suggestions: LinkSuggestion[] = [];
-  for (const pair of pairs.sort((first, second) => computeError(first) - computeError(second))) {
+  for (const pair of pairs.sort(comparePairs)) {
     const isTaken = suggestions.some(
       ({ run, session }) => run === pair.run || session === pair.session,
     );
@@ -62,7 +64,14 @@ function isLinkable(session: Session, run: RunSummary): boolean {
   return session.type !== 'race' || session.date === run.date;
 }
 
-/** A run without a distance has the same error for every session, so its own date comes first. */
+function comparePairs(first: LinkSuggestion, second: LinkSuggestion): number {
+  const isLikely = (pair: LinkSuggestion): boolean =>
+    pair.run.date === pair.session.date || computeError(pair) <= MATCH_TOLERANCE_RATIO;
+  return (
+    Number(isLikely(second)) - Number(isLikely(first)) || computeError(first) - computeError(second)
+  );
+}
+
 function computeError({ run, session }: LinkSuggestion): number {
   return Math.abs(run.distanceKm - session.targetKm) / session.targetKm;
 }

@@ -117,3 +117,15 @@ describe('links', () => {
     expect(driver.getSession()).toMatchObject({ status: 'planned', runIds: [] });
   });
 });
+
+it.each([
+  [11, SATURDAY],
+  [14, SUNDAY],
+])(
+  'suggests %i km on a 7.1 km day before a 15.4 km long run for %s',
+  (distanceKm, expectedDate) => {
+    const driver = followTestPlan(SATURDAY);
+    driver.addRun(distanceKm);
+    expect(listSuggestedDates(driver)).toEqual([expectedDate]);
+  },
+);

@@ -6,7 +6,7 @@ import { floorMeters } from '../meters';
 import type { PlanEdit } from '../types';
 import { METERS_PER_KM } from '../../units/distance';
 
-const MATCH_TOLERANCE_RATIO = 0.25;
+export const MATCH_TOLERANCE_RATIO = 0.25;
 const MAX_SPLIT_PAUSE_MS = 30 * MS_PER_MINUTE;
 
 /** What was run on one date. */
