@@ -13,6 +13,7 @@ const FAKE_CAMERA_SCENES = {
   uneven: { scene: { motion: 'inPlace', cadence: 164, contactDifferencePct: 15 }, durationSec: 60 },
   dim: { scene: { brightness: 0.1 }, durationSec: 60 },
   empty: { scene: { motion: 'none' }, durationSec: 60 },
+  walking: { scene: { gait: 'walk', cadence: 120, speedMetersPerSec: 1.4 }, durationSec: 60 },
   shaky: { scene: { shakePx: 3 }, durationSec: 60 },
   interrupted: { scene: {}, durationSec: 4 },
 } satisfies Record<string, FakeClip>;
@@ -27,6 +28,7 @@ export interface FakeCameraService extends CameraService {
     /** The runner's answer to the system prompt. */
     promptResponse: 'granted' | 'denied';
     scene: FakeCameraScene;
+    isStartFailing: boolean;
   };
 }
 
@@ -39,6 +41,7 @@ export function createFakeCameraService(
     permission: 'undetermined',
     promptResponse: 'granted',
     scene: 'treadmill',
+    isStartFailing: false,
   };
 
   async function record(maxDurationSec: number, signal: AbortSignal): Promise<string> {
@@ -50,7 +53,7 @@ export function createFakeCameraService(
     return uri;
   }
 
-  const CameraView: ComponentType<CameraViewProps> = ({ ref, onReady }) => {
+  const CameraView: ComponentType<CameraViewProps> = ({ ref, onReady, onError }) => {
     const recordingController = useRef<AbortController>(null);
     useImperativeHandle(ref, () => ({
       record(durationSec) {
@@ -59,7 +62,8 @@ export function createFakeCameraService(
       },
       stop: () => recordingController.current?.abort(),
     }));
-    useEffect(onReady, [onReady]);
+    const reportStart = state.isStartFailing ? onError : onReady;
+    useEffect(reportStart, [reportStart]);
     useEffect(() => () => recordingController.current?.abort(), []);
     const uri = formatFakeClipUri(FAKE_CAMERA_SCENES[state.scene]);
     return createElement(Player, { uri, isPlaying: true, playbackRate: 1 });

@@ -14,6 +14,8 @@ export interface FakeHealthState {
   access: HealthAccess;
   requestOutcome: 'granted' | 'denied';
   hasReadFailure: boolean;
+  /** A read of runs that starts while this is true never settles. */
+  isReadHanging: boolean;
   /** Runs that no read has reached yet. Each becomes a change once the clock passes its end. */
   pendingRuns: FakeRun[];
   /** A cursor is an index into this log. */
@@ -39,6 +41,7 @@ export function createFakeHealthService({ clock }: { clock: Clock }): FakeHealth
     access: 'notAsked',
     requestOutcome: 'granted',
     hasReadFailure: false,
+    isReadHanging: false,
     pendingRuns: [],
     changes: [],
     nights: [],
@@ -81,6 +84,7 @@ export function createFakeHealthService({ clock }: { clock: Clock }): FakeHealth
     },
     async readRuns(cursor) {
       assertReadable();
+      if (state.isReadHanging) return new Promise(() => undefined);
       if (state.access !== 'granted') {
         return { recordings: [], deletedExternalIds: [], cursor, hasMore: false };
       }

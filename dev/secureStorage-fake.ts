@@ -1,24 +1,25 @@
 import type { SecureStorage } from '@/types/secureStorage';
 
-export interface FakeSecureStorageState {
-  items: Record<string, string>;
-}
-
 export interface FakeSecureStorage extends SecureStorage {
-  state: FakeSecureStorageState;
+  state: { items: Record<string, string>; isFailing: boolean };
 }
 
-export function createFakeSecureStorage(
-  state: FakeSecureStorageState = { items: {} },
-): FakeSecureStorage {
+export function createFakeSecureStorage(): FakeSecureStorage {
+  const state: FakeSecureStorage['state'] = { items: {}, isFailing: false };
+
+  function requireItems(): Record<string, string> {
+    if (state.isFailing) throw new Error('Secure storage access failed: isFailing is true');
+    return state.items;
+  }
+
   return {
     state,
-    getItem: async (key) => state.items[key] ?? null,
+    getItem: async (key) => requireItems()[key] ?? null,
     setItem: async (key, value) => {
-      state.items[key] = value;
+      requireItems()[key] = value;
     },
     deleteItem: async (key) => {
-      Reflect.deleteProperty(state.items, key);
+      Reflect.deleteProperty(requireItems(), key);
     },
   };
 }

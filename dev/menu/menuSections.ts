@@ -48,6 +48,32 @@ function createChoices<Value extends string>(
   }));
 }
 
+function createToggle<Key extends string>(
+  label: string,
+  state: Record<NoInfer<Key>, boolean>,
+  key: Key,
+): MenuAction {
+  return {
+    label,
+    isSelected: state[key],
+    run: () => {
+      state[key] = !state[key];
+    },
+  };
+}
+
+function listFailureActions(environment: DevEnvironment): MenuAction[] {
+  const { health, secureStorage, camera, frameSampler, fakeApi } = environment;
+  return [
+    createToggle('Health read hangs', health.state, 'isReadHanging'),
+    createToggle('Secure storage fails', secureStorage.state, 'isFailing'),
+    createToggle('Camera start fails', camera.state, 'isStartFailing'),
+    createToggle('Clip read fails', frameSampler.state, 'isReadFailing'),
+    createToggle('Clip read hangs', frameSampler.state, 'isReadHanging'),
+    { label: 'Revoke tokens', run: fakeApi.revokeTokens },
+  ];
+}
+
 export function listMenuSections(environment: DevEnvironment): MenuSection[] {
   const { clock, health, billing, notifications, photoPicker, camera, fakeApi } = environment;
   return [
@@ -100,6 +126,7 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
         camera.state.scene = scene;
       }),
     },
+    { title: 'Failures', actions: listFailureActions(environment) },
     {
       title: 'Permissions',
       actions: (['granted', 'denied'] as const).flatMap((permission) => [

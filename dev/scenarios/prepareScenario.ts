@@ -1,6 +1,7 @@
 import type { DevEnvironment } from '../devEnvironment';
 import { accountScenarios } from './accountScenarios';
 import { coachScenarios } from './coachScenarios';
+import { failureScenarios } from './failureScenarios';
 import { historyScenarios } from './historyScenarios';
 import { progressScenarios } from './progressScenarios';
 import { shareScenarios } from './shareScenarios';
@@ -27,6 +28,7 @@ export const SCENARIOS: ScenarioGroup = {
   ...formCheckScenarios,
   ...watchScenarios,
   ...accountScenarios,
+  ...failureScenarios,
   ...historyScenarios,
 };
 

@@ -168,6 +168,13 @@ export const todayScenarios: ScenarioGroup = {
     ...RACE_DAY,
     idleDayCount: 1,
   }),
+  'today-before-plan': {
+    description: 'A clock set back to before the plan’s first day',
+    prepare: async (environment) => {
+      await seedTraining(environment, { daysToRace: 116, leadDayCount: 116 });
+      environment.clock.addDays(-2);
+    },
+  },
   'today-no-race': {
     description: 'A Pro runner with no race',
     prepare: async (environment) => {

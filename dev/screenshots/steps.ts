@@ -4,12 +4,16 @@ import type { Locator, Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 
 import { runDevActions } from '../../e2e/app';
+import { MS_PER_SECOND } from '@/domain/calendar/localDate';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
 
 const PHOTO_PATH = resolve(__dirname, '../../assets/icon.png');
 
 export type Step = (page: Page, language: Language) => Promise<void>;
+
+/** Shots by scenario, then by name. A shot's steps start where the previous shot ended. */
+export type ShotGroup = Record<string, Record<string, Step[]>>;
 
 /** An i18n key, or a pattern for a name that consists of numbers. */
 type ControlName = ParseKeys | RegExp;
@@ -29,6 +33,7 @@ function findControls(page: Page, name: RegExp): Locator {
   return topLayer
     .getByRole('button', { name })
     .or(topLayer.getByRole('radio', { name }))
+    .or(topLayer.getByRole('switch', { name }))
     .or(topLayer.getByRole('link', { name }));
 }
 
@@ -53,6 +58,13 @@ export function waitForText(key: ParseKeys): Step {
 
 export function pressDevActions(...labels: string[]): Step {
   return (page) => runDevActions(page, ...labels);
+}
+
+/** Lets `advanceTimers` reach the timers that start after this step. */
+export const installClock: Step = (page) => page.clock.install();
+
+export function advanceTimers(durationSec: number): Step {
+  return (page) => page.clock.fastForward(durationSec * MS_PER_SECOND);
 }
 
 export const closeSheet: Step = async (page, language) => {

@@ -1,0 +1,80 @@
+import {
+  goBack,
+  openFueling,
+  openLatestRun,
+  openPlan,
+  openPlanMenu,
+  openProgress,
+  openReadiness,
+  openRuns,
+  openSettings,
+  openWatch,
+} from '../navigationSteps';
+import { closeSheet, press, type ShotGroup } from '../steps';
+
+const openNextMonth = press('common.calendar.nextMonth');
+
+export const planShots: ShotGroup = {
+  'week-7': {
+    today: [],
+    'niggle-sheet': [press('today.actions.niggle'), press('today.niggle.sore.title')],
+    'skip-sheet': [closeSheet, press('today.actions.skip'), press('today.skip.skip')],
+    readiness: [closeSheet, openReadiness],
+    session: [goBack, press('today.card.details')],
+    'session-move-sheet': [press('session.actions.move')],
+    plan: [closeSheet, goBack, openPlan],
+    'plan-menu-sheet': [openPlanMenu],
+    'plan-away-sheet': [press('plan.menu.away')],
+    'plan-changes-empty': [closeSheet, openPlanMenu, press('plan.menu.changes')],
+    runs: [goBack, openRuns],
+    'run-detail': [openLatestRun],
+    'share-neon': [press('runDetail.share')],
+    'run-delete-sheet': [goBack, press('runDetail.delete.action')],
+    fueling: [closeSheet, goBack, openFueling],
+    'fueling-settings-sheet': [press('fueling.plan.adjust')],
+    progress: [closeSheet, openProgress],
+    settings: [openSettings],
+    'settings-weight-sheet': [press('settings.weight.label')],
+    'settings-delete-sheet': [closeSheet, press('settings.deletion.action')],
+    watch: [closeSheet, openWatch],
+  },
+  'setup-low-base': {
+    'today-no-race': [],
+    'race-setup-errors': [press('today.noRace.action'), press('raceSetup.save.create')],
+    'race-setup-date-sheet': [
+      press('raceSetup.distances.marathon'),
+      press('raceSetup.date'),
+      openNextMonth,
+      openNextMonth,
+      openNextMonth,
+    ],
+    'race-setup-warning': [press(/(^| )13 .*2027/)],
+    'race-setup-days-sheet': [press('raceSetup.runDays.title')],
+    'race-setup-result-sheet': [closeSheet, press('raceSetup.result.title')],
+    'race-setup-discard-sheet': [closeSheet, goBack],
+    'race-setup-base-sheet': [closeSheet, press('raceSetup.base.title')],
+    'race-setup-goal-sheet': [closeSheet, press('raceSetup.goal.title')],
+    'race-setup-name-sheet': [closeSheet, press('raceSetup.name.title')],
+    'race-setup-max-sheet': [closeSheet, press('raceSetup.weeklyMax.title')],
+  },
+  'setup-no-history': {
+    'plan-empty': [openPlan],
+    'fueling-no-race': [openFueling],
+    'progress-empty': [openProgress],
+    'race-setup-level': [openPlan, press('plan.empty.action')],
+  },
+  'plan-history': {
+    'today-reshaped': [],
+    'plan-changes': [openPlan, openPlanMenu, press('plan.menu.changes')],
+    'race-edit': [goBack, openPlanMenu, press('plan.menu.editRace')],
+    'race-edit-changes': [press('raceSetup.distances.half')],
+  },
+
+  'time-away': {
+    'plan-menu-away-sheet': [openPlan, openPlanMenu],
+    'illness-sheet': [press('plan.menu.health'), press('today.niggle.ill.title')],
+    'session-long': [closeSheet, press(/^(Sat|Cmt|20 Cmt)/)],
+    'session-tune-up-sheet': [press('session.actions.tuneUp')],
+  },
+  'tune-up-race': { 'plan-tune-up': [openPlan], 'session-done': [press(/^(Mon|Pzt|15 Pzt)/)] },
+};

@@ -1,0 +1,29 @@
+import { openLatestRun, openProgress, openRuns } from '../navigationSteps';
+import { choosePhoto, fillField, press, pressDevActions, type ShotGroup } from '../steps';
+
+export const runShots: ShotGroup = {
+  'health-read-failure': { 'runs-read-failure': [openRuns] },
+  'health-denied': {
+    'runs-denied': [openRuns],
+    'run-form': [press('runs.addRun')],
+    'run-form-errors': [fillField('runs.form.distance', '0'), press('runs.form.save')],
+    'run-form-date-sheet': [press('runs.form.date')],
+  },
+  'share-marathon': {
+    'run-detail-race': [openRuns, openLatestRun],
+    'share-classic': [press('runDetail.share'), press('share.variants.classic')],
+    'share-sticker-empty': [press('share.variants.sticker')],
+    'share-sticker': [choosePhoto],
+    'share-photo-denied-sheet': [pressDevActions('denied'), press('share.photo.change')],
+  },
+  'five-years': { 'progress-five-years': [openProgress] },
+
+  'health-not-connected': { 'runs-not-connected': [openRuns] },
+  'health-unavailable': { 'runs-unavailable': [openRuns] },
+  'progress-first-run': {
+    'progress-first-run': [openProgress],
+    'run-detail-manual': [openRuns, openLatestRun],
+    'run-form-edit': [press('runDetail.edit')],
+  },
+  'progress-long-break': { 'progress-long-break': [openProgress] },
+};
