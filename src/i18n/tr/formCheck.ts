@@ -3,7 +3,7 @@ import type { formCheck as en } from '../en/formCheck';
 export const formCheck: typeof en = {
   title: 'Koşu analizi',
   cadenceUnit: 'adım/dk',
-  privacy: 'Bu telefonda incelenir, hiçbir yere yüklenmez.',
+  privacy: 'Telefonunda incelenir, dışarı çıkmaz.',
   guide: {
     title: 'Nasıl koştuğunu gör',
     intro: 'Yandan {{seconds}} saniye çek; kadansını, simetrini ve neyi deneyebileceğini öğren.',

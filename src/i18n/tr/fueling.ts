@@ -70,7 +70,7 @@ export const fueling: typeof en = {
       gel: 'Üstüne su iç',
       water: 'Susamadıysan daha az iç',
       salt: 'Tableti suyla yut',
-      caffeine: 'Son üçte bir için destek',
+      caffeine: 'Yarışın son bölümü için destek',
     },
     share: 'Yarış planını paylaş',
     imageTitle: 'Yarış beslenmesi',

@@ -2,7 +2,7 @@ import type { legal as en } from '../en/legal';
 
 export const legal: typeof en = {
   terms: {
-    title: 'Koşullar',
+    title: 'Kullanım koşulları',
     health: {
       heading: 'Yol gösterir, tıbbi tavsiye vermez',
       text: 'Pacelight, genel koşu bilimine dayanarak antrenman önerir. Seni muayene edemez, tanı koyamaz. Göğsün ağrırsa, bayılacak gibi olursan ya da geçmeyen veya koşunu değiştiren bir ağrın varsa dur ve doktora görün.',
@@ -36,7 +36,7 @@ export const legal: typeof en = {
     },
     backups: {
       heading: 'Telefon yedekleri',
-      text: 'Koşuların, nabzın, uykun, planın ve form videoların iCloud, Google ya da bilgisayar yedeklerine girmez. Yeni telefona geçersen Pacelight koşularını sağlık uygulamandan yeniden okur; planın, beslenme kayıtların, form analizlerin ve elle eklediğin koşular ise taşınmaz.',
+      text: 'Koşuların, nabzın, uykun, planın ve analiz videoların iCloud, Google ya da bilgisayar yedeklerine girmez. Yeni telefona geçersen Pacelight koşularını sağlık uygulamandan yeniden okur; planın, beslenme kayıtların, form analizlerin ve elle eklediğin koşular ise taşınmaz.',
     },
     deletion: {
       heading: 'Hesabını silmek',

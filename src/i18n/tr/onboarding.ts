@@ -23,10 +23,10 @@ export const onboarding: typeof en = {
         title: 'Antrenman ve mesafe',
         text: 'Planını sana göre kurmak ve antrenmanlarını işaretlemek için',
       },
-      heart: { title: 'Nabız', text: 'Her koşunun seni ne kadar zorladığını görmek için' },
+      heart: { title: 'Nabız', text: 'Ne kadar zorlandığını görmek için' },
       nights: {
         title: 'Uyku, dinlenik nabız ve nabız değişkenliği',
-        text: 'Ne zaman ağırdan alman gerektiğini anlamak için',
+        text: 'Ağırdan alman gereken günleri bilmek için',
       },
     },
     found_one: '{{count}} koşu bulundu',

@@ -15,7 +15,7 @@ export const paywall: typeof en = {
   features: {
     plan: 'Sana göre şekillenen günlük plan',
     readiness: 'Toparlanma takibi ve koç notları',
-    fueling: 'Yarış beslenmesi ve karbonhidrat yükleme',
+    fueling: 'Yarış haftası ve günü için beslenme',
     form: 'Telefonunla koşu analizi',
   },
   trial: {

@@ -19,7 +19,7 @@ export const progress: typeof en = {
     longest: 'En uzun seri',
     days_one: '{{count}} gün',
     days_other: '{{count}} gün',
-    rule: 'Koşular da plandaki dinlenme günleri de sayılır.',
+    rule: 'Plandaki dinlenme günleri de seriye sayılır.',
     restart: 'Sıradaki koşunla yeni bir seri başlar.',
     dayKinds: { run: 'Koşu', rest: 'Planlı dinlenme', none: 'Koşu yok', open: 'Gün bitmedi' },
   },

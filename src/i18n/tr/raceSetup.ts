@@ -9,7 +9,7 @@ export const raceSetup: typeof en = {
     create: 'Yarışı kaydet',
     edit: 'Değişiklikleri kaydet',
   },
-  skip: 'Henüz yarışın yok mu? Şimdilik atla',
+  skip: 'Yarışın yok mu? Şimdilik atla',
   heading: 'Hangi yarışa hazırlanıyorsun?',
   distance: 'Yarış mesafesi',
   distances: {

@@ -37,7 +37,7 @@ export const runs: typeof en = {
     notAsked: {
       title: 'Koşuların kendiliğinden gelsin',
       message: '{{store}} bağlantısını kur, saatindeki koşuları alalım. Hepsi bu telefonda kalır.',
-      action: '{{store}} bağlantısını kur',
+      action: '{{store}} ile bağlan',
     },
     denied: {
       title: '{{store}} erişimi kapalı',

@@ -26,7 +26,7 @@ export const share: typeof en = {
     },
   },
   photo: {
-    promptTitle: 'Fotoğrafın buraya',
+    promptTitle: 'Fotoğrafın buraya gelecek',
     promptMessage: 'Çıkartmayı istediğin yere koy.\nFotoğrafın konumu asla paylaşılmaz.',
     choose: 'Fotoğraf seç',
     change: 'Fotoğrafı değiştir',

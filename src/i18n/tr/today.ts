@@ -11,7 +11,7 @@ export const today: typeof en = {
   },
   statuses: {
     planned: 'Planlandı',
-    done: 'Tamamlandı',
+    done: 'Koşuldu',
     missed: 'Kaçırıldı',
     skipped: 'Atlandı',
     reshaped: 'Uyarlandı',
@@ -153,12 +153,12 @@ export const today: typeof en = {
         '{{runDay}} günü {{amount}} koştun. O günün antrenmanı ({{session}}) olarak sayalım mı?',
       otherDay:
         '{{runDay}} günü {{amount}} koştun. {{sessionDay}} antrenmanı ({{session}}) olarak sayalım mı?',
-      confirm: 'Plana say',
+      confirm: 'Evet, say',
     },
     missedWeekday: {
       title: 'Başka bir gün denesek?',
-      message: '{{weekday}} koşusunu üç haftadır kaçırıyorsun.',
-      action: 'Koşu günlerini değiştir',
+      message: '{{weekday}} koşusuna üç haftadır fırsat olmadı.',
+      action: 'Günleri değiştir',
     },
     shortLongRun: {
       title: 'Yarışı temkinli koş',

@@ -4,7 +4,7 @@ export const watch: typeof en = {
   title: 'Saat görünümü',
   size: { label: 'Saat boyutu', option: '{{sizeMm}} mm' },
   notice: {
-    title: 'Şimdilik uygulamada bir ekran',
+    title: 'Şimdilik yalnızca telefonda',
     message:
       'Henüz watchOS ya da Wear OS uygulaması yok. Bu ekran gününü saat boyutunda gösterir; buradan değişiklik yapılmaz.',
   },

@@ -12,10 +12,10 @@ export const workouts: typeof en = {
     zone5: 'zorlu',
   },
   effort: {
-    zone1: 'İçinden gelenden de yavaş',
+    zone1: 'Sandığından da yavaş',
     zone2: 'Rahatça sohbet edebilirsin',
     zone3: 'Kısa cümleler kurabilirsin',
-    zone4: 'Ancak birkaç kelime söyleyebilirsin',
+    zone4: 'Konuşmak zorlaşır',
     zone5: 'Konuşamazsın ama depar da değil',
     walk: 'Canlı ve rahat',
     stride: 'Hızlı ve akıcı',
