@@ -23,6 +23,7 @@ const DATE_PATTERNS = {
   longWeekday: { en: 'EEEE', tr: 'EEEE' },
   weekdayDay: { en: 'EEE d', tr: 'd EEE' },
   weekdayDayMonth: { en: 'EEE d MMM', tr: 'd MMM EEE' },
+  weekdayDayMonthYear: { en: 'EEE d MMM yyyy', tr: 'd MMM yyyy EEE' },
   full: { en: 'EEEE d MMMM yyyy', tr: 'd MMMM yyyy EEEE' },
 } satisfies Record<string, Record<Language, string>>;
 

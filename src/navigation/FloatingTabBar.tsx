@@ -61,6 +61,9 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               role="tab"
               aria-label={t(labelKey)}
               aria-selected={isFocused}
+              // The labels barely scale, so at large text sizes a long press on iOS enlarges one.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
               onPress={() => selectTab(route, isFocused)}
               style={[styles.tab, isNarrow && styles.narrowTab, isFocused && styles.focusedTab]}
             >
@@ -70,7 +73,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={isNarrow ? 1.1 : 1.15}
                 style={isNarrow ? styles.narrowLabel : styles.label}
               >
                 {t(labelKey)}

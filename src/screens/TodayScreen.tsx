@@ -35,8 +35,8 @@ export function TodayScreen(): ReactElement {
       ) : (
         <>
           <LastRunCard />
-          <WeekSummaryCard />
           <UpsellCard />
+          <WeekSummaryCard />
         </>
       )}
       <HealthBanner isQuiet />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { BrandMark } from '@/components/shared/BrandMark';
@@ -15,15 +15,14 @@ import { LegalLinks } from '@/components/welcome/LegalLinks';
 import { SignedOutNotice } from '@/components/welcome/SignedOutNotice';
 import { colors, spacing } from '@/constants/theme';
 import { useAppServices } from '@/hooks/useAppServices';
-
-/** On a shorter screen the art would push the sign-in buttons out of view. */
-const MIN_HEIGHT_WITH_ART = 640;
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { appleSignIn } = useAppServices();
-  const hasArt = useWindowDimensions().height >= MIN_HEIGHT_WITH_ART;
+  // On a short screen the art would push the sign-in buttons out of view.
+  const hasArt = !useIsShortScreen();
   return (
     <Screen tint={hasArt ? undefined : colors.accent} contentStyle={styles.content}>
       <View style={styles.language}>

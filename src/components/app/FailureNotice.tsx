@@ -1,11 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/shared/EmptyState';
-import { colors, spacing } from '@/constants/theme';
+import { Screen } from '@/components/shared/Screen';
+import { colors } from '@/constants/theme';
 
 interface FailureNoticeProps {
   cause: 'storage' | 'unknown';
@@ -16,7 +15,7 @@ interface FailureNoticeProps {
 export function FailureNotice({ cause, onRetry }: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <SafeAreaView style={styles.screen}>
+    <Screen>
       <EmptyState
         icon={TriangleAlert}
         color={colors.warning}
@@ -24,10 +23,6 @@ export function FailureNotice({ cause, onRetry }: FailureNoticeProps): ReactElem
         message={t(`app.failure.${cause}.message`)}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
-    </SafeAreaView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', padding: spacing.lg },
-});

@@ -4,12 +4,14 @@ import { getGutColor } from './appearance';
 import { BarChart } from '@/components/shared/BarChart';
 import { Card } from '@/components/shared/Card';
 import { CardHeader } from '@/components/shared/CardHeader';
+import { withAlpha } from '@/constants/theme';
 import { computeIntake } from '@/domain/fueling/intake';
 import type { FuelLog } from '@/domain/fueling/types';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeGutScore } from '@/i18n/describeFueling';
 
 const MAX_BAR_COUNT = 10;
+const EARLIER_BAR_ALPHA = 0.6;
 
 /** `logs` are newest first. Renders nothing without any. */
 export function PracticeChart({ logs }: { logs: FuelLog[] }): ReactElement | null {
@@ -24,7 +26,7 @@ export function PracticeChart({ logs }: { logs: FuelLog[] }): ReactElement | nul
     const rate = computeIntake(log).carbRateGPerHour;
     return {
       value: rate,
-      color: getGutColor(log),
+      color: withAlpha(getGutColor(log), log === lastLog ? 1 : EARLIER_BAR_ALPHA),
       description: t('fueling.practice.chartBar', {
         date: formatter.formatDate(log.date, 'dayMonth'),
         rate,

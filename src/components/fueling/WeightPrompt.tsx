@@ -1,4 +1,4 @@
-import Scale from 'lucide-react-native/icons/scale';
+import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function WeightPrompt({
   return (
     <>
       <Prompt
-        icon={Scale}
+        icon={Weight}
         title={t('fueling.noWeight.title')}
         message={t('fueling.noWeight.message')}
         action={{ label: t('fueling.noWeight.action'), onPress: () => setIsOpen(true) }}

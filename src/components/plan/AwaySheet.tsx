@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActionPreviewSheet } from '@/components/reshape/ActionPreviewSheet';
 import { DateField } from '@/components/shared/DateField';
+import { FieldLabel } from '@/components/shared/FieldLabel';
+import { fieldStyles } from '@/components/shared/fieldStyles';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { addLocalDays, type LocalDate } from '@/domain/calendar/localDate';
 import type { Training } from '@/services/plan/readTraining';
@@ -50,12 +53,15 @@ export function AwaySheet({ onClose, training: { race, today } }: AwaySheetProps
         minDate={date}
         maxDate={maxDate}
       />
-      <SegmentedControl
-        label={t('plan.away.mode')}
-        options={AWAY_MODES.map((value) => ({ value, label: t(`plan.away.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <View style={fieldStyles.field}>
+        <FieldLabel>{t('plan.away.mode')}</FieldLabel>
+        <SegmentedControl
+          label={t('plan.away.mode')}
+          options={AWAY_MODES.map((value) => ({ value, label: t(`plan.away.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      </View>
     </ActionPreviewSheet>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { Figure } from '@/components/shared/Figure';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 import type { StreakDay } from '@/domain/progress/streakDays';
 import type { Streaks } from '@/services/progress/readStreaks';
@@ -66,7 +67,7 @@ function StreakFigure({ icon: Icon, color, label, dayCount }: StreakFigureProps)
     <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.figure}>
       <Icon color={color} size={iconSizes.lg} />
       <View style={styles.texts}>
-        <AppText variant="figure">{value}</AppText>
+        <Figure value={value} />
         <AppText variant="caption">{label}</AppText>
       </View>
     </View>

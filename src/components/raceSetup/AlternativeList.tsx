@@ -10,6 +10,7 @@ import { MiniCurve } from './MiniCurve';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 import type { PlanAlternative } from '@/domain/raceSetup/projectPlan';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface AlternativeListProps {
   alternatives: readonly PlanAlternative[];
@@ -44,11 +45,12 @@ function AlternativeRow({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { kind, projection } = alternative;
   const color = projection.isUnderprepared ? colors.warning : colors.accent;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <MiniCurve weeks={projection.weeks} width={52} height={32} color={color} />
+      {!isNarrow && <MiniCurve weeks={projection.weeks} width={52} height={32} color={color} />}
       <View style={styles.texts}>
         <AppText variant="strong">
           {t(`raceSetup.alternatives.${kind}`, {

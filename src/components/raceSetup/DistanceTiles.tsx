@@ -9,6 +9,7 @@ import { colors, radii, spacing, withAlpha } from '@/constants/theme';
 import { RACE_DISTANCE_KM, RACE_DISTANCES, type RaceDistance } from '@/domain/plan/race';
 import { playSelectionHaptic } from '@/hooks/haptics';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface DistanceTilesProps {
   value: RaceDistance | null;
@@ -18,8 +19,13 @@ interface DistanceTilesProps {
 export function DistanceTiles({ value, onChange }: DistanceTilesProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View role="radiogroup" aria-label={t('raceSetup.distance')} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={t('raceSetup.distance')}
+      style={[styles.row, isNarrow && styles.narrowRow]}
+    >
       {RACE_DISTANCES.map((distance) => {
         const isSelected = distance === value;
         const distanceKm = RACE_DISTANCE_KM[distance];
@@ -66,6 +72,7 @@ export function DistanceTiles({ value, onChange }: DistanceTilesProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  narrowRow: { gap: spacing.xs },
   tile: {
     flex: 1,
     alignItems: 'center',

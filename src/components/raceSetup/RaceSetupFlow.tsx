@@ -2,7 +2,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../shared/AppText';
 import { Banner } from '../shared/Banner';
@@ -17,6 +17,7 @@ import { RaceEssentials } from './RaceEssentials';
 import { OptionalRows, TrainingRows } from './SetupRows';
 import { useBackGuard } from './useBackGuard';
 import { useRaceFields } from './useRaceFields';
+import { colors, spacing } from '@/constants/theme';
 import type { RaceSetup } from '@/domain/plan/race';
 import type { RaceFormValues } from '@/domain/raceSetup/formValues';
 import { parseRaceForm } from '@/domain/raceSetup/parseRaceForm';
@@ -92,6 +93,7 @@ export function RaceSetupFlow({
     onSkip?.();
   }
 
+  const isOnboarding = renderHeader !== undefined;
   const needsLevel = !context.base && !values.level;
   const footer = (!needsLevel || onSkip) && (
     <>
@@ -111,6 +113,7 @@ export function RaceSetupFlow({
   return (
     <Screen
       scrollRef={scrollRef}
+      tint={isOnboarding ? colors.accent : undefined}
       header={
         renderHeader?.(requestBack) ?? (
           <StackHeader title={t(`raceSetup.title.${mode}`)} onLeadingPress={requestBack} />
@@ -119,7 +122,11 @@ export function RaceSetupFlow({
       footer={footer}
     >
       {mode === 'create' && (
-        <AppText variant="subtitle" role="heading">
+        <AppText
+          variant={isOnboarding ? 'title' : 'subtitle'}
+          role="heading"
+          style={isOnboarding && styles.onboardingHeading}
+        >
           {t(needsLevel ? 'raceSetup.level.heading' : 'raceSetup.heading')}
         </AppText>
       )}
@@ -150,3 +157,7 @@ export function RaceSetupFlow({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  onboardingHeading: { marginTop: spacing.md },
+});

@@ -8,7 +8,7 @@ import { FieldMessage } from '../shared/FieldMessage';
 import { SegmentedControl } from '../shared/SegmentedControl';
 import { Touchable } from '../shared/Touchable';
 import type { RaceFields } from './useRaceFields';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing, withAlpha } from '@/constants/theme';
 import { WEEKDAYS_FROM_MONDAY, type Weekday } from '@/domain/calendar/localDate';
 import { isBeginner, MIN_RUN_DAY_COUNT, recommendRunDayCount } from '@/domain/plan/runDays';
 import { getWeeklyKm, resolveRunDays } from '@/domain/raceSetup/parseRaceForm';
@@ -61,7 +61,7 @@ export function RunDaysEditor({ fields }: { fields: RaceFields }): ReactElement 
             >
               <AppText
                 variant="chip"
-                color={isRunDay ? colors.onAccent : colors.secondary}
+                color={isRunDay ? colors.accent : colors.secondary}
                 maxFontSizeMultiplier={1.3}
               >
                 {formatter.formatWeekday(weekday, 'abbreviated')}
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   dayInOneRow: { flex: 1 },
   // Seven targets of `MIN_TOUCH_SIZE` do not fit across a narrow screen.
   dayInTwoRows: { width: '23.5%', minHeight: MIN_TOUCH_SIZE },
-  runDay: { borderColor: colors.accent, backgroundColor: colors.accent },
+  runDay: { borderColor: colors.accent, backgroundColor: withAlpha(colors.accent, 0.14) },
 });

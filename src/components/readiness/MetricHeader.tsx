@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
+import { Figure } from '@/components/shared/Figure';
 import { spacing } from '@/constants/theme';
 
 interface MetricHeaderProps extends PropsWithChildren {
@@ -17,7 +18,7 @@ export function MetricHeader({ title, value, children }: MetricHeaderProps): Rea
         <AppText variant="caption" role="heading">
           {title}
         </AppText>
-        <AppText variant="subtitle">{value}</AppText>
+        <Figure variant="subtitle" value={value} />
       </View>
       <View style={styles.text}>{children}</View>
     </View>

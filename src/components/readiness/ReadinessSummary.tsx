@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   summary: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.xs,
   },
   title: { marginTop: spacing.sm },

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { colors, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { bindUnits } from '@/i18n/unitText';
 
 interface ChangeRowProps {
   label: string;
@@ -15,22 +17,24 @@ interface ChangeRowProps {
 
 export function ChangeRow({ label, before, after, afterColor }: ChangeRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const valueStyle = [styles.value, isNarrow && styles.narrowValue];
   return (
     <View
       accessible
       role="group"
       aria-label={t('today.changes.row', { label, before, after })}
-      style={styles.row}
+      style={[styles.row, isNarrow && styles.narrowRow]}
     >
-      <AppText variant="mono" style={styles.label}>
+      <AppText variant="mono" style={isNarrow ? styles.narrowLabel : styles.label}>
         {label}
       </AppText>
-      <AppText variant="bodySmall" color={colors.muted} isStruck style={styles.value}>
+      <AppText variant="bodySmall" color={colors.muted} isStruck style={valueStyle}>
         {before}
       </AppText>
       <ArrowRight color={colors.muted} size={14} />
-      <AppText variant="strong" color={afterColor} align="right" style={styles.value}>
-        {after}
+      <AppText variant="strong" color={afterColor} align="right" style={valueStyle}>
+        {bindUnits(after)}
       </AppText>
     </View>
   );
@@ -38,6 +42,9 @@ export function ChangeRow({ label, before, after, afterColor }: ChangeRowProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
-  label: { minWidth: 52 },
+  narrowRow: { gap: spacing.xs },
+  label: { minWidth: 58 },
+  narrowLabel: { minWidth: 44, fontSize: 11 },
   value: { flex: 1, fontSize: 14 },
+  narrowValue: { fontSize: 13 },
 });

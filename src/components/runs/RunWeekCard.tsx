@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
+import { Figure } from '@/components/shared/Figure';
 import { colors, spacing } from '@/constants/theme';
 import {
   addLocalDays,
@@ -66,7 +67,7 @@ export const RunWeekCard = memo(function RunWeekCard({
             {title}
           </AppText>
           <View style={styles.totalLine}>
-            <AppText variant="subtitle">{formatter.formatDistance(week.distanceKm)}</AppText>
+            <Figure variant="subtitle" value={formatter.formatDistance(week.distanceKm)} />
             <AppText variant="caption">
               {t('runs.week.summary', {
                 count: week.runs.length,

@@ -8,6 +8,7 @@ import { colors, sessionColors, spacing } from '@/constants/theme';
 import type { PaceGuide } from '@/domain/fitness/types';
 import { listProfileSteps, mergeEasyBlocks } from '@/domain/today/workoutShape';
 import type { Workout } from '@/domain/workouts/types';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTextContext } from '@/hooks/useTextContext';
 
 interface WorkoutProfileProps {
@@ -17,7 +18,6 @@ interface WorkoutProfileProps {
   color?: string;
 }
 
-const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 /** The labels share one row. Session Detail lists the same steps at full size. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -28,10 +28,12 @@ export function WorkoutProfile({
   color = sessionColors.tempo,
 }: WorkoutProfileProps): ReactElement | null {
   const text = useTextContext();
+  const isNarrow = useIsNarrowScreen();
   const steps = listProfileSteps(workout, paces);
   if (steps.length === 0) return null;
 
   const blocks = describeProfileBlocks(mergeEasyBlocks(workout), paces, text);
+  const textStyle = isNarrow ? styles.narrowText : styles.text;
 
   return (
     <View style={styles.profile}>
@@ -46,23 +48,21 @@ export function WorkoutProfile({
                 color={isWork ? color : colors.secondary}
                 align={align}
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                style={styles.text}
+                style={textStyle}
               >
                 {title}
               </AppText>
-              <View style={[styles.details, { justifyContent: JUSTIFICATIONS[align] }]}>
-                {details.map((detail) => (
-                  <AppText
-                    key={detail}
-                    variant="mono"
-                    color={colors.muted}
-                    maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                    style={styles.text}
-                  >
-                    {detail}
-                  </AppText>
-                ))}
-              </View>
+              {details.length > 0 && (
+                <AppText
+                  variant="mono"
+                  color={colors.muted}
+                  align={align}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                  style={textStyle}
+                >
+                  {details.join(isNarrow ? '\n' : ' · ')}
+                </AppText>
+              )}
             </View>
           );
         })}
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', gap: spacing.sm },
   workLabel: { flex: 1 },
   easyLabel: { maxWidth: '32%' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  text: { fontSize: 11, lineHeight: 16 },
+  text: { fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
+  narrowText: { fontSize: 10, lineHeight: 15, letterSpacing: -0.3 },
 });

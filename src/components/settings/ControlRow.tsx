@@ -34,6 +34,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  title: { minWidth: 120, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: {
+    minWidth: 120,
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   control: { flexGrow: 1, flexShrink: 1 },
 });

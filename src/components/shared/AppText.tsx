@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type TextVariant, typography } from '@/constants/typography';
 import { useFormatter } from '@/hooks/useFormatter';
+import { bindUnits } from '@/i18n/unitText';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +24,8 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   chip: 1.5,
 };
 
+const PROSE_VARIANTS: TextVariant[] = ['body', 'bodySmall', 'caption', 'captionStrong'];
+
 export function AppText({
   variant = 'body',
   color,
@@ -32,6 +35,8 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
+  const isProse = PROSE_VARIANTS.includes(variant);
+  const content = isProse && typeof children === 'string' ? bindUnits(children) : children;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
@@ -44,7 +49,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {variant === 'label' ? <UpperCaseText>{children}</UpperCaseText> : children}
+      {variant === 'label' ? <UpperCaseText>{children}</UpperCaseText> : content}
     </Text>
   );
 }

@@ -19,7 +19,8 @@ interface BarChartLabelsProps {
 
 export const AXIS_CHARACTER_WIDTH = 7.4;
 export const AXIS_LINE_HEIGHT = 15;
-const MIN_LABEL_GAP = 6;
+const LABEL_CHARACTER_WIDTH = 6.6;
+const MIN_LABEL_GAP = 12;
 
 /** Centres each label on its bar, then shifts labels that would overlap or leave the plot. */
 function layOutLabels({
@@ -27,7 +28,7 @@ function layOutLabels({
   barCount,
   plotWidth,
 }: BarChartLabelsProps): (BarAxisLabel & { left: number })[] {
-  const widths = labels.map(({ label }) => label.length * AXIS_CHARACTER_WIDTH + MIN_LABEL_GAP);
+  const widths = labels.map(({ label }) => label.length * LABEL_CHARACTER_WIDTH + MIN_LABEL_GAP);
   let remainingWidth = widths.reduce((sum, width) => sum + width, -MIN_LABEL_GAP);
   let minLeft = 0;
   return labels.map((label, labelIndex) => {
@@ -61,5 +62,5 @@ export function BarChartLabels(props: BarChartLabelsProps): ReactElement {
 
 const styles = StyleSheet.create({
   axis: { height: AXIS_LINE_HEIGHT, marginRight: -MIN_LABEL_GAP, overflow: 'hidden' },
-  label: { position: 'absolute' },
+  label: { position: 'absolute', letterSpacing: 0 },
 });

@@ -23,6 +23,12 @@ export function CardHeader({ title, detail, children }: CardHeaderProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { fontFamilies } from '@/constants/fonts';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { AppText } from './AppText';
 import { FieldLabel } from './FieldLabel';
@@ -30,7 +31,8 @@ export function DateField({
   const formatter = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const { value } = calendarProps;
-  const text = value ? formatter.formatDate(value, 'full') : t('common.calendar.chooseDate');
+  const dateStyle = useIsNarrowScreen() ? 'weekdayDayMonthYear' : 'full';
+  const text = value ? formatter.formatDate(value, dateStyle) : t('common.calendar.chooseDate');
 
   return (
     <View style={fieldStyles.field}>

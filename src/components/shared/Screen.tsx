@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 
 import { CornerGlow } from './CornerGlow';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { type RefreshProps, useBottomInset, useScreenListProps } from './useScreenListProps';
 
 interface ScreenProps extends PropsWithChildren, RefreshProps {
@@ -66,7 +67,16 @@ export function Screen({
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       {hasFooter && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            !isScrollable && styles.footerBelowFixedContent,
+            { paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {isScrollable && <FooterFade />}
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -75,7 +85,8 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: spacing.md },
-  contentAboveFooter: { paddingBottom: spacing.lg },
+  contentAboveFooter: { paddingBottom: FOOTER_FADE_HEIGHT },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  footerBelowFixedContent: { paddingTop: spacing.md },
 });

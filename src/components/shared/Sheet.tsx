@@ -164,5 +164,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

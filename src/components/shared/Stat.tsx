@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Figure } from './Figure';
 
 interface StatProps {
   label: string;
@@ -14,9 +15,7 @@ export function Stat({ label, value, caption, color }: StatProps): ReactElement 
   return (
     <View accessible style={styles.stat}>
       <AppText variant="caption">{label}</AppText>
-      <AppText variant="figure" color={color}>
-        {value}
-      </AppText>
+      <Figure value={value} color={color} />
       {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
     </View>
   );

@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.sm,
   },
 });

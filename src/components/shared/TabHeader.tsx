@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  // The minimum height keeps the title in one position with and without an eyebrow.
+  titles: { flex: 1, minHeight: 51, justifyContent: 'flex-end', gap: spacing.xxs },
 });

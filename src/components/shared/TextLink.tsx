@@ -41,6 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    // A label that wraps keeps the clearance of a single line.
+    paddingVertical: 11,
   },
   start: { alignSelf: 'flex-start' },
   center: { alignSelf: 'center', justifyContent: 'center' },

@@ -43,21 +43,23 @@ export function RunDayCard({ day, training }: RunDayCardProps): ReactElement {
   return (
     <Card tint={color} style={styles.card}>
       <DayCardHeader day={day} />
+      {day.isRecovering && !isGoalRace ? (
+        <AppText variant="strong" style={styles.name} color={colors.warning}>
+          {t('today.card.onlyPainFree')}
+        </AppText>
+      ) : (
+        !IMPLIED_NAME_KEYS.includes(session.workout.name.key) && (
+          <AppText variant="strong" style={styles.name}>
+            {name}
+          </AppText>
+        )
+      )}
       <View style={styles.target}>
         <Touchable
           aria-label={t('today.card.details', { name, amount: describeAmount(session, text) })}
           onPress={() => navigation.navigate('SessionDetail', { date: session.date })}
-          style={styles.titles}
+          style={styles.hero}
         >
-          {day.isRecovering && !isGoalRace ? (
-            <AppText variant="strong" color={colors.warning}>
-              {t('today.card.onlyPainFree')}
-            </AppText>
-          ) : (
-            !IMPLIED_NAME_KEYS.includes(session.workout.name.key) && (
-              <AppText variant="strong">{name}</AppText>
-            )
-          )}
           <SessionHero session={session} />
         </Touchable>
         <Button
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexBasis: 150 },
+  name: { marginBottom: -10 },
+  hero: { flexGrow: 1, flexBasis: 150 },
   didIt: { borderRadius: radii.full },
 });

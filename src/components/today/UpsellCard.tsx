@@ -11,6 +11,7 @@ import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { colors } from '@/constants/theme';
 import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useRace } from '@/hooks/useRace';
 import { useTextContext } from '@/hooks/useTextContext';
 import { useToday } from '@/hooks/useToday';
@@ -31,11 +32,14 @@ export function UpsellCard(): ReactElement {
   const isLapsed = useIsRaceHidden();
   const upcomingRace = race && race.date >= today ? race : null;
   const planState = isLapsed ? 'lapsed' : 'ready';
+  // A short screen gets less of the pitch, so that the button is in view without scrolling.
+  const isShort = useIsShortScreen();
+  const features = isShort ? FEATURES.slice(0, 1) : FEATURES;
 
   return (
     <Card tint={colors.accent} hasGlow={false}>
-      <Chip label={t('today.upsell.chip')} color={colors.accent} />
-      <AppText variant="subtitle" role="heading">
+      {!isShort && <Chip label={t('today.upsell.chip')} color={colors.accent} />}
+      <AppText variant={isShort ? 'heading' : 'subtitle'} role="heading">
         {t(upcomingRace ? `today.upsell.${planState}Title` : 'today.upsell.title')}
       </AppText>
       {upcomingRace ? (
@@ -46,7 +50,7 @@ export function UpsellCard(): ReactElement {
           })}
         </AppText>
       ) : (
-        FEATURES.map(({ key, icon }) => (
+        features.map(({ key, icon }) => (
           <IconNote
             key={key}
             icon={icon}

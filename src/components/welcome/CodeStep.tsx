@@ -83,6 +83,7 @@ export function CodeStep({ sentCode, onCodeSent }: CodeStepProps): ReactElement 
         label={t('welcome.code.label', codeLength)}
         value={text}
         error={hasWrongLength ? t('welcome.errors.codeLength', codeLength) : requestError}
+        placeholder={'•'.repeat(SIGN_IN_CODE_LENGTH)}
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
