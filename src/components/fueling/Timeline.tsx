@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimelineRow, type TimelineAxis } from './TimelineRow';
 import { AppText } from '@/components/shared/AppText';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { headerStyles } from '@/components/shared/headerStyles';
 import { spacing } from '@/constants/theme';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeTimeline } from '@/i18n/describeFueling';
@@ -17,7 +18,7 @@ export function Timeline({ fueling }: { fueling: Fueling }): ReactElement {
   return (
     <View>
       {fuelPlan.stops.length > 0 && (
-        <View style={styles.header}>
+        <View style={[headerStyles.section, styles.header]}>
           <AppText variant="heading" role="heading">
             {t('fueling.plan.timeline')}
           </AppText>
@@ -44,14 +45,6 @@ export function Timeline({ fueling }: { fueling: Fueling }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginBottom: spacing.xs,
-    paddingLeft: spacing.xs,
-  },
+  header: { marginBottom: spacing.xs, paddingLeft: spacing.xs },
   control: { minWidth: 168 },
 });

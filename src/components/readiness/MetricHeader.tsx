@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Figure } from '@/components/shared/Figure';
-import { spacing } from '@/constants/theme';
+import { headerStyles } from '@/components/shared/headerStyles';
 
 interface MetricHeaderProps extends PropsWithChildren {
   title: string;
@@ -13,7 +13,7 @@ interface MetricHeaderProps extends PropsWithChildren {
 /** `children` sit at the trailing edge, and wrap below the value with large text. */
 export function MetricHeader({ title, value, children }: MetricHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={headerStyles.section}>
       <View style={styles.text}>
         <AppText variant="caption" role="heading">
           {title}
@@ -26,12 +26,5 @@ export function MetricHeader({ title, value, children }: MetricHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   text: { maxWidth: '100%' },
 });

@@ -5,10 +5,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { headerStyles } from './headerStyles';
 
 interface StackHeaderProps {
   title?: string;
@@ -27,7 +28,7 @@ export function StackHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={headerStyles.screen}>
       <View style={styles.side}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
@@ -53,13 +54,6 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   side: {
     flex: 1,
     flexDirection: 'row',

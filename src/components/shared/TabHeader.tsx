@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { headerStyles } from './headerStyles';
 
 interface TabHeaderProps extends PropsWithChildren {
   eyebrow?: string;
@@ -22,7 +23,7 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={headerStyles.screen}>
       <View style={styles.titles}>
         {eyebrow !== undefined && (
           <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -41,13 +42,6 @@ export function TabHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   // The minimum height keeps the title in one position with and without an eyebrow.
   titles: { flex: 1, minHeight: 51, justifyContent: 'flex-end', gap: spacing.xxs },
 });

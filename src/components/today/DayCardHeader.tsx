@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatusChip } from '@/components/session/StatusChip';
 import { TypeChip } from '@/components/session/TypeChip';
 import { AppText } from '@/components/shared/AppText';
+import { headerStyles } from '@/components/shared/headerStyles';
 import { colors, spacing } from '@/constants/theme';
 import type { PlanDayState } from '@/domain/today/types';
 import { useTextContext } from '@/hooks/useTextContext';
@@ -22,7 +23,7 @@ export function DayCardHeader({ day }: { day: PlanDayState }): ReactElement {
   const { type, status, original } = day.session;
   const originalText = status === 'reshaped' && original && describePrescription(original, text);
   return (
-    <View style={styles.header}>
+    <View style={headerStyles.section}>
       {(type !== 'rest' || status !== 'planned') && (
         <View style={styles.chips}>
           {type !== 'rest' && <TypeChip type={type} />}
@@ -46,12 +47,5 @@ export function DayCardHeader({ day }: { day: PlanDayState }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

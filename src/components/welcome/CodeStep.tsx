@@ -2,15 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../shared/Button';
-import { Screen } from '../shared/Screen';
-import { StackHeader } from '../shared/StackHeader';
 import { TextField } from '../shared/TextField';
 import { ResendCode } from './ResendCode';
-import { StepIntro } from './StepIntro';
+import { SignInStep } from './SignInStep';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
 import { fontFamilies } from '@/constants/fonts';
-import { colors } from '@/constants/theme';
 import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '@/domain/account/credentials';
 import { SECONDS_PER_MINUTE } from '@/domain/calendar/localDate';
 import { showToast } from '@/hooks/showToast';
@@ -61,24 +57,16 @@ export function CodeStep({ sentCode, onCodeSent }: CodeStepProps): ReactElement 
   const handleSubmit = (): void => submitCode(extractCodeDigits(text));
 
   return (
-    <Screen
-      tint={colors.accent}
-      header={<StackHeader />}
-      footer={
-        <Button
-          label={t('welcome.code.submit')}
-          isLoading={verification.isPending}
-          onPress={handleSubmit}
-        />
-      }
+    <SignInStep
+      title={t('welcome.code.title')}
+      text={t('welcome.code.body', {
+        email: sentCode.email,
+        minuteCount: Math.round(sentCode.lifetimeSec / SECONDS_PER_MINUTE),
+      })}
+      submitLabel={t('welcome.code.submit')}
+      isSubmitting={verification.isPending}
+      onSubmit={handleSubmit}
     >
-      <StepIntro
-        title={t('welcome.code.title')}
-        text={t('welcome.code.body', {
-          email: sentCode.email,
-          minuteCount: Math.round(sentCode.lifetimeSec / SECONDS_PER_MINUTE),
-        })}
-      />
       <TextField
         label={t('welcome.code.label', codeLength)}
         value={text}
@@ -96,7 +84,7 @@ export function CodeStep({ sentCode, onCodeSent }: CodeStepProps): ReactElement 
         isSending={resend.isPending}
         onResend={() => resend.mutate(sentCode.email, { onSuccess: handleResent })}
       />
-    </Screen>
+    </SignInStep>
   );
 }
 

@@ -1,13 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../shared/Button';
-import { Screen } from '../shared/Screen';
-import { StackHeader } from '../shared/StackHeader';
 import { TextField } from '../shared/TextField';
-import { StepIntro } from './StepIntro';
+import { SignInStep } from './SignInStep';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
-import { colors } from '@/constants/theme';
 import { parseEmail, SIGN_IN_CODE_LENGTH, type EmailError } from '@/domain/account/credentials';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useRequestEmailCode, type SentCode } from '@/hooks/useEmailSignIn';
@@ -44,21 +40,13 @@ export function EmailStep({ lastSentCode, onCodeSent }: EmailStepProps): ReactEl
   }
 
   return (
-    <Screen
-      tint={colors.accent}
-      header={<StackHeader />}
-      footer={
-        <Button
-          label={t('welcome.email.submit')}
-          isLoading={request.isPending}
-          onPress={handleSubmit}
-        />
-      }
+    <SignInStep
+      title={t('welcome.email.title')}
+      text={t('welcome.email.body', { digitCount: SIGN_IN_CODE_LENGTH })}
+      submitLabel={t('welcome.email.submit')}
+      isSubmitting={request.isPending}
+      onSubmit={handleSubmit}
     >
-      <StepIntro
-        title={t('welcome.email.title')}
-        text={t('welcome.email.body', { digitCount: SIGN_IN_CODE_LENGTH })}
-      />
       <TextField
         label={t('welcome.email.label')}
         placeholder={t('welcome.email.placeholder')}
@@ -74,6 +62,6 @@ export function EmailStep({ lastSentCode, onCodeSent }: EmailStepProps): ReactEl
         onChangeText={handleChange}
         onSubmitEditing={handleSubmit}
       />
-    </Screen>
+    </SignInStep>
   );
 }
