@@ -3,7 +3,8 @@ import { type ComponentType, createElement, useEffect, useImperativeHandle, useR
 import type { FakeClipFiles } from './clipFiles-fake';
 import { type FakeClip, formatFakeClipUri } from './fakeClip';
 import { MS_PER_SECOND } from '@/domain/calendar/localDate';
-import type { CameraPermission, CameraService, CameraViewProps } from '@/types/camera';
+import type { CameraService, CameraViewProps } from '@/types/camera';
+import type { PermissionState } from '@/types/permission';
 import type { VideoPlayer } from '@/types/videoPlayer';
 
 /** The scene that the camera films, and the duration after which its recording stops. */
@@ -24,7 +25,7 @@ export const FAKE_CAMERA_SCENE_NAMES = Object.keys(FAKE_CAMERA_SCENES) as FakeCa
 
 export interface FakeCameraService extends CameraService {
   state: {
-    permission: CameraPermission;
+    permission: PermissionState;
     /** The runner's answer to the system prompt. */
     promptResponse: 'granted' | 'denied';
     scene: FakeCameraScene;

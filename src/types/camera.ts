@@ -2,8 +2,6 @@ import type { ComponentType, Ref } from 'react';
 
 import type { PermissionState } from './permission';
 
-export type CameraPermission = PermissionState;
-
 export interface CameraRecorder {
   /**
    * Resolves with the URI of a temporary file. An interrupted recording rejects, or resolves with a
