@@ -3,12 +3,13 @@ import type { WorkoutRequest } from '@/domain/workouts/types';
 
 /** An easy 10 km in week 2 of a 50 km-a-week marathon plan. */
 export function createWorkoutRequest(overrides: Partial<WorkoutRequest> = {}): WorkoutRequest {
+  const { weekNumber = 2 } = overrides;
   return {
     type: 'easy',
     targetKm: 10,
     raceDistance: 'marathon',
     daysToRace: 100,
-    weekNumber: 2,
+    weekNumber,
     phase: 'base',
     phaseWeekIndex: 0,
     isStepBack: false,
@@ -17,6 +18,7 @@ export function createWorkoutRequest(overrides: Partial<WorkoutRequest> = {}): W
     previousType: 'rest',
     nextType: 'rest',
     runWalk: 'none',
+    runWalkProgress: { level: weekNumber, previousLevel: Math.max(0, weekNumber - 1) },
     allowsIntensity: true,
     ...overrides,
   };

@@ -2,11 +2,12 @@ import type { LocalDate } from '../calendar/localDate';
 import { DEFAULT_PACE_SEC_PER_KM } from '../fitness/prediction';
 import { requiresFuel } from '../fueling/carbRate';
 import { createWorkout } from '../workouts/createWorkout';
-import type { WorkoutRequest } from '../workouts/types';
+import type { RunWalkProgress, WorkoutRequest } from '../workouts/types';
 import { toKm } from './meters';
 import { countWeekDays } from './planSelectors';
 import { RACE_DISTANCE_KM, type Race } from './race';
-import { isRunWalkWeek } from './runDays';
+import { isBeginner, isRunWalkWeek } from './runDays';
+import { addRunWalkProgress } from './runWalkProgress';
 import { GOAL_RACE_SLOT, type Slot } from './slots';
 import type { Prescription, Session, TrainingWeek } from './types';
 
@@ -16,6 +17,7 @@ interface WeekContext {
   phaseWeekIndex: number;
   /** A lead-in after a race edit takes the number of the week before it, to keep the progression. */
   progressionNumber: number;
+  runWalkProgress: RunWalkProgress;
 }
 
 /** Turns slots into sessions. A `day` is an index into `slots`, which cover the whole plan. */
@@ -24,13 +26,15 @@ interface SessionFactory {
   createSession(day: number, date: LocalDate, slot: Slot): Session;
 }
 
+/** `runCounts` holds the days run in each of `weeks`. Without it, every week counts as completed. */
 export function createSessionFactory(
   race: Race,
   weeks: readonly TrainingWeek[],
   slots: readonly Slot[],
   easyPaceSecPerKm: number | null,
+  runCounts?: readonly number[],
 ): SessionFactory {
-  const contextsByDay = listWeekContexts(weeks);
+  const contextsByDay = listWeekContexts(weeks, runCounts);
 
   function getContext(day: number): WeekContext {
     const context = contextsByDay[day];
@@ -40,7 +44,7 @@ export function createSessionFactory(
   }
 
   function createPrescription(day: number, slot: Slot): Prescription {
-    const { week, firstDay, phaseWeekIndex, progressionNumber } = getContext(day);
+    const { week, firstDay, phaseWeekIndex, progressionNumber, runWalkProgress } = getContext(day);
     const { type } = slot;
     const targetKm = slot === GOAL_RACE_SLOT ? RACE_DISTANCE_KM[race.distance] : toKm(slot.meters);
     const workout = createWorkout({
@@ -56,7 +60,9 @@ export function createSessionFactory(
       typeIndex: slots.slice(firstDay, day).filter((other) => other.type === type).length,
       previousType: slots[day - 1]?.type ?? null,
       nextType: slots[day + 1]?.type ?? null,
-      runWalk: selectRunWalk(race, progressionNumber),
+      runWalk: selectRunWalk(race, runWalkProgress),
+      runWalkProgress,
+      isNoviceRace: isBeginner(race.base) && race.goalTimeSec === null,
       hasCovered5k:
         race.base.source === 'imported' && race.base.longestRunKm >= RACE_DISTANCE_KM['5k'],
       allowsIntensity: slot.allowsIntensity && week.number > 0,
@@ -86,9 +92,12 @@ export function createSessionFactory(
   return { createPrescription, createSession };
 }
 
-function listWeekContexts(weeks: readonly TrainingWeek[]): WeekContext[] {
+function listWeekContexts(
+  weeks: readonly TrainingWeek[],
+  runCounts?: readonly number[],
+): WeekContext[] {
   const contextsByDay: WeekContext[] = [];
-  for (const week of weeks) {
+  for (const { week, runWalkProgress } of addRunWalkProgress(weeks, runCounts)) {
     const previous = contextsByDay.at(-1);
     const continuesPhase = previous?.week.phase === week.phase && previous.progressionNumber > 0;
     const context = {
@@ -96,15 +105,16 @@ function listWeekContexts(weeks: readonly TrainingWeek[]): WeekContext[] {
       firstDay: contextsByDay.length,
       phaseWeekIndex: continuesPhase ? previous.phaseWeekIndex + 1 : 0,
       progressionNumber: week.number || (previous?.progressionNumber ?? 0),
+      runWalkProgress,
     };
     for (let count = countWeekDays(week); count > 0; count--) contextsByDay.push(context);
   }
   return contextsByDay;
 }
 
-function selectRunWalk(race: Race, weekNumber: number): WorkoutRequest['runWalk'] {
-  if (isRunWalkWeek(race.base, weekNumber)) return 'beginner';
+function selectRunWalk(race: Race, { level }: RunWalkProgress): WorkoutRequest['runWalk'] {
+  if (isRunWalkWeek(race.base, level)) return 'beginner';
   if (race.isRunWalk) return 'longRuns';
   // The week after run-walk is still a beginner's: it introduces continuous running.
-  return isRunWalkWeek(race.base, weekNumber - 1) ? 'beginner' : 'none';
+  return isRunWalkWeek(race.base, level - 1) ? 'beginner' : 'none';
 }

@@ -230,11 +230,24 @@ describe('createWorkout content', () => {
   });
 
   it('starts a beginner at 240 s of running when hasCovered5k is true', () => {
-    const request = createWorkoutRequest({ runWalk: 'beginner', hasCovered5k: true });
+    const fields = { runWalk: 'beginner', hasCovered5k: true, targetKm: 3.2 } as const;
     const runSec = [1, 6, 7].map(
-      (weekNumber) => createWorkout({ ...request, weekNumber, targetKm: 3.2 }).name.params?.runSec,
+      (weekNumber) =>
+        createWorkout(createWorkoutRequest({ ...fields, weekNumber })).name.params?.runSec,
     );
     expect(runSec).toEqual([240, 240, 360]);
+  });
+
+  it('closes with a shorter run where whole cycles would fall well short of targetKm', () => {
+    const request = createWorkoutRequest({ runWalk: 'beginner', weekNumber: 9, targetKm: 3 });
+    const steps = createWorkout(request).blocks.flatMap((block) => block.steps);
+    expect(steps.map(({ kind, durationSec }) => [kind, durationSec])).toEqual([
+      ['walk', 300],
+      ['run', 600],
+      ['walk', 60],
+      ['run', 300],
+      ['walk', 300],
+    ]);
   });
 
   it('gives the cycle in the reason of a run-walk race', () => {

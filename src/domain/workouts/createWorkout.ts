@@ -13,12 +13,9 @@ export function createWorkout(request: WorkoutRequest): Workout {
   if (type === 'race') return createRaceWorkout(request);
 
   if (request.runWalk === 'beginner') {
-    if (request.weekNumber <= RUN_WALK_WEEK_COUNT) return createBeginnerWorkout(request);
-    if (
-      request.weekNumber === RUN_WALK_WEEK_COUNT + 1 &&
-      type === 'easy' &&
-      request.typeIndex === 0
-    ) {
+    const { level, previousLevel } = request.runWalkProgress;
+    if (level <= RUN_WALK_WEEK_COUNT) return createBeginnerWorkout(request);
+    if (previousLevel <= RUN_WALK_WEEK_COUNT && type === 'easy' && request.typeIndex === 0) {
       return createPlainRun(request, 'easy', 2, 'firstContinuous');
     }
   }

@@ -11,12 +11,14 @@ const RACE_REASONS: Record<RaceDistance, WorkoutReasonKey> = {
   marathon: 'raceMarathon',
 };
 
+const NOVICE_RACE_ZONE = 3;
+
 export function createRaceWorkout(request: WorkoutRequest): Workout {
   const { targetKm, runWalk, raceDistance } = request;
   const name = { key: request.daysToRace > 0 ? 'tuneUp' : 'race' } as const;
   if (
     runWalk === 'longRuns' ||
-    (runWalk === 'beginner' && request.weekNumber <= RUN_WALK_WEEK_COUNT)
+    (runWalk === 'beginner' && request.runWalkProgress.level <= RUN_WALK_WEEK_COUNT)
   ) {
     const step: WorkoutStep = {
       kind: 'runWalk',
@@ -39,11 +41,11 @@ export function createRaceWorkout(request: WorkoutRequest): Workout {
       blocks: [createSingleBlock('run', targetKm, 4)],
     };
   }
-  const zone = RACE_PACE_ZONE[raceDistance];
+  const zone = request.isNoviceRace ? NOVICE_RACE_ZONE : RACE_PACE_ZONE[raceDistance];
   return {
     name,
     paceZone: zone,
-    reason: { key: RACE_REASONS[raceDistance] },
+    reason: { key: request.isNoviceRace ? 'raceNovice' : RACE_REASONS[raceDistance] },
     blocks: [
       { repeatCount: 1, steps: [{ kind: 'run', distanceKm: targetKm, zone, isRacePace: true }] },
     ],

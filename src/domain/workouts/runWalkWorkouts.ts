@@ -1,7 +1,8 @@
 import { createSingleBlock, getCyclicItem, subtractKm } from './blocks';
 import type { WorkoutReasonKey } from './textKeys';
 import type { Workout, WorkoutBlock, WorkoutRequest } from './types';
-import { ceilToStep } from '../math/rounding';
+import { clamp } from '../math/clamp';
+import { ceilToStep, roundToStep } from '../math/rounding';
 import { METERS_PER_KM } from '../units/distance';
 
 interface RunWalkCycle {
@@ -15,7 +16,7 @@ export const WALK_PACE_SEC_PER_KM = 660;
 
 const FIRST_CYCLE: RunWalkCycle = { runSec: 60, walkSec: 90 };
 
-/** A beginner's cycle in each week. Weeks 4 and 8 are step-back weeks, and repeat the week before. */
+/** A beginner's cycle at each level. Levels 4 and 8 repeat the one before, for the step-back weeks. */
 const WEEKLY_CYCLES: readonly RunWalkCycle[] = [
   FIRST_CYCLE,
   { runSec: 90, walkSec: 90 },
@@ -35,17 +36,19 @@ export const RUN_WALK_WEEK_COUNT = WEEKLY_CYCLES.length;
 export const BEGINNER_PACE_SEC_PER_KM = 450;
 const WARM_UP_SEC = 300;
 const MAX_WARM_UP_SHARE = 0.15;
-const WARM_UP_INCREMENT_SEC = 60;
+const TIME_INCREMENT_SEC = 60;
+/** Whole cycles may miss the distance by this share. Beyond it, a shorter run closes the session. */
+const MAX_CYCLE_ROUNDING_SHARE = 0.1;
 
 const GENERAL_REASONS = ['runWalkSlow', 'runWalkBreaks', 'runWalkHabit'] as const;
 
-function selectCycle({ hasCovered5k }: WorkoutRequest, weekNumber: number): RunWalkCycle {
-  const cycle = WEEKLY_CYCLES[weekNumber - 1] ?? FIRST_CYCLE;
+function selectCycle({ hasCovered5k }: WorkoutRequest, level: number): RunWalkCycle {
+  const cycle = WEEKLY_CYCLES[level - 1] ?? FIRST_CYCLE;
   return hasCovered5k && cycle.runSec < LONG_RUN_WALK_CYCLE.runSec ? LONG_RUN_WALK_CYCLE : cycle;
 }
 
 export function createBeginnerWorkout(request: WorkoutRequest): Workout {
-  const cycle = selectCycle(request, request.weekNumber);
+  const cycle = selectCycle(request, request.runWalkProgress.level);
   const blocks = createTimedBlocks(request.targetKm, cycle);
   return {
     name: { key: 'runWalk', params: { runSec: cycle.runSec, walkSec: cycle.walkSec } },
@@ -61,22 +64,24 @@ export function createBeginnerWorkout(request: WorkoutRequest): Workout {
  */
 function createTimedBlocks(targetKm: number, cycle: RunWalkCycle): WorkoutBlock[] | null {
   const maxWarmUpSec = Math.min(WARM_UP_SEC, targetKm * MAX_WARM_UP_SHARE * WALK_PACE_SEC_PER_KM);
-  const warmUpSec = ceilToStep(maxWarmUpSec, WARM_UP_INCREMENT_SEC);
+  const warmUpSec = ceilToStep(maxWarmUpSec, TIME_INCREMENT_SEC);
   const warmUpKm = floorToMeter(maxWarmUpSec / WALK_PACE_SEC_PER_KM);
   const nominalRunKm = cycle.runSec / BEGINNER_PACE_SEC_PER_KM;
   const nominalWalkKm = cycle.walkSec / WALK_PACE_SEC_PER_KM;
-  const cycleCount = (targetKm - 2 * warmUpKm) / (nominalRunKm + nominalWalkKm);
-  const repeatCount = Math.round(cycleCount);
-  if (repeatCount === 0) return null;
+  const cycleKm = nominalRunKm + nominalWalkKm;
+  const cycleCount = (targetKm - 2 * warmUpKm) / cycleKm;
+  if (Math.round(cycleCount) === 0) return null;
 
-  const runKm = floorToMeter((nominalRunKm * cycleCount) / repeatCount);
-  const walkKm = floorToMeter((nominalWalkKm * cycleCount) / repeatCount);
-  const coolDownKm = subtractKm(targetKm, warmUpKm + repeatCount * (runKm + walkKm));
+  const roundingKm = Math.abs(cycleCount - Math.round(cycleCount)) * cycleKm;
+  const hasClosingRun = cycleCount > 1 && roundingKm > targetKm * MAX_CYCLE_ROUNDING_SHARE;
+  const repeatCount = hasClosingRun ? Math.floor(cycleCount) : Math.round(cycleCount);
+  const scale = hasClosingRun ? 1 : cycleCount / repeatCount;
+  const runKm = floorToMeter(nominalRunKm * scale);
+  const walkKm = floorToMeter(nominalWalkKm * scale);
+  const closingKm = hasClosingRun ? floorToMeter((cycleCount - repeatCount) * cycleKm) : 0;
+  const coolDownKm = subtractKm(targetKm, warmUpKm + repeatCount * (runKm + walkKm) + closingKm);
   return [
-    {
-      repeatCount: 1,
-      steps: [{ kind: 'walk', distanceKm: warmUpKm, zone: 1, durationSec: warmUpSec }],
-    },
+    createTimedBlock('walk', warmUpKm, warmUpSec),
     {
       repeatCount,
       steps: [
@@ -84,11 +89,25 @@ function createTimedBlocks(targetKm: number, cycle: RunWalkCycle): WorkoutBlock[
         { kind: 'walk', distanceKm: walkKm, zone: 1, durationSec: cycle.walkSec },
       ],
     },
-    {
-      repeatCount: 1,
-      steps: [{ kind: 'walk', distanceKm: coolDownKm, zone: 1, durationSec: warmUpSec }],
-    },
+    ...(hasClosingRun ? [createClosingRun(closingKm, cycle)] : []),
+    createTimedBlock('walk', coolDownKm, warmUpSec),
   ];
+}
+
+function createClosingRun(distanceKm: number, cycle: RunWalkCycle): WorkoutBlock {
+  const durationSec = roundToStep(distanceKm * BEGINNER_PACE_SEC_PER_KM, TIME_INCREMENT_SEC);
+  return createTimedBlock('run', distanceKm, clamp(durationSec, TIME_INCREMENT_SEC, cycle.runSec));
+}
+
+function createTimedBlock(
+  kind: 'run' | 'walk',
+  distanceKm: number,
+  durationSec: number,
+): WorkoutBlock {
+  return {
+    repeatCount: 1,
+    steps: [{ kind, distanceKm, zone: kind === 'run' ? 2 : 1, durationSec }],
+  };
 }
 
 function floorToMeter(distanceKm: number): number {
@@ -99,8 +118,10 @@ function selectReasonKey(request: WorkoutRequest): WorkoutReasonKey {
   const { type, typeIndex, weekNumber, hasCovered5k } = request;
   if (type === 'long') return 'runWalkLong';
   if (typeIndex > 0) return getCyclicItem(GENERAL_REASONS, weekNumber + typeIndex);
-  if (weekNumber <= 1) return hasCovered5k ? 'runWalkProgress' : 'runWalkFirst';
+  const { level, previousLevel } = request.runWalkProgress;
+  if (previousLevel === 0) return hasCovered5k ? 'runWalkProgress' : 'runWalkFirst';
+  if (level < previousLevel) return 'runWalkReturn';
   const isRepeatedCycle =
-    selectCycle(request, weekNumber).runSec === selectCycle(request, weekNumber - 1).runSec;
+    selectCycle(request, level).runSec === selectCycle(request, previousLevel).runSec;
   return isRepeatedCycle ? 'runWalkRepeat' : 'runWalkProgress';
 }

@@ -98,6 +98,7 @@ type RunWalkReasonKey =
   | 'runWalkFirst'
   | 'runWalkProgress'
   | 'runWalkRepeat'
+  | 'runWalkReturn'
   | 'runWalkSlow'
   | 'runWalkBreaks'
   | 'runWalkHabit'
@@ -105,7 +106,7 @@ type RunWalkReasonKey =
   | 'firstContinuous';
 
 type RaceReasonKey =
-  'race5k' | 'race10k' | 'raceHalf' | 'raceMarathon' | 'raceRunWalk' | 'raceTuneUp';
+  'race5k' | 'race10k' | 'raceHalf' | 'raceMarathon' | 'raceNovice' | 'raceRunWalk' | 'raceTuneUp';
 
 export type WorkoutReasonKey =
   RestReasonKey | EasyReasonKey | LongReasonKey | HardReasonKey | RunWalkReasonKey | RaceReasonKey;

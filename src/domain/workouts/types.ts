@@ -37,6 +37,13 @@ export interface Workout {
   blocks: WorkoutBlock[];
 }
 
+/** A level is the number of the week that a beginner who completes every week would be in. */
+export interface RunWalkProgress {
+  level: number;
+  /** The level of the week before, or 0 where there is none. */
+  previousLevel: number;
+}
+
 /** A day as the plan laid it out: all that `createWorkout` needs to fill in the content. */
 export interface WorkoutRequest {
   type: SessionType;
@@ -56,6 +63,9 @@ export interface WorkoutRequest {
   nextType: SessionType | null;
   /** `beginner`: every run is run-walk, by minutes. `longRuns`: only long runs and the race are. */
   runWalk: 'none' | 'beginner' | 'longRuns';
+  runWalkProgress: RunWalkProgress;
+  /** A beginner with no goal time, who races to finish. */
+  isNoviceRace?: boolean;
   /** A recent recorded run is 5 km or longer, so a beginner skips the shortest cycles. */
   hasCovered5k?: boolean;
   /** False while hard running is suspended: the workout then stays in zones 1–2. */

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
 import { toMeters } from '../meters';
+import { countWeekDays } from '../planSelectors';
 import { RACE_DISTANCE_KM } from '../race';
 import { createSessionFactory } from '../sessionFactory';
 import { GOAL_RACE_SLOT, REST_SLOT, type Slot } from '../slots';
@@ -25,7 +26,8 @@ export function createSessions(context: ReshapeContext, weeks: TrainingWeek[]): 
   const actualSlots = context.days.map(({ day, date, isSkipped, current }) =>
     (isSkipped || date < today) && runsByDay[day]?.length === 0 ? REST_SLOT : current,
   );
-  const createUpcomingSession = createUpcomingFactory(context, weeks, actualSlots);
+  const runCounts = countRunDays(context, weeks, actualSlots);
+  const createUpcomingSession = createUpcomingFactory(context, weeks, actualSlots, runCounts);
 
   return context.days.map((state) => {
     const session = state.history ? { ...state.history } : createUpcomingSession(state);
@@ -43,6 +45,22 @@ function findRuns({ input, runIndex }: ReshapeContext, state: DayState): RunSumm
   return runs.filter((run) => run.date <= input.today);
 }
 
+/** Counts the days of each week that have a run, matched or not, or a run still ahead. */
+function countRunDays(
+  { input, days, runIndex }: ReshapeContext,
+  weeks: TrainingWeek[],
+  actualSlots: Slot[],
+): number[] {
+  const hasRun = ({ day, date }: DayState): boolean =>
+    actualSlots[day]?.type !== 'rest' || (date <= input.today && !!runIndex.getTotals(date));
+  let endDay = 0;
+  return weeks.map((week) => {
+    const firstDay = endDay;
+    endDay += countWeekDays(week);
+    return days.slice(firstDay, endDay).filter(hasRun).length;
+  });
+}
+
 /**
  * A session's steps follow its planned neighbours, so that easing one day never adds strides to the
  * next. Its reason follows `actualSlots`, so that it never mentions a run that did not take place.
@@ -51,10 +69,11 @@ function createUpcomingFactory(
   { input: { race, easyPaceSecPerKm }, days }: ReshapeContext,
   weeks: TrainingWeek[],
   actualSlots: Slot[],
+  runCounts: number[],
 ): (state: DayState) => Session {
   const plannedSlots = days.map((state) => state.planned);
-  const planned = createSessionFactory(race, weeks, plannedSlots, easyPaceSecPerKm);
-  const actual = createSessionFactory(race, weeks, actualSlots, easyPaceSecPerKm);
+  const planned = createSessionFactory(race, weeks, plannedSlots, easyPaceSecPerKm, runCounts);
+  const actual = createSessionFactory(race, weeks, actualSlots, easyPaceSecPerKm, runCounts);
   const isChanged = (day: number) => plannedSlots[day]?.type !== actualSlots[day]?.type;
 
   return (state) => {
