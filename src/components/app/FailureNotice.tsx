@@ -4,15 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
+import type { LabeledAction } from '@/components/shared/types';
 import { colors } from '@/constants/theme';
 
 interface FailureNoticeProps {
-  cause: 'storage' | 'unknown';
+  cause: 'signIn' | 'storage' | 'unknown';
   onRetry: () => void;
+  secondaryAction?: LabeledAction;
 }
 
 /** A whole screen that needs no navigator, since the navigator may be what failed. */
-export function FailureNotice({ cause, onRetry }: FailureNoticeProps): ReactElement {
+export function FailureNotice({
+  cause,
+  onRetry,
+  secondaryAction,
+}: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
@@ -22,6 +28,7 @@ export function FailureNotice({ cause, onRetry }: FailureNoticeProps): ReactElem
         title={t(`app.failure.${cause}.title`)}
         message={t(`app.failure.${cause}.message`)}
         action={{ label: t('common.retry'), onPress: onRetry }}
+        secondaryAction={secondaryAction}
       />
     </Screen>
   );

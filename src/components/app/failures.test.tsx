@@ -23,16 +23,26 @@ it('opens Today when a retry opens the database', async () => {
 });
 
 it('keeps the sign-in when secure storage is unreadable, and opens Today on a retry', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await renderApp({
     prepare: async (environment) => {
       await seedAccount(environment);
       jest.spyOn(environment.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
     },
   });
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(screen.getByText('Your sign-in could not be read')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('leads from a permanently unreadable sign-in to Welcome', async () => {
+  await renderApp({
+    prepare: async (environment) => {
+      await seedAccount(environment);
+      environment.secureStorage.state.items.authSession = '{';
+    },
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in again' }));
+  expect(await screen.findByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
 });
 
 it('opens Today when the preferences are unreadable', async () => {

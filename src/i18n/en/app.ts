@@ -5,6 +5,12 @@ export const app = {
       message:
         'Your runs and your plan are still on this phone. Try again, and restart Pacelight if this comes back.',
     },
+    signIn: {
+      title: 'Your sign-in could not be read',
+      message:
+        'Your runs and your plan are still on this phone. If trying again doesn’t help, sign in again with the same account.',
+      action: 'Sign in again',
+    },
     storage: {
       title: 'Your data could not be opened',
       message:

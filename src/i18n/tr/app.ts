@@ -7,6 +7,12 @@ export const app: typeof en = {
       message:
         'Koşuların ve planın telefonunda duruyor. Tekrar dene; sorun sürerse Pacelight’ı kapatıp yeniden aç.',
     },
+    signIn: {
+      title: 'Giriş bilgin okunamadı',
+      message:
+        'Koşuların ve planın telefonunda duruyor. Tekrar denemek işe yaramazsa aynı hesapla yeniden giriş yap.',
+      action: 'Yeniden giriş yap',
+    },
     storage: {
       title: 'Verilerin açılamadı',
       message: 'Hiçbir şey silinmedi. Telefonunda yer azaldıysa biraz yer açıp tekrar dene.',

@@ -31,8 +31,12 @@ export async function upsertPendingDeletion(
   await services.secureStorage.setItem(PENDING_DELETIONS_KEY, JSON.stringify(deletions));
 }
 
+export function deletePendingDeletions({ secureStorage }: Services): Promise<void> {
+  return secureStorage.deleteItem(PENDING_DELETIONS_KEY);
+}
+
 export async function removePendingDeletion(services: Services, accountId: string): Promise<void> {
   const deletions = await loadOtherDeletions(services, accountId);
-  if (deletions.length === 0) await services.secureStorage.deleteItem(PENDING_DELETIONS_KEY);
+  if (deletions.length === 0) await deletePendingDeletions(services);
   else await services.secureStorage.setItem(PENDING_DELETIONS_KEY, JSON.stringify(deletions));
 }
