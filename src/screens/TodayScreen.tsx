@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ReceiptRefusalNotice } from '@/components/paywall/ReceiptRefusalNotice';
+import { TrialEndingNotice } from '@/components/paywall/TrialEndingNotice';
 import { HealthBanner } from '@/components/runs/HealthBanner';
 import { Banner } from '@/components/shared/Banner';
 import { Screen } from '@/components/shared/Screen';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
       isRefreshing={isSyncing}
     >
       <ReceiptRefusalNotice />
+      <TrialEndingNotice />
       {isPro ? (
         <ProContent training={training} />
       ) : (

@@ -49,6 +49,10 @@ export const paywall = {
     cancelled: 'Purchase cancelled. Nothing was charged.',
     notFound: 'The store has no active subscription for you.',
   },
+  trialEnding: {
+    message: 'Your trial ends on {{date}}. Nothing is charged, and your plan is kept but locked.',
+    action: 'Keep Pro',
+  },
   refusal: {
     title: 'We couldn’t confirm your purchase',
     invalidReceipt:

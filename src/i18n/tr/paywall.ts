@@ -50,6 +50,10 @@ export const paywall: typeof en = {
     cancelled: 'Satın alma iptal edildi. Ücret alınmadı.',
     notFound: 'Mağazada etkin bir aboneliğin görünmüyor.',
   },
+  trialEnding: {
+    message: 'Denemen {{date}} günü bitiyor. Ücret alınmaz; planın saklanır ama kilitlenir.',
+    action: 'Pro ile devam et',
+  },
   refusal: {
     title: 'Satın alma işlemini doğrulayamadık',
     invalidReceipt:
