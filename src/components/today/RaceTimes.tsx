@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stat } from '@/components/shared/Stat';
 import { StatRow } from '@/components/shared/StatRow';
 import { colors } from '@/constants/theme';
-import { predictFinishRange } from '@/domain/fitness/prediction';
+import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeFinishRange } from '@/i18n/describeWorkout';
 import type { Training } from '@/services/plan/readTraining';
@@ -12,6 +12,7 @@ export function RaceTimes({ training }: { training: Training }): ReactElement | 
   const { t, formatter } = useTextContext();
   const { race, fitness } = training;
   const range = predictFinishRange(race, fitness);
+  const isSupported = isGoalSupported(race, fitness);
   if (!range && race.goalTimeSec === null) return null;
   return (
     <StatRow>
@@ -20,9 +21,9 @@ export function RaceTimes({ training }: { training: Training }): ReactElement | 
       )}
       {race.goalTimeSec !== null && (
         <Stat
-          label={t('today.card.goal')}
+          label={t(isSupported ? 'today.card.goal' : 'today.card.stretchGoal')}
           value={formatter.formatElapsedTime(race.goalTimeSec)}
-          color={colors.accent}
+          color={isSupported ? colors.accent : colors.warning}
         />
       )}
     </StatRow>

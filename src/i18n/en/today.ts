@@ -39,6 +39,7 @@ export const today = {
     planned: 'Planned: {{session}}',
     next: 'Next run · {{day}}',
     goal: 'Goal',
+    stretchGoal: 'Stretch goal',
     predicted: 'Likely finish',
   },
   stats: {

@@ -41,6 +41,7 @@ export const today: typeof en = {
     planned: 'Plan: {{session}}',
     next: 'Sıradaki koşu · {{day}}',
     goal: 'Hedef',
+    stretchGoal: 'İddialı hedef',
     predicted: 'Tahmini bitiş',
   },
   stats: {
