@@ -250,6 +250,14 @@ describe('createWorkout content', () => {
     ]);
   });
 
+  it('gives no countdown in weeks on the last long run', () => {
+    const fields = { type: 'long', phase: 'peak', phaseWeekIndex: 2, weekKm: 20 } as const;
+    const keys = [14, 7].map(
+      (daysToRace) => createWorkout(createWorkoutRequest({ ...fields, daysToRace })).reason.key,
+    );
+    expect(keys).toEqual(['longCountdown', 'longRehearsal']);
+  });
+
   it('gives the cycle in the reason of a run-walk race', () => {
     const { reason } = createWorkout(createWorkoutRequest({ type: 'race', runWalk: 'longRuns' }));
     expect(reason.params).toEqual({ runSec: 240, walkSec: 60 });

@@ -62,5 +62,7 @@ function selectReasonKey(request: WorkoutRequest): WorkoutReasonKey {
   if (request.phase === 'taper') return 'longTaper';
   if (request.runWalk === 'longRuns' && request.weekNumber % 2 === 1) return 'longRunWalk';
   if (request.weekNumber === 1) return 'longFirst';
-  return getCyclicItem(PHASE_REASONS[request.phase], request.phaseWeekIndex);
+  const key = getCyclicItem(PHASE_REASONS[request.phase], request.phaseWeekIndex);
+  const isLastLongRun = request.daysToRace < 2 * DAYS_PER_WEEK;
+  return key === 'longCountdown' && isLastLongRun ? 'longRehearsal' : key;
 }
