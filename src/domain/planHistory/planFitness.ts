@@ -3,12 +3,15 @@ import { estimateFitness, FITNESS_WINDOW_DAYS } from '../fitness/estimateFitness
 import { createPaceGuide } from '../fitness/paces';
 import type { Fitness, PaceGuide } from '../fitness/types';
 import type { Race } from '../plan/race';
-import type { PlanEdit } from '../plan/types';
+import { isBeginner } from '../plan/runDays';
+import type { Plan, PlanEdit } from '../plan/types';
 import type { RunSummary } from '../runs/types';
 import { listRaceResults } from './raceResults';
 
 export interface PlanFitnessInput {
   race: Race;
+  /** Read only for a beginner. */
+  plan: Pick<Plan, 'sessions'>;
   edits: PlanEdit[];
   /** The runs from `getFitnessStartDate(race)` to race day, oldest first. */
   fitnessRuns: RunSummary[];
@@ -18,13 +21,25 @@ export function getFitnessStartDate(race: Race): LocalDate {
   return addLocalDays(race.startDate, -FITNESS_WINDOW_DAYS);
 }
 
+/** Marks the runs of the run-walk weeks as estimates: their pace includes the walks. */
+function listPaceEvidence({ race, plan, fitnessRuns }: PlanFitnessInput): RunSummary[] {
+  if (!isBeginner(race.base)) return fitnessRuns;
+  const dates = plan.sessions
+    .filter(({ workout }) => workout.name.key === 'runWalk')
+    .map(({ date }) => date);
+  const [firstDate] = dates;
+  const lastDate = dates.at(-1);
+  if (!firstDate || !lastDate) return fitnessRuns;
+  return fitnessRuns.map((run) =>
+    run.date >= firstDate && run.date <= lastDate ? { ...run, isEstimate: true } : run,
+  );
+}
+
 /** Estimates the fitness on `date`, which is no later than race day. */
-export function estimatePlanFitness(
-  { race, edits, fitnessRuns }: PlanFitnessInput,
-  date: LocalDate,
-): Fitness | null {
+export function estimatePlanFitness(input: PlanFitnessInput, date: LocalDate): Fitness | null {
+  const { race, edits, fitnessRuns } = input;
   return estimateFitness({
-    runs: fitnessRuns,
+    runs: listPaceEvidence(input),
     raceResults: listRaceResults(race, edits, fitnessRuns),
     today: date,
     planStartDate: race.startDate,

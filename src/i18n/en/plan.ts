@@ -7,7 +7,7 @@ export const plan = {
     countdown_one: '{{count}} day to race day',
     countdown_other: '{{count}} days to race day',
     likelyFinish: 'Likely finish',
-    noPrediction: 'After three timed runs',
+    noPrediction: 'After three timed runs without walks',
     finished: 'Race day is behind you',
     goal: 'Goal {{time}}',
     stretchGoal: 'Stretch goal {{time}}',

@@ -9,7 +9,7 @@ export const plan: typeof en = {
     countdown_one: 'Yarışa {{count}} gün var',
     countdown_other: 'Yarışa {{count}} gün var',
     likelyFinish: 'Tahmini bitiş',
-    noPrediction: 'Süre tuttuğun üç koşudan sonra',
+    noPrediction: 'Süre tuttuğun üç kesintisiz koşudan sonra',
     finished: 'Yarış günü geride kaldı',
     goal: 'Hedef {{time}}',
     stretchGoal: 'İddialı hedef {{time}}',

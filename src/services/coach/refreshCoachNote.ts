@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { listNearbyCoachNotes, upsertCoachNote } from '@/db/coachNoteQueries';
 import type { AppDatabase } from '@/db/database';
 import { listPlanEdits } from '@/db/planEditQueries';
+import { getPlan } from '@/db/planQueries';
 import { findRun, listRunSummaries } from '@/db/runQueries';
 import { findSessionMatch } from '@/db/runSessionQueries';
 import { addLocalDays } from '@/domain/calendar/localDate';
@@ -11,6 +12,7 @@ import { selectVariantIndex } from '@/domain/coach/selectVariantIndex';
 import type { CoachNote, CoachSession } from '@/domain/coach/types';
 import { FITNESS_WINDOW_DAYS } from '@/domain/fitness/estimateFitness';
 import { isGoalRace } from '@/domain/plan/planSelectors';
+import { isBeginner } from '@/domain/plan/runDays';
 import { computePrescribedPaces, getFitnessStartDate } from '@/domain/planHistory/planFitness';
 import type { RunSummary } from '@/domain/runs/types';
 
@@ -59,13 +61,14 @@ function readCoachSession(db: AppDatabase, run: RunSummary): CoachSession | null
   // One of several recordings is only a part of its session, and cannot be held to the whole.
   if (!match || match.session.runIds.length > 1) return null;
   const { session, race } = match;
+  const plan = isBeginner(race.base) ? getPlan(db, race.id) : { sessions: [] };
   const edits = listPlanEdits(db, race.id);
   const fitnessRuns = listRunSummaries(db, getFitnessStartDate(race), run.date);
   return {
     type: session.type,
     targetKm: session.targetKm,
     workout: session.workout,
-    paces: computePrescribedPaces({ race, edits, fitnessRuns }, run.date),
+    paces: computePrescribedPaces({ race, plan, edits, fitnessRuns }, run.date),
     goalTimeSec: isGoalRace(session) ? race.goalTimeSec : null,
   };
 }

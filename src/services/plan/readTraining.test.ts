@@ -18,8 +18,16 @@ it('predicts no slower finish on race day for a runner who kept to every prescri
   expect(predictFastSec()).toBeLessThanOrEqual(initialFastSec);
 });
 
+it('takes no paces from the runs of run-walk weeks', async () => {
+  const { services } = await createTestTraining({ weeklyKm: 0 });
+  const { runs, paces } = requireTraining(services);
+  expect(runs.length).toBeGreaterThan(3);
+  expect(paces).toBeNull();
+});
+
 it('recovers the paces of an earlier morning after later runs have changed them', async () => {
-  const environment = await createTestTraining({ ...SAVED_TODAY, weeklyKm: 0 });
+  const base = { source: 'selfReported', weeklyKm: 30, longestRunKm: 10 } as const;
+  const environment = await createTestTraining({ ...SAVED_TODAY, weeklyKm: 0, setup: { base } });
   const { services } = environment;
   await followPlan(environment, services, '2027-03-10');
 

@@ -60,7 +60,7 @@ export function readTrainingInputs(services: PlanServices, race: Race, plan: Pla
   const edits = listPlanEdits(db, race.id);
   const fitness =
     today <= race.date
-      ? estimatePlanFitness({ race, edits, fitnessRuns }, today)
+      ? estimatePlanFitness({ race, plan, edits, fitnessRuns }, today)
       : readFitness(services, listRaceResults(race, edits, runs));
   return {
     today,
