@@ -1,3 +1,4 @@
+import { seedTraining } from '@dev/scenarios/seedTraining';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
@@ -21,6 +22,14 @@ it.each([
 ])('shows %s', async (scenario, expectedText) => {
   await renderApp({ scenario });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('marks a goal on race day that is faster than the likely finish', async () => {
+  await renderApp({
+    prepare: (environment) =>
+      seedTraining(environment, { daysToRace: 0, setup: { goalTimeSec: 3 * 3600 } }),
+  });
+  expect(await screen.findByText('Stretch goal')).toBeOnTheScreen();
 });
 
 it('hides the session from a lapsed runner, and says that the plan is kept', async () => {

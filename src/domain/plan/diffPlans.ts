@@ -1,3 +1,4 @@
+import { isSamePrescription } from './isSamePrescription';
 import { findSession, findWeek, listWeekSessions, sumSessionKm } from './planSelectors';
 import type {
   ChangeReason,
@@ -53,7 +54,7 @@ function diffSession(
 ): SessionChange | null {
   const before = toPrescription(previous);
   const after = toPrescription(session);
-  if (before.type === after.type && before.targetKm === after.targetKm) return null;
+  if (isSamePrescription(before, after)) return null;
 
   const restoredReason = isEventChange(previous) ? (defaultReason ?? 'restored') : null;
   const eventReason = session.original ? session.changeReason : null;

@@ -63,3 +63,16 @@ it.each([
     paceZone,
   });
 });
+
+it('reports no change where a guardrail trims the distance and leaves the minutes', () => {
+  const driver = createBeginnerPlan();
+  for (const date of ['2027-01-05', '2027-01-07', '2027-01-10', '2027-01-12']) {
+    driver.openOn(date).addRun(3.2);
+  }
+  expect(driver.openOn('2027-01-14').getSession()).toMatchObject({
+    targetKm: 3.5,
+    original: { targetKm: expect.toSatisfy((targetKm: number) => targetKm > 3.5) },
+    status: 'planned',
+    changeReason: null,
+  });
+});

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
+import { isSamePrescription } from '../isSamePrescription';
 import { toMeters } from '../meters';
 import { countWeekDays } from '../planSelectors';
 import { RACE_DISTANCE_KM } from '../race';
@@ -88,9 +89,15 @@ function createUpcomingFactory(
     }
     const originalSlot = getOriginalSlot(state);
     session.original = originalSlot && planned.createPrescription(day, originalSlot);
-    session.changeReason = state.reason;
+    session.changeReason = isUnnoticeableTrim(session, state.reason) ? null : state.reason;
     return session;
   };
+}
+
+/** A guardrail may lower the estimated distance of a run-walk session and leave its minutes. */
+function isUnnoticeableTrim(session: Session, reason: ChangeReason | null): boolean {
+  const isTrim = reason === 'singleRunCap' || reason === 'longRunShare';
+  return isTrim && session.original !== null && isSamePrescription(session.original, session);
 }
 
 function selectStatus(
@@ -106,5 +113,5 @@ function selectStatus(
   }
   const showsChange =
     session.date <= currentWeekEndDate || CROSS_WEEK_REASONS.includes(session.changeReason);
-  return session.original && showsChange ? 'reshaped' : 'planned';
+  return session.original && session.changeReason && showsChange ? 'reshaped' : 'planned';
 }
