@@ -60,7 +60,7 @@ test('deleting a run from Run Detail reopens its session', async ({ page }) => {
   await pressButton(page, 'Delete run');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(getVisibleText(page, /^1 run · /)).toBeVisible();
+  await expect(getVisibleText(page, /^1\srun\s·\s/)).toBeVisible();
   await openTab(page, 'Plan');
   await expect(getVisibleText(page, 'Missed')).toBeVisible();
 });
