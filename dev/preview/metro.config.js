@@ -1,1 +1,1 @@
-module.exports = require('../createMetroConfig')(__dirname);
+module.exports = require('../createDevMetroConfig')(__dirname);
