@@ -1,4 +1,4 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 // React Query's "window focus" is the app's return to the foreground.
@@ -8,6 +8,10 @@ focusManager.setEventListener((setFocused) => {
   );
   return () => subscription.remove();
 });
+
+// The default, a timer, can let a frame of old data through after a write. A microtask would render
+// too early: a caller that the new data unmounts would lose its `mutate` callbacks.
+notifyManager.setScheduler(requestAnimationFrame);
 
 export function createQueryClient(): QueryClient {
   // Most queries are local and must run offline; server calls report their own failures.

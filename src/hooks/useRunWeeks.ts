@@ -10,6 +10,7 @@ import { useAccountServices } from './useAccountServices';
 import { useImportProgress } from './useImportProgress';
 import { useIsPro } from './useIsPro';
 import { LOCAL_QUERY_KEY } from './useLocalQuery';
+import { useQueryScope } from './useQueryScope';
 import { useTraining } from './useTraining';
 
 export type SessionsByRunId = ReadonlyMap<string, Session>;
@@ -24,11 +25,13 @@ interface RunWeeks {
 /** Pages through the runs by calendar week, newest first. */
 export function useRunWeeks(): RunWeeks {
   const { db, accountId } = useAccountServices();
+  const scope = useQueryScope();
   const isPro = useIsPro();
   const sessions = useTraining()?.plan.sessions;
 
   const { data, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [LOCAL_QUERY_KEY, accountId, 'runWeeks'],
+    queryKey: [LOCAL_QUERY_KEY, scope.name, accountId, 'runWeeks'],
+    enabled: scope.isActive,
     queryFn: ({ pageParam }) => listRunWeekPage(db, pageParam),
     initialPageParam: null as LocalDate | null,
     initialData: () => ({ pages: [listRunWeekPage(db, null)], pageParams: [null] }),

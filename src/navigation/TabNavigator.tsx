@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderProLayout } from './renderProLayout';
+import { TabQueryScope } from './TabQueryScope';
 import { useIsPro } from '@/hooks/useIsPro';
 import { FuelingScreen } from '@/screens/FuelingScreen';
 import { PlanScreen } from '@/screens/PlanScreen';
@@ -18,11 +19,19 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <FloatingTabBar {...props} />;
 }
 
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <TabQueryScope>{children}</TabQueryScope>;
+}
+
+function renderProTabLayout(props: { children: ReactElement }): ReactElement {
+  return renderProLayout({ children: renderTabLayout(props) });
+}
+
 export function TabNavigator(): ReactElement {
   const isPro = useIsPro();
   const navigation = useNavigation();
   const proTabProps = {
-    layout: renderProLayout,
+    layout: renderProTabLayout,
     listeners: ({ route }: { route: { name: keyof TabParamList } }) => ({
       tabPress: (event: { preventDefault: () => void }) => {
         if (isPro) return;
@@ -33,7 +42,11 @@ export function TabNavigator(): ReactElement {
   };
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Plan" component={PlanScreen} {...proTabProps} />
       <Tab.Screen name="Runs" component={RunsScreen} />
