@@ -1,6 +1,5 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet } from 'react-native';
 
@@ -14,20 +13,16 @@ import { EDITOR_NAMES, EDITORS, EditorSheet, type EditorName } from './EditorShe
 import { LevelPicker } from './LevelPicker';
 import { PreviewSection } from './PreviewSection';
 import { RaceEssentials } from './RaceEssentials';
+import { SaveRaceButton } from './SaveRaceButton';
 import { OptionalRows, TrainingRows } from './SetupRows';
 import { useBackGuard } from './useBackGuard';
 import { useRaceFields } from './useRaceFields';
 import { colors, spacing } from '@/constants/theme';
-import type { RaceSetup } from '@/domain/plan/race';
 import type { RaceFormValues } from '@/domain/raceSetup/formValues';
-import { parseRaceForm } from '@/domain/raceSetup/parseRaceForm';
-import { playSuccessHaptic } from '@/hooks/haptics';
-import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { parseRaceForm, type RaceFormErrors } from '@/domain/raceSetup/parseRaceForm';
 import { useRaceForm } from '@/hooks/useRaceForm';
 import { useRacePreview } from '@/hooks/useRacePreview';
 import { useTraining } from '@/hooks/useTraining';
-import { editRace } from '@/services/plan/editRace';
-import { saveRace } from '@/services/plan/saveRace';
 
 interface RaceSetupFlowProps {
   mode: 'create' | 'edit';
@@ -65,22 +60,12 @@ export function RaceSetupFlow({
   const openEditor = (name: EditorName): void => setEditor({ name, initialValues: values });
   const scrollToTop = (): void => scrollRef.current?.scrollTo({ y: 0 });
 
-  const save = useLocalMutation((services, setup: RaceSetup) => {
-    if (training) editRace(services, setup);
-    else saveRace(services, setup);
-  });
-
-  function handleValid(setup: RaceSetup): void {
-    save.mutate(setup, {
-      onSuccess: () => {
-        playSuccessHaptic();
-        allowLeave();
-        onSaved();
-      },
-    });
+  function handleSaved(): void {
+    allowLeave();
+    onSaved();
   }
 
-  function handleInvalid(errors: FieldErrors<RaceFormValues>): void {
+  function handleInvalid(errors: RaceFormErrors): void {
     const editorName = EDITOR_NAMES.find((name) =>
       EDITORS[name].fields.some((field) => errors[field]),
     );
@@ -98,10 +83,11 @@ export function RaceSetupFlow({
   const footer = (!needsLevel || onSkip) && (
     <>
       {!needsLevel && (
-        <Button
-          label={t(`raceSetup.save.${mode}`)}
-          isLoading={save.isPending}
-          onPress={() => void form.handleSubmit(handleValid, handleInvalid)()}
+        <SaveRaceButton
+          mode={mode}
+          formState={formState}
+          onInvalid={handleInvalid}
+          onSaved={handleSaved}
         />
       )}
       {onSkip && (

@@ -1,4 +1,7 @@
-import { readTraining, type PlanServices } from '../plan/readTraining';
+import { getToday } from '../clock';
+import { readTrainingInputs, type PlanServices } from '../plan/readTraining';
+import { getPlan } from '@/db/planQueries';
+import { findCurrentRace } from '@/db/raceQueries';
 import { countDaysBetween } from '@/domain/calendar/localDate';
 import { MAX_RESULT_AGE_DAYS } from '@/domain/fitness/estimateFitness';
 import { RACE_DISTANCE_KM, type RaceResult } from '@/domain/plan/race';
@@ -6,11 +9,15 @@ import { deriveAfterRaceState } from '@/domain/today/afterRace';
 
 /** Returns the result of the current race where the runner finished it, for the next race's paces. */
 export function readLastRaceResult(services: PlanServices): RaceResult | null {
-  const training = readTraining(services);
-  if (!training) return null;
-  const { race, today } = training;
+  const { db, clock } = services;
+  const race = findCurrentRace(db);
+  if (!race) return null;
+  const ageDays = countDaysBetween(race.date, getToday(clock));
+  if (ageDays < 0 || ageDays > MAX_RESULT_AGE_DAYS) return null;
+
+  const training = readTrainingInputs(services, race, getPlan(db, race.id));
   const { run, isFinished } = deriveAfterRaceState(training);
-  if (!run || !isFinished || countDaysBetween(race.date, today) > MAX_RESULT_AGE_DAYS) return null;
+  if (!run || !isFinished) return null;
   return {
     date: race.date,
     distanceKm: RACE_DISTANCE_KM[race.distance],
