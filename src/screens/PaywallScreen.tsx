@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckoutFooter } from '@/components/paywall/CheckoutFooter';
 import { OptionList } from '@/components/paywall/OptionList';
@@ -53,6 +53,7 @@ export function PaywallScreen({
   return (
     <Screen
       tint={colors.accent}
+      contentStyle={styles.content}
       header={<StackHeader leading="close" action={restoreButton} />}
       footer={
         selectedOption && (
@@ -68,11 +69,16 @@ export function PaywallScreen({
       <PaywallPitch>
         <OptionList {...paywallOptions} selectedId={selectedOption?.id} onSelect={setSelectedId} />
       </PaywallPitch>
-      <LegalLinks />
+      <View style={styles.links}>
+        <LegalLinks />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  // Tighter than other screens, so that the links show without scrolling at 390 × 844.
+  content: { gap: 10 },
+  links: { marginTop: -10 },
   restore: { marginRight: -spacing.lg },
 });

@@ -1,9 +1,10 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 
 import { ReceiptRefusalNotice } from '@/components/paywall/ReceiptRefusalNotice';
 import { TrialEndingNotice } from '@/components/paywall/TrialEndingNotice';
 import { HealthBanner } from '@/components/runs/HealthBanner';
-import { Banner } from '@/components/shared/Banner';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { AfterRace } from '@/components/today/AfterRace';
 import { LastRunCard } from '@/components/today/LastRunCard';
@@ -54,7 +55,13 @@ function ProContent({ training }: { training: Training | null }): ReactElement {
   if (state.kind === 'afterRace') return <AfterRace state={state} race={training.race} />;
   if (state.kind === 'beforePlan') {
     const date = formatter.formatDate(training.race.startDate, 'full');
-    return <Banner message={t('today.beforePlan', { date })} />;
+    return (
+      <EmptyState
+        icon={CalendarClock}
+        title={t('today.beforePlan.title')}
+        message={t('today.beforePlan.message', { date })}
+      />
+    );
   }
   return <PlanDay day={state} training={training} />;
 }

@@ -25,17 +25,13 @@ export function WelcomeScreen(): ReactElement {
   const hasArt = !useIsShortScreen();
   return (
     <Screen tint={hasArt ? undefined : colors.accent} contentStyle={styles.content}>
-      <View style={styles.language}>
-        <LanguageSwitch />
-      </View>
-      <View style={[styles.hero, hasArt && styles.heroWithArt]}>
-        {hasArt && (
-          <View style={styles.art}>
-            <TrackArt />
-          </View>
-        )}
+      <View style={styles.top}>
+        <View style={styles.language}>
+          <LanguageSwitch />
+        </View>
         <SignedOutNotice />
       </View>
+      <View style={styles.art}>{hasArt && <TrackArt />}</View>
       <View style={styles.pitch}>
         <BrandMark hasWordmark />
         <AppText variant="display" role="heading">
@@ -59,10 +55,9 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  top: { gap: spacing.md, paddingHorizontal: spacing.sm },
   language: { alignItems: 'flex-end' },
-  hero: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  heroWithArt: { minHeight: 120 },
-  art: { position: 'absolute', top: 0, bottom: 0, left: -spacing.lg, right: -spacing.lg },
+  art: { flexGrow: 1, marginHorizontal: -spacing.lg },
   pitch: { gap: spacing.md, paddingHorizontal: spacing.sm },
   actions: {
     gap: spacing.md,

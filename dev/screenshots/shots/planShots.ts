@@ -10,7 +10,7 @@ import {
   openSettings,
   openWatch,
 } from '../navigationSteps';
-import { closeSheet, press, type ShotGroup } from '../steps';
+import { closeSheet, press, pressDevActions, waitForText, type ShotGroup } from '../steps';
 
 const openNextMonth = press('common.calendar.nextMonth');
 
@@ -62,6 +62,13 @@ export const planShots: ShotGroup = {
     'fueling-no-race': [openFueling],
     'progress-empty': [openProgress],
     'race-setup-level': [openPlan, press('plan.empty.action')],
+    'pro-locked': [
+      goBack,
+      openRuns,
+      press('formCheck.title'),
+      pressDevActions('+14 d'),
+      waitForText('app.locked.title'),
+    ],
   },
   'plan-history': {
     'today-reshaped': [],

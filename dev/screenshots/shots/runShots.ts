@@ -1,5 +1,12 @@
 import { openLatestRun, openProgress, openRuns } from '../navigationSteps';
-import { choosePhoto, fillField, press, pressDevActions, type ShotGroup } from '../steps';
+import {
+  choosePhoto,
+  fillField,
+  press,
+  pressDevActions,
+  waitForText,
+  type ShotGroup,
+} from '../steps';
 
 export const runShots: ShotGroup = {
   'health-read-failure': { 'runs-read-failure': [openRuns] },
@@ -19,6 +26,18 @@ export const runShots: ShotGroup = {
   'five-years': { 'progress-five-years': [openProgress] },
 
   'health-not-connected': { 'runs-not-connected': [openRuns] },
+  'runs-history': {
+    'run-duplicate-sheet': [
+      pressDevActions('Run 5 km'),
+      openRuns,
+      press('runs.addRun'),
+      fillField('runs.form.distance', '5'),
+      fillField('runs.form.duration', '30'),
+      press('runs.form.save'),
+      waitForText('runs.form.duplicate.title'),
+    ],
+  },
+  'readiness-easy': { 'run-form-estimate': [press('today.card.didIt')] },
   'health-unavailable': { 'runs-unavailable': [openRuns] },
   'progress-first-run': {
     'progress-first-run': [openProgress],

@@ -57,10 +57,11 @@ export const todayShots: ShotGroup = {
   ...Object.fromEntries(TODAY_SCENARIOS.map((name) => [name, listTodayShots(name)])),
   ...Object.fromEntries(READINESS_SCENARIOS.map((name) => [name, { [name]: [openReadiness] }])),
   'today-tempo': {
-    'today-toast': [press('today.actions.sleptBadly')],
     'today-updating': [pressDevActions('Health read hangs', '+1 d')],
     'watch-updating': [openSettings, openWatch],
   },
+  'watch-no-reading': { 'today-toast': [press('today.actions.sleptBadly')] },
+  'today-free': { 'today-free-no-race': [] },
   'today-before-plan': { 'today-before-plan': [], 'watch-before-plan': [openSettings, openWatch] },
   'today-no-race': { 'watch-no-race': [openSettings, openWatch] },
 };

@@ -33,7 +33,7 @@ export function FeatureList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, marginVertical: spacing.xs },
+  list: { gap: spacing.sm, marginTop: spacing.xxs },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Flag from 'lucide-react-native/icons/flag';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Luggage from 'lucide-react-native/icons/luggage';
 import Plane from 'lucide-react-native/icons/plane';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
@@ -79,6 +80,7 @@ export function PlanMenuSheet(props: PlanMenuSheetProps): ReactElement {
         {awayEdits.map((edit) => (
           <ListRow
             key={edit.id}
+            icon={Luggage}
             title={t('plan.away.upcoming', {
               dates: formatter.formatDateRange(edit.date, edit.endDate),
             })}

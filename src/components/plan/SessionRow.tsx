@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '@/components/session/StatusChip';
 import { AppText } from '@/components/shared/AppText';
@@ -12,6 +12,7 @@ import type { PaceGuide } from '@/domain/fitness/types';
 import type { Session } from '@/domain/plan/types';
 import type { CombinedRunTotals } from '@/domain/today/types';
 import { isTimedWorkout } from '@/domain/today/workoutShape';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTextContext } from '@/hooks/useTextContext';
 import { describeAmount } from '@/i18n/describeSession';
 import { describeWorkoutName } from '@/i18n/describeWorkout';
@@ -23,9 +24,6 @@ interface SessionRowProps {
   run: CombinedRunTotals | null;
   isToday: boolean;
 }
-
-/** Above this, the name moves below the date and the figures, which would otherwise cover it. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 export const SessionRow = memo(function SessionRow({
   session,
@@ -39,7 +37,7 @@ export const SessionRow = memo(function SessionRow({
   const { date, type, status, workout } = session;
   const isRest = type === 'rest';
   const isDropped = status === 'missed' || status === 'skipped';
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
 
   const content = (
     <View style={[styles.content, isStacked && styles.stackedContent]}>

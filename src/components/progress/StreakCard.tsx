@@ -75,7 +75,7 @@ function StreakFigure({ icon: Icon, color, label, dayCount }: StreakFigureProps)
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.md },
   figure: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flexShrink: 1 },
   days: { flexDirection: 'row', justifyContent: 'space-between' },

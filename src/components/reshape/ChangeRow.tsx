@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { colors, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { bindUnits } from '@/i18n/unitText';
 
@@ -18,15 +19,19 @@ interface ChangeRowProps {
 export function ChangeRow({ label, before, after, afterColor }: ChangeRowProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
+  const isStacked = useIsLargeText();
   const valueStyle = [styles.value, isNarrow && styles.narrowValue];
   return (
     <View
       accessible
       role="group"
       aria-label={t('today.changes.row', { label, before, after })}
-      style={[styles.row, isNarrow && styles.narrowRow]}
+      style={[styles.row, isNarrow && styles.narrowRow, isStacked && styles.stackedRow]}
     >
-      <AppText variant="mono" style={isNarrow ? styles.narrowLabel : styles.label}>
+      <AppText
+        variant="mono"
+        style={[isNarrow ? styles.narrowLabel : styles.label, isStacked && styles.stackedLabel]}
+      >
         {label}
       </AppText>
       <AppText variant="bodySmall" color={colors.muted} isStruck style={valueStyle}>
@@ -43,8 +48,10 @@ export function ChangeRow({ label, before, after, afterColor }: ChangeRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
   narrowRow: { gap: spacing.xs },
+  stackedRow: { flexWrap: 'wrap' },
   label: { minWidth: 58 },
-  narrowLabel: { minWidth: 44, fontSize: 11 },
+  narrowLabel: { minWidth: 44, paddingRight: spacing.xs, fontSize: 11 },
+  stackedLabel: { width: '100%' },
   value: { flex: 1, fontSize: 14 },
   narrowValue: { fontSize: 13 },
 });

@@ -64,5 +64,5 @@ export function RunHero({ run }: { run: Run }): ReactElement {
 const styles = StyleSheet.create({
   hero: { gap: spacing.xs, paddingBottom: spacing.xs },
   // Two figures would otherwise sit at opposite edges of the screen.
-  narrowStats: { alignSelf: 'flex-start', minWidth: '45%' },
+  narrowStats: { alignSelf: 'flex-start', minWidth: 160 },
 });

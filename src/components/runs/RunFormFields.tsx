@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import { EARLIEST_MANUAL_RUN_DATE, type ManualRunFields } from '@/domain/runs/parseManualRun';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RunFormControl } from '@/hooks/useRunForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 
 interface RunFormFieldsProps {
@@ -94,6 +95,7 @@ function RunTextField({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules });
+  const isStacked = useIsLargeText();
   return (
     <TextField
       ref={ref}
@@ -103,7 +105,7 @@ function RunTextField({
       error={fieldState.error?.message}
       autoCorrect={false}
       returnKeyType="done"
-      containerStyle={styles.cell}
+      containerStyle={isStacked ? styles.fullWidthCell : styles.cell}
       {...textFieldProps}
     />
   );
@@ -113,4 +115,5 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.lg, marginTop: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   cell: { flexGrow: 1, flexBasis: 136 },
+  fullWidthCell: { width: '100%' },
 });

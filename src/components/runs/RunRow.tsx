@@ -19,6 +19,7 @@ import type { Session } from '@/domain/plan/types';
 import { computePace } from '@/domain/runs/splits';
 import type { RunSummary } from '@/domain/runs/types';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeWorkoutName } from '@/i18n/describeWorkout';
 
 import { getRunTitle } from './getRunTitle';
@@ -37,6 +38,7 @@ export const RunRow = memo(function RunRow({ run, session }: RunRowProps): React
   const title = session
     ? describeWorkoutName(session.workout, { t, formatter })
     : getRunTitle(run, t);
+  const isStacked = useIsLargeText();
   const hasDistance = distanceKm > 0;
   const duration = formatter.formatElapsedTime(durationSec);
   const pace =
@@ -62,8 +64,8 @@ export const RunRow = memo(function RunRow({ run, session }: RunRowProps): React
     >
       <DateTile run={run} session={session} />
       <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <AppText variant="strong" style={styles.title}>
+        <View style={!isStacked && styles.titleLine}>
+          <AppText variant="strong" style={!isStacked && styles.title}>
             {title}
           </AppText>
           {hasDistance && (

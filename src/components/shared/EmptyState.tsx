@@ -37,7 +37,7 @@ export function EmptyState({
   const isShort = useIsShortScreen();
   const scale = isShort ? COMPACT_ART_SCALE : 1;
   const artSize = { width: ART_SIZE.width * scale, height: ART_SIZE.height * scale };
-  const sectionGap = isShort ? spacing.xs : spacing.lg;
+  const sectionGap = isShort ? spacing.sm : spacing.lg;
   return (
     <View style={[styles.container, !isShort && styles.paddedContainer]}>
       <View aria-hidden style={[styles.art, artSize, { marginBottom: sectionGap }]}>
@@ -77,7 +77,14 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 540,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   paddedContainer: { padding: spacing.lg },
   art: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   actions: { gap: spacing.xs },

@@ -31,5 +31,5 @@ export function Figure({ value, variant = 'figure', color }: FigureProps): React
 }
 
 const styles = StyleSheet.create({
-  unit: { fontFamily: fontFamilies.medium, fontSize: 13, letterSpacing: 0, color: colors.muted },
+  unit: { fontFamily: fontFamilies.medium, fontSize: 12, letterSpacing: 0, color: colors.muted },
 });

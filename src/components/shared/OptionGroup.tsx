@@ -2,6 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface OptionGroupProps extends PropsWithChildren {
   label: string;
@@ -13,9 +14,10 @@ export function OptionGroup({
   direction = 'column',
   children,
 }: OptionGroupProps): ReactElement {
+  const isRow = !useIsLargeText() && direction === 'row';
   return (
-    <View role="radiogroup" aria-label={label} style={styles[direction]}>
-      {direction === 'row'
+    <View role="radiogroup" aria-label={label} style={isRow ? styles.row : styles.column}>
+      {isRow
         ? Children.map(children, (option) => option && <View style={styles.cell}>{option}</View>)
         : children}
     </View>

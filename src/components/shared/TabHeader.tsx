@@ -43,5 +43,11 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   // The minimum height keeps the title in one position with and without an eyebrow.
-  titles: { flex: 1, minHeight: 51, justifyContent: 'flex-end', gap: spacing.xxs },
+  titles: {
+    flex: 1,
+    minHeight: 51,
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+    marginTop: -spacing.xxs,
+  },
 });

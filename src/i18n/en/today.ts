@@ -209,5 +209,8 @@ export const today = {
     action: 'See Pro',
     renew: 'Renew Pro',
   },
-  beforePlan: 'Your plan starts on {{date}}. If that is today, check your phone’s date.',
+  beforePlan: {
+    title: 'Your first day is still ahead',
+    message: 'Your plan starts on {{date}}. If that is today, check your phone’s date.',
+  },
 };

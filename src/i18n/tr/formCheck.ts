@@ -73,7 +73,7 @@ export const formCheck: typeof en = {
     poorLight: {
       title: 'Daha fazla ışıkla tekrar dene',
       message:
-        'Video seni izleyemeyeceğimiz kadar karanlık. Gün ışığında ya da aydınlık bir odada, ışık telefonun arkasındayken çek.',
+        'Video çok karanlıktı, seni seçemedik. Gün ışığında ya da aydınlık bir odada, ışık telefonun arkasındayken çek.',
     },
     noRunner: {
       title: 'Daha fazla ışıkla tekrar dene',

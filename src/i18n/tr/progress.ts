@@ -34,7 +34,7 @@ export const progress: typeof en = {
     unset: 'Henüz derece yok',
   },
   afterBreak: {
-    title: 'Sen hazır olunca',
+    title: 'Hazırsan başlayalım',
     message: 'Sıradaki koşunla haftalık grafiğin geri gelir. Rekorların yerinde duruyor.',
     action: 'Koşu ekle',
   },

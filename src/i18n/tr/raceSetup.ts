@@ -104,7 +104,7 @@ export const raceSetup: typeof en = {
     caption: 'haftalık {{unit}}',
     bar: '{{number}}. hafta · {{distance}}',
     summary: '{{weeks}} boyunca haftalık mesafe; en yoğun hafta {{peak}}.',
-    peakWeek: 'En yoğun hafta',
+    peakWeek: 'Zirve haftası',
     longestRun: 'En uzun koşu',
     likelyFinish: 'Tahmini bitiş',
     firstWorkout: 'İlk koşu · {{date}}',

@@ -184,7 +184,7 @@ export const today: typeof en = {
     recoveryRest_other:
       '{{count}} gün koşuya ara ver: yürü, iyi beslen, uykunu al. Sonra {{date}} tarihine kadar kısa ve hafif koş.',
     recoveryEasy: '{{date}} tarihine kadar koşularını kısa ve hafif tut.',
-    recoveredTitle: 'Sen hazır olunca',
+    recoveredTitle: 'Hazırsan başlayalım',
     recovered: 'Toparlanacak vaktin oldu. Yeni planın şu anki seviyenden başlar.',
     nextRace: 'Sıradaki yarışımı seç',
   },
@@ -212,5 +212,8 @@ export const today: typeof en = {
     action: 'Pro’yu incele',
     renew: 'Pro ile devam et',
   },
-  beforePlan: 'Planın {{date}} günü başlıyor. O gün bugünse telefonunun tarihini kontrol et.',
+  beforePlan: {
+    title: 'İlk günün henüz gelmedi',
+    message: 'Planın {{date}} günü başlıyor. O gün bugünse telefonunun tarihini kontrol et.',
+  },
 };
