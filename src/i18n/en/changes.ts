@@ -6,7 +6,7 @@ export const changes = {
     soreRest: 'Rest now can save you weeks off later. Give the sore spot time to settle.',
     soreReturn: 'Half the distance to test the sore spot. Run only if walking is pain-free.',
     illnessRest: 'Rest until you feel better and have had 24 hours without fever.',
-    illnessReturn: 'The first three days after illness are gentle. Run only once you feel well.',
+    illnessReturn: 'Three easy, shorter days after illness. Stop early if you feel off.',
     awayRest: 'You are away, so this is a day off. Nothing needs to be made up.',
     awayEasy: 'You are away, so running stays easy and simple.',
     tuneUp: 'Your tune-up race takes the place of this session.',

@@ -9,7 +9,7 @@ export const changes: typeof en = {
       'Şimdi dinlenmek seni haftalarca sürecek bir aradan kurtarabilir. Bırak ağrı yatışsın.',
     soreReturn: 'Ağrıyan yeri yoklamak için koşun yarıya indi. Yürürken ağrın yoksa koş.',
     illnessRest: 'İyileşene ve 24 saati ateşsiz geçirene kadar dinlen.',
-    illnessReturn: 'Hastalıktan sonraki ilk üç gün hafif geçiyor. Kendini iyi hissetmeden koşma.',
+    illnessReturn: 'Hastalıktan sonra üç gün koşular kısa ve hafif. İyi hissetmezsen erken bitir.',
     awayRest: 'Seyahattesin, koşu yok. Telafi etmen gereken bir şey yok.',
     awayEasy: 'Seyahattesin, o yüzden koşuların hafif kalıyor.',
     tuneUp: 'Bu antrenmanın yerini hazırlık yarışın alıyor.',

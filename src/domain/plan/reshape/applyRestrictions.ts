@@ -7,7 +7,6 @@ import type { Restriction, RestrictionReason } from './planEvents';
 const TIRED_LONG_RUN_RATIO = 0.9;
 const SORE_RETURN_RATIO = 0.5;
 const ILLNESS_RETURN_RATIO = 0.7;
-const ILLNESS_RETURN_LONG_RUN_RATIO = 0.5;
 const RACE_RECOVERY_RATIO = 0.7;
 
 /** These affect only a hard session or a long run: an easy or rest day stays as it is. */
@@ -65,10 +64,7 @@ function isExempt(
 function computeLimit(planned: Slot, reason: RestrictionReason): Slot | null {
   if (REST_REASONS.includes(reason)) return REST_SLOT;
   if (reason === 'soreReturn') return reduceSlot(planned, 'easy', SORE_RETURN_RATIO);
-  if (reason === 'illnessReturn') {
-    const ratio = planned.type === 'long' ? ILLNESS_RETURN_LONG_RUN_RATIO : ILLNESS_RETURN_RATIO;
-    return reduceSlot(planned, 'easy', ratio);
-  }
+  if (reason === 'illnessReturn') return reduceSlot(planned, 'easy', ILLNESS_RETURN_RATIO);
   if (reason === 'raceEasy') return reduceSlot(planned, 'easy', RACE_RECOVERY_RATIO);
   if (!MORNING_REASONS.includes(reason) || isIntenseSlot(planned)) return toEasySlot(planned);
   return planned.type === 'long' ? reduceSlot(planned, 'long', TIRED_LONG_RUN_RATIO) : null;

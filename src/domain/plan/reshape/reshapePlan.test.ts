@@ -194,9 +194,9 @@ describe('illness', () => {
     expect(describeWeek(driver.plan, MONDAY).slice(3, 6)).toEqual(['easy 8', 'rest', 'easy 4.9']);
   });
 
-  it('halves a long run that falls in the first three days back', () => {
+  it('makes a long run in the first three days back easy at 70 %', () => {
     const driver = followTestPlan(TUESDAY).addEdit({ kind: 'illnessStart' }).openOn(SUNDAY);
-    expect(describeWeek(driver.addEdit({ kind: 'illnessEnd' }).plan, MONDAY)[6]).toBe('easy 7.7');
+    expect(describeWeek(driver.addEdit({ kind: 'illnessEnd' }).plan, MONDAY)[6]).toBe('easy 10.7');
   });
 
   it('falls under the gap rule when it lasts a week', () => {
