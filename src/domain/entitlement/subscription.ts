@@ -48,3 +48,8 @@ export function grantsPro(subscription: Subscription): subscription is ProSubscr
 export function isPaidSubscription(subscription: Subscription): boolean {
   return grantsPro(subscription) && subscription.source !== 'trial';
 }
+
+/** Returns `expiresAt` where Pro comes from the trial, which does not renew. */
+export function getTrialExpiry(subscription: Subscription): number | null {
+  return grantsPro(subscription) && subscription.source === 'trial' ? subscription.expiresAt : null;
+}

@@ -102,7 +102,23 @@ it('schedules nothing for a runner whose trial has ended', async () => {
   const environment = createTestEnvironment();
   const services = await seedTraining(environment, { account: { tier: 'trial' }, daysToRace: 109 });
   await updateReminder(services, { isEnabled: true }, 'Reminder');
-  expect(readReminders(services)).toHaveLength(7);
+  expect(readReminders(services)).not.toEqual([]);
   environment.clock.addDays(14);
   expect(readReminders(services)).toEqual([]);
+});
+
+it('schedules nothing past the end of a trial', async () => {
+  const environment = createTestEnvironment();
+  const services = await seedTraining(environment, { account: { tier: 'trial' }, daysToRace: 109 });
+  await updateReminder(services, { isEnabled: true, minuteOfDay: 480 }, 'Reminder');
+  environment.clock.setDate('2027-02-22');
+  expect(readReminders(services).at(-1)?.session.date).toBe('2027-02-23');
+});
+
+it('schedules past the end of a subscription period, since it renews', async () => {
+  const environment = createTestEnvironment();
+  const services = await seedTraining(environment, { daysToRace: 400, leadDayCount: 400 });
+  await updateReminder(services, { isEnabled: true, minuteOfDay: 480 }, 'Reminder');
+  environment.clock.addDays(363);
+  expect(readReminders(services)).toHaveLength(7);
 });
