@@ -1,12 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-
 import { importNights } from '@/services/readiness/importNights';
 import { connectHealth } from '@/services/runs/connectHealth';
 
-import { showToast } from './showToast';
-import { useAppServices } from './useAppServices';
 import { useImportProgress } from './useImportProgress';
+import { useLinks } from './useLinks';
 import { useLocalMutation } from './useLocalMutation';
 
 interface HealthConnection {
@@ -19,8 +15,7 @@ interface HealthConnection {
 }
 
 export function useHealthConnection(): HealthConnection {
-  const { t } = useTranslation();
-  const { health } = useAppServices();
+  const { openHealthSettings } = useLinks();
   const { readCount, setReadCount } = useImportProgress();
   const connection = useLocalMutation(async (services) => {
     try {
@@ -30,15 +25,11 @@ export function useHealthConnection(): HealthConnection {
       setReadCount(0);
     }
   });
-  const settingsLaunch = useMutation({
-    mutationFn: () => health.openSettings(),
-    onError: () => showToast({ message: t('runs.health.settingsFailed'), tone: 'error' }),
-  });
 
   return {
     connect: () => connection.mutate(),
     isConnecting: connection.isPending,
     readCount,
-    openSettings: () => settingsLaunch.mutate(),
+    openSettings: openHealthSettings,
   };
 }

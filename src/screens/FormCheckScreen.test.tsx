@@ -29,6 +29,13 @@ function advanceSeconds(durationSec: number) {
 // One fake clock serves the whole file: the suite hangs when timers are switched between tests.
 beforeAll(() => jest.useFakeTimers());
 
+it('shows an error when the system settings do not open', async () => {
+  const { links } = await openFormCheck();
+  jest.spyOn(links, 'openAppSettings').mockRejectedValue(new Error('No settings activity'));
+  await pressButton('Open Settings');
+  expect(await screen.findByText(/^That didn’t open/)).toBeOnTheScreen();
+});
+
 it('opens the system settings, and rechecks the permission on return', async () => {
   const { camera, links } = await openFormCheck();
   await pressButton('Open Settings');

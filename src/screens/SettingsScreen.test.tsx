@@ -42,6 +42,13 @@ describe('SettingsScreen', () => {
     expect(env.links.openedUrls).toEqual(['https://store.example/subscriptions']);
   });
 
+  it('shows an error when the store’s subscription page does not open', async () => {
+    const { links } = await openSettings();
+    jest.spyOn(links, 'openUrl').mockRejectedValue(new Error('No handler for url'));
+    await pressButton('Manage subscription');
+    expect(await screen.findByText(/^That didn’t open/)).toBeOnTheScreen();
+  });
+
   it('hides a lapsed runner’s race and still deletes it', async () => {
     await renderApp({ scenario: 'today-lapsed' });
     await screen.findByText('Your plan is kept');

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/shared/EmptyState';
 import { CLIP_DURATION_SEC } from '@/domain/form/clip';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useLinks } from '@/hooks/useLinks';
 
 export function CameraDenied(): ReactElement {
   const { t } = useTranslation();
-  const { links } = useAppServices();
+  const { openAppSettings } = useLinks();
   return (
     <EmptyState
       icon={CameraOff}
       title={t('formCheck.denied.title')}
       message={t('formCheck.denied.message', { seconds: CLIP_DURATION_SEC })}
-      action={{ label: t('common.openSettings'), onPress: () => void links.openAppSettings() }}
+      action={{ label: t('common.openSettings'), onPress: openAppSettings }}
     />
   );
 }

@@ -10,7 +10,7 @@ import { ListSection } from '@/components/shared/ListSection';
 import { Sheet } from '@/components/shared/Sheet';
 import { ToggleRow } from '@/components/shared/ToggleRow';
 import { MS_PER_MINUTE } from '@/domain/calendar/localDate';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useLinks } from '@/hooks/useLinks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsPro } from '@/hooks/useIsPro';
 import { usePermission } from '@/hooks/usePermission';
@@ -23,7 +23,7 @@ import { ReminderTimeForm } from './ReminderTimeForm';
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
   const { formatTimeOfDay } = useFormatter();
-  const { links } = useAppServices();
+  const { openAppSettings } = useLinks();
   const isPro = useIsPro();
   const requirePro = useProGate();
   const permission = usePermission('notifications');
@@ -60,7 +60,7 @@ export function ReminderSettings(): ReactElement {
           tone="warning"
           icon={BellOff}
           message={t('reminder.denied')}
-          action={{ label: t('common.openSettings'), onPress: () => void links.openAppSettings() }}
+          action={{ label: t('common.openSettings'), onPress: openAppSettings }}
         />
       )}
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('reminder.time')}>

@@ -7,7 +7,7 @@ import { Button } from '../shared/Button';
 import { Sheet } from '../shared/Sheet';
 import { isPaidSubscription } from '@/domain/entitlement/subscription';
 import { useDeleteAccount } from '@/hooks/useAccountDeletion';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useLinks } from '@/hooks/useLinks';
 import { useSubscription } from '@/hooks/useSubscription';
 
 interface DeleteAccountSheetProps {
@@ -17,7 +17,7 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ isOpen, onClose }: DeleteAccountSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { billing, links } = useAppServices();
+  const { openStoreSubscriptions } = useLinks();
   const subscription = useSubscription();
   const deletion = useDeleteAccount();
 
@@ -36,7 +36,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: DeleteAccountSheetProps)
           message={t('settings.deletion.subscriptionText')}
           action={{
             label: t('settings.subscription.manage'),
-            onPress: () => void links.openUrl(billing.manageUrl()),
+            onPress: openStoreSubscriptions,
           }}
         />
       )}

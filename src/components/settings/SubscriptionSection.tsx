@@ -17,6 +17,7 @@ import {
 } from '@/domain/entitlement/subscription';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLinks } from '@/hooks/useLinks';
 import { useSubscription } from '@/hooks/useSubscription';
 
 function useSubscriptionDetail(subscription: Subscription): string {
@@ -37,7 +38,7 @@ function useSubscriptionDetail(subscription: Subscription): string {
 export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { billing, links } = useAppServices();
+  const { openStoreSubscriptions } = useLinks();
   const subscription = useSubscription();
   const detail = useSubscriptionDetail(subscription);
   const isPro = grantsPro(subscription);
@@ -60,7 +61,7 @@ export function SubscriptionSection(): ReactElement {
           icon={ExternalLink}
           variant="secondary"
           size="small"
-          onPress={() => void links.openUrl(billing.manageUrl())}
+          onPress={openStoreSubscriptions}
         />
       ) : (
         <Button

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useLinks } from '@/hooks/useLinks';
 
 interface PhotoDeniedSheetProps {
   isOpen: boolean;
@@ -11,7 +11,7 @@ interface PhotoDeniedSheetProps {
 
 export function PhotoDeniedSheet({ isOpen, onClose }: PhotoDeniedSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { links } = useAppServices();
+  const { openAppSettings } = useLinks();
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -22,7 +22,7 @@ export function PhotoDeniedSheet({ isOpen, onClose }: PhotoDeniedSheetProps): Re
       cancelLabel={t('common.notNow')}
       onConfirm={() => {
         onClose();
-        void links.openAppSettings();
+        openAppSettings();
       }}
     />
   );

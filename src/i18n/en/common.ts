@@ -20,6 +20,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
+  openFailed: 'That didn’t open. Try again, or open it from your home screen.',
   saveFailed: 'That was not saved. Check your phone’s free space and try again.',
   tabs: { today: 'Today', plan: 'Plan', runs: 'Runs', fueling: 'Fueling', progress: 'Progress' },
   discard: {

@@ -56,7 +56,6 @@ export const runs = {
       progress_one: '{{count}} run read so far',
       progress_other: '{{count}} runs read so far',
     },
-    settingsFailed: 'Settings did not open. Please open it from your home screen.',
   },
   form: {
     date: 'Date',

@@ -22,6 +22,7 @@ export const common: typeof en = {
   tomorrow: 'Yarın',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
+  openFailed: 'Açılamadı. Tekrar dene ya da ana ekranından aç.',
   saveFailed: 'Kaydedilemedi. Telefonunda boş yer olduğundan emin olup tekrar dene.',
   tabs: {
     today: 'Bugün',

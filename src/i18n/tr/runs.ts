@@ -58,7 +58,6 @@ export const runs: typeof en = {
       progress_one: 'Şu ana kadar {{count}} koşu okundu',
       progress_other: 'Şu ana kadar {{count}} koşu okundu',
     },
-    settingsFailed: 'Ayarlar açılamadı. Ana ekranından açmayı dene.',
   },
   form: {
     date: 'Tarih',
