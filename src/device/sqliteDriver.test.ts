@@ -121,3 +121,23 @@ it('closes the connection, and deletes the database with its write-ahead log', a
 it('does nothing for a database that does not exist', async () => {
   await expect(createSqliteDriver().delete('a.db')).resolves.toBeUndefined();
 });
+
+it('detaches the illness edits of an initial-schema database from the current race', async () => {
+  bundle.journal.entries.splice(1);
+  const initialDb = await createSqliteDriver().open('a.db');
+  initialDb.run(sql`
+    insert into races (id, distance, date, base, run_days, long_run_day, is_run_walk, created_at,
+      start_date, plan_computed_on)
+    values ('race', '5k', '2027-04-25', '{}', '[]', 0, 0, 0, '2027-02-01', '2027-02-17')`);
+  initialDb.run(sql`
+    insert into plan_edits (id, race_id, made_on, details)
+    values ('skip', 'race', '2027-02-16', '{"kind":"skip","date":"2027-02-16"}'),
+      ('illness', 'race', '2027-02-17', '{"kind":"illnessStart"}')`);
+
+  bundleMigrations();
+  const db = await createSqliteDriver().open('a.db');
+  expect(db.values(sql`select id, race_id from plan_edits order by sequence`)).toEqual([
+    ['skip', 'race'],
+    ['illness', null],
+  ]);
+});

@@ -83,7 +83,8 @@ export const planEdits = sqliteTable(
   {
     sequence: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique(),
-    raceId: createRaceIdColumn(),
+    /** Null for the start and end of an illness, which belong to the runner and outlast a race. */
+    raceId: text().references(() => races.id, { onDelete: 'cascade' }),
     madeOn: text().notNull(),
     details: text({ mode: 'json' }).$type<PlanEditDetails>().notNull(),
   },

@@ -123,7 +123,7 @@ export interface ReshapeInput {
   runs: RunSummary[];
   /** Those within `getReshapeRange(race)`, in any order. */
   dayChecks: DayCheck[];
-  /** All edits of the race, in the order made. */
+  /** All edits of the race and of every illness, in the order made. */
   edits: PlanEdit[];
   today: LocalDate;
   easyPaceSecPerKm: number | null;

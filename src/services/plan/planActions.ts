@@ -43,10 +43,8 @@ function writeAction(
     upsertDayReport(db, today, { niggle: action.niggle });
     return { ...action, replacedNiggle: dayCheck?.niggle };
   }
-  const race = findCurrentRace(db);
-  if (!race) throw new Error(`A plan edit of kind ${action.kind} requires a race`);
   const edit = { ...action, id: createId(), madeOn: today };
-  insertPlanEdit(db, race.id, edit);
+  insertPlanEdit(db, findCurrentRace(db)?.id ?? null, edit);
   return edit;
 }
 

@@ -2,12 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { readTraining } from './readTraining';
 import { deleteRace } from './deleteRace';
+import { applyPlanAction } from './planActions';
 import { saveRace } from './saveRace';
 import { listPlanChanges } from '@/db/planChangeQueries';
 import { getPlan } from '@/db/planQueries';
 import { listRunSummaries } from '@/db/runQueries';
 import { keptRestDays, sessions } from '@/db/schema/plan';
 import { LEVEL_BASES } from '@/domain/raceSetup/prefill';
+import type { AccountServices } from '@/services/appServices';
 import { createDefaultSetup } from '@dev/plan/createDefaultSetup';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { createTestTraining } from '@dev/testing/createTestTraining';
@@ -83,6 +85,44 @@ describe('saveRace on the day after a marathon', () => {
   it('plans no recovery where the marathon was not run', async () => {
     const runs = await listRunsOfNextPlan(false);
     expect(runs.some(({ date }) => date <= '2027-02-19')).toBe(true);
+  });
+});
+
+describe('saveRace after an illness during the previous race', () => {
+  async function createIllRunner() {
+    const training = await createTestTraining();
+    applyPlanAction(training.services, { kind: 'illnessStart' });
+    training.clock.addDays(2);
+    return training;
+  }
+
+  function saveNextRace(services: AccountServices) {
+    const race = saveRace(services, { ...createSetup('2027-06-09'), runDays: [1, 2, 3, 5, 6, 0] });
+    return getPlan(services.db, race.id).sessions[0];
+  }
+
+  it('prescribes rest where the race is replaced', async () => {
+    const { services } = await createIllRunner();
+    expect(saveNextRace(services)).toMatchObject({ type: 'rest', changeReason: 'illnessRest' });
+  });
+
+  it('prescribes rest where the race was deleted first', async () => {
+    const { services } = await createIllRunner();
+    deleteRace(services);
+    expect(saveNextRace(services)).toMatchObject({ type: 'rest', changeReason: 'illnessRest' });
+  });
+
+  it('keeps the return days', async () => {
+    const { services } = await createIllRunner();
+    applyPlanAction(services, { kind: 'illnessEnd' });
+    expect(saveNextRace(services)).toMatchObject({ type: 'easy', changeReason: 'illnessReturn' });
+  });
+
+  it('changes nothing once the return days are over', async () => {
+    const { services, clock } = await createIllRunner();
+    applyPlanAction(services, { kind: 'illnessEnd' });
+    clock.addDays(3);
+    expect(saveNextRace(services)?.changeReason).toBeNull();
   });
 });
 

@@ -3,7 +3,7 @@ import { getToday } from '../clock';
 import { reshapeTraining } from './applyPlanInput';
 import { readFitness, readTraining, readTrainingInputs, type PlanServices } from './readTraining';
 import { recordPlanChange } from '@/db/planChangeQueries';
-import { insertPlanEdit } from '@/db/planEditQueries';
+import { insertPlanEdit, listPlanEdits } from '@/db/planEditQueries';
 import { upsertSavedPlan, writePlan } from '@/db/planQueries';
 import { insertRace } from '@/db/raceQueries';
 import { runWithRollback } from '@/db/runWithRollback';
@@ -11,15 +11,25 @@ import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { buildPlan } from '@/domain/plan/build/buildPlan';
 import { diffPlans } from '@/domain/plan/diffPlans';
 import type { Race, RaceSetup } from '@/domain/plan/race';
+import { isRestrictedByIllness } from '@/domain/plan/reshape/planEvents';
 import type { Plan, RecoveryDates } from '@/domain/plan/types';
 import { findOngoingRecovery } from '@/domain/today/afterRace';
 
 type SaveServices = PlanServices & Pick<AccountServices, 'createId'>;
 
 /** Returns the recovery from the current race, which a race saved today has to observe. */
-export function readRaceRecovery(services: PlanServices): RecoveryDates | null {
+function readRaceRecovery(services: PlanServices): RecoveryDates | null {
   const training = readTraining(services);
   return training && findOngoingRecovery(training);
+}
+
+function readIsRestrictedByIllness({ db, clock }: PlanServices): boolean {
+  return isRestrictedByIllness(listPlanEdits(db, null), getToday(clock));
+}
+
+/** True where the last race or an illness limits the first days of a plan saved today. */
+export function readIsStartRestricted(services: PlanServices): boolean {
+  return readIsRestrictedByIllness(services) || readRaceRecovery(services) !== null;
 }
 
 function writeRace(services: SaveServices, setup: RaceSetup): { race: Race; plan: Plan } {
@@ -44,8 +54,8 @@ function writeRace(services: SaveServices, setup: RaceSetup): { race: Race; plan
 
   const plan = reshapeTraining(readTrainingInputs(services, race, savedPlan), savedPlan);
   writePlan(db, race.id, savedPlan, plan);
-  // The runner never sees `savedPlan`, so only a recovery makes its first reshaping a change.
-  if (recovery)
+  // The runner never sees `savedPlan`, so its first reshaping is a change only for these two.
+  if (recovery || readIsRestrictedByIllness(services))
     recordPlanChange(db, race.id, { madeOn: startDate, diff: diffPlans(savedPlan, plan) });
   return { race, plan };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { applyPlanAction } from '../plan/planActions';
 import { readTraining } from '../plan/readTraining';
 import { saveRace } from '../plan/saveRace';
 import { previewEditedRace, previewNewRace } from './previewRaceSetup';
@@ -28,6 +29,13 @@ describe('previewNewRace', () => {
     expect(previewNewRace(services, setup).projection).toEqual(
       projectPlan(setup, listActualWeeks(training)),
     );
+  });
+
+  it('offers no first run on a day of illness', async () => {
+    const { services, training } = await createSavedRace();
+    applyPlanAction(services, { kind: 'illnessStart' });
+    const { firstRun } = previewNewRace(services, { ...setup, runDays: [1, 3, 5, 0] });
+    expect(firstRun?.date).not.toBe(training.today);
   });
 
   it('predicts no finish without runs or a result', async () => {

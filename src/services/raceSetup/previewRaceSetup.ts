@@ -1,7 +1,7 @@
 import { getToday } from '../clock';
 import { previewRaceEdit } from '../plan/editRace';
 import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
-import { previewSavedPlan, readRaceRecovery } from '../plan/saveRace';
+import { previewSavedPlan, readIsStartRestricted } from '../plan/saveRace';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
 import type { FinishRange } from '@/domain/fitness/types';
@@ -38,7 +38,7 @@ export function previewNewRace(services: PlanServices, setup: RaceSetup): RacePr
   const fitness = readFitness(services, setup.recentResult ? [setup.recentResult] : []);
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
   const race = { ...setup, id: 'preview', createdAt: services.clock.now(), startDate: today };
-  const plan = readRaceRecovery(services)
+  const plan = readIsStartRestricted(services)
     ? previewSavedPlan(services, setup)
     : buildPlan({ race, easyPaceSecPerKm });
   const projection = projectPlan(setup, listActualWeeks({ race, plan, runs: [], today }));

@@ -142,3 +142,8 @@ function listIllnessRestrictions(edits: readonly PlanEdit[], asOfDate: LocalDate
     ];
   });
 }
+
+/** True during an illness and its return days. */
+export function isRestrictedByIllness(edits: readonly PlanEdit[], today: LocalDate): boolean {
+  return listIllnessRestrictions(edits, today).some(({ endDate }) => endDate >= today);
+}

@@ -1,0 +1,7 @@
+import { readIsIll } from '@/services/readiness/readIsIll';
+
+import { useLocalQuery } from './useLocalQuery';
+
+export function useIsIll(): boolean {
+  return useLocalQuery(['isIll'], readIsIll);
+}
