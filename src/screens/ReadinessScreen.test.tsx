@@ -1,6 +1,12 @@
 import { generateFakeNights } from '@dev/nights-fake';
+import { requireTraining, seedTraining } from '@dev/scenarios/seedTraining';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { deleteRace } from '@/services/plan/deleteRace';
+import { applyPlanAction } from '@/services/plan/planActions';
+import { saveRace } from '@/services/plan/saveRace';
 
 async function openReadiness(options: Parameters<typeof renderApp>[0]) {
   const environment = await renderApp(options);
@@ -34,6 +40,30 @@ it('does not say "Good to go" during a sore niggle', async () => {
   await openReadiness({ scenario: 'readiness-recovering' });
   expect(screen.getByText('Recovery comes first')).toBeOnTheScreen();
   expect(screen.queryByText('Good to go', { includeHiddenElements: true })).toBeNull();
+});
+
+it('does not say "Good to go" on a rest day after a race', async () => {
+  await openReadiness({
+    prepare: async (environment) => {
+      const services = await seedTraining(environment, { daysToRace: -1, leadDayCount: 34 });
+      saveRace(services, { ...requireTraining(services).race, date: '2027-06-13' });
+    },
+  });
+  expect(screen.getByText('Recovery comes first')).toBeOnTheScreen();
+  expect(screen.queryByText('Good to go', { includeHiddenElements: true })).toBeNull();
+});
+
+it('says "Good to go" without a race only once an illness is ended', async () => {
+  await renderApp({
+    prepare: async (environment) => {
+      const services = await seedTraining(environment, { daysToRace: 109 });
+      applyPlanAction(services, { kind: 'illnessStart' });
+      deleteRace(services);
+    },
+  });
+  await screen.findByText('Recovery comes first');
+  await pressButton(/better/);
+  expect(await screen.findByText('Good to go')).toBeOnTheScreen();
 });
 
 it('formats the HRV drop in Turkish', async () => {

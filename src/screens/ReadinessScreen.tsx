@@ -11,13 +11,12 @@ import { Screen } from '@/components/shared/Screen';
 import { StackHeader } from '@/components/shared/StackHeader';
 import { useDailySync } from '@/hooks/useDailySync';
 import { useHealthStatus } from '@/hooks/useHealthStatus';
-import { useIsRecovering } from '@/hooks/useIsRecovering';
 import { useReadiness } from '@/hooks/useReadiness';
 
 export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync, isSyncing } = useDailySync();
-  const { assessment, badgeState } = useReadiness(useIsRecovering());
+  const { assessment, badgeState } = useReadiness();
   const { access, lastError } = useHealthStatus();
   const { pattern, outOfRangeNightCount, restingHr, hrv } = assessment;
   const hasHeartData = restingHr.nightCount > 0 || hrv.nightCount > 0;

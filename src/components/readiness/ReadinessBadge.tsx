@@ -13,15 +13,10 @@ import { describeBadgeState } from '@/i18n/describeBadgeState';
 import { badgeAppearances } from './badgeAppearance';
 import { ReadinessIcon } from './ReadinessIcon';
 
-interface ReadinessBadgeProps {
-  /** True during a sore niggle or an illness. */
-  isRecovering: boolean;
-}
-
-export function ReadinessBadge({ isRecovering }: ReadinessBadgeProps): ReactElement {
+export function ReadinessBadge(): ReactElement {
   const { t, formatter } = useTextContext();
   const navigation = useNavigation();
-  const { badgeState } = useReadiness(isRecovering);
+  const { badgeState } = useReadiness();
   const { title, reason } = describeBadgeState(badgeState, { t, formatter });
   const { tint } = badgeAppearances[badgeState.kind];
 

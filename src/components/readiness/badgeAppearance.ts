@@ -22,6 +22,7 @@ export const badgeAppearances: Record<BadgeState['kind'], BadgeAppearance> = {
   hrvLow: EASY_APPEARANCE,
   revised: EASY_APPEARANCE,
   recovering: { icon: HeartPulse, tint: colors.warning },
+  raceRecovery: { icon: HeartPulse, tint: colors.info },
   noReading: { icon: Moon },
   notEnoughData: { icon: Moon },
   notConnected: { icon: Watch },

@@ -3,15 +3,19 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IllnessNotice } from './HealthNotices';
 import { ReadinessBadge } from '@/components/readiness/ReadinessBadge';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { useIsIll } from '@/hooks/useIsIll';
 
 export function NoRace(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isIll = useIsIll();
   return (
     <>
-      <ReadinessBadge isRecovering={false} />
+      <ReadinessBadge />
+      {isIll && <IllnessNotice />}
       <EmptyState
         icon={Flag}
         title={t('today.noRace.title')}

@@ -22,7 +22,7 @@ export function PlanDay({ day, training }: PlanDayProps): ReactElement {
   const { primary, secondary } = rankNotices(training, day, dismissedIds);
   return (
     <>
-      <ReadinessBadge isRecovering={day.isRecovering} />
+      <ReadinessBadge />
       {primary && <NoticeCard notice={primary} />}
       <DayCard day={day} training={training} />
       <RaceWeekRow training={training} />

@@ -10,7 +10,7 @@ const BASELINE = repeatNight(14, NORMAL);
 
 function getState(nights: Partial<StoredDayCheck>[], context: Partial<BadgeContext> = {}) {
   const assessment = computeReadiness(createDayChecks(...nights), LAST_NIGHT_DATE);
-  return getBadgeState(assessment, { isRecovering: false, isHealthConnected: true, ...context });
+  return getBadgeState(assessment, { recoveryKind: null, isHealthConnected: true, ...context });
 }
 
 it.each<[Partial<StoredDayCheck>, object]>([
@@ -41,7 +41,9 @@ it('reports progress when a reading for last night would not have been enough', 
 });
 
 it('never returns go while the runner is recovering', () => {
-  expect(getState([...BASELINE, NORMAL], { isRecovering: true })).toEqual({ kind: 'recovering' });
+  expect(getState([...BASELINE, NORMAL], { recoveryKind: 'recovering' })).toEqual({
+    kind: 'recovering',
+  });
 });
 
 it('returns notConnected when there is no assessment and no health access', () => {

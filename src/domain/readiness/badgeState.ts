@@ -1,26 +1,28 @@
 import type { MetricAssessment } from './assessMetric';
 import type { ReadinessAssessment } from './computeReadiness';
 
+/** `recovering` is a sore niggle or an illness, and `raceRecovery` a rest day after a race. */
+export type RecoveryKind = 'recovering' | 'raceRecovery';
+
 export type BadgeState =
   | { kind: 'go' }
   | { kind: 'restingHrHigh'; riseBpm: number }
   | { kind: 'hrvLow'; dropPct: number }
   /** The morning's reading gave `easy`, and the device has since replaced it with a normal one. */
   | { kind: 'revised' }
-  | { kind: 'recovering' }
+  | { kind: RecoveryKind }
   | { kind: 'noReading' }
   | { kind: 'notEnoughData'; nightCount: number }
   | { kind: 'notConnected' };
 
 export interface BadgeContext {
-  /** True during a sore niggle or an illness. */
-  isRecovering: boolean;
+  recoveryKind: RecoveryKind | null;
   isHealthConnected: boolean;
 }
 
 /** Selects what the badge says, with the main reason. Shared by every surface that shows it. */
 export function getBadgeState(assessment: ReadinessAssessment, context: BadgeContext): BadgeState {
-  if (context.isRecovering) return { kind: 'recovering' };
+  if (context.recoveryKind) return { kind: context.recoveryKind };
   if (assessment.readiness === 'go') return { kind: 'go' };
   if (assessment.readiness === 'easy') return getEasyState(assessment);
   return getUnknownState([assessment.restingHr, assessment.hrv], context);

@@ -48,6 +48,15 @@ export function findOngoingRecovery(input: TodayInput): RecoveryDates | null {
   return input.today <= dates.easyEndDate && listRaceRuns(input).length > 0 ? dates : null;
 }
 
+/** True on a day without a run in the recovery from the current race or the one before it. */
+export function isRaceRecoveryRestDay({ race, plan, edits, today }: TodayInput): boolean {
+  if (today > race.date) return today <= getRecoveryDates(race).restEndDate;
+  return (
+    findSession(plan, today)?.type === 'rest' &&
+    edits.some((edit) => edit.kind === 'raceRecovery' && today <= edit.easyEndDate)
+  );
+}
+
 export function deriveAfterRaceState(input: TodayInput): AfterRaceState {
   const { race, today } = input;
   const raceRuns = listRaceRuns(input);

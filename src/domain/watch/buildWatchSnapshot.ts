@@ -3,7 +3,7 @@ import type { PaceGuide } from '../fitness/types';
 import type { Session } from '../plan/types';
 import { getBadgeState } from '../readiness/badgeState';
 import { computeReadiness } from '../readiness/computeReadiness';
-import { isRunnerRecovering } from '../readiness/isRunnerRecovering';
+import { getRecoveryKind } from '../readiness/getRecoveryKind';
 import type { StoredDayCheck } from '../readiness/types';
 import type { RunSummary } from '../runs/types';
 import { deriveTodayState } from '../today/deriveTodayState';
@@ -16,6 +16,7 @@ type WatchTraining = TodayInput & { paces: PaceGuide | null };
 export interface WatchInput {
   today: LocalDate;
   isPro: boolean;
+  isIll: boolean;
   /** Null where no race is set. */
   training: WatchTraining | null;
   /** Those of the readiness baseline, up to `today`. */
@@ -31,9 +32,9 @@ export function buildWatchSnapshot(input: WatchInput): WatchSnapshot {
     return { date: today, readiness: null, daysToRace: null, day: { kind: 'free', lastRun: run } };
   }
 
-  const isRecovering = training !== null && isRunnerRecovering(training);
+  const recoveryKind = getRecoveryKind(training, input.isIll);
   const assessment = computeReadiness(dayChecks, today);
-  const badgeState = getBadgeState(assessment, { isRecovering, isHealthConnected });
+  const badgeState = getBadgeState(assessment, { recoveryKind, isHealthConnected });
   const day: WatchDay = training ? buildTrainingDay(training) : { kind: 'noRace' };
   const daysToRace = training ? countDaysBetween(today, training.race.date) : 0;
   return {

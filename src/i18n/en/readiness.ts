@@ -7,6 +7,7 @@ export const readiness = {
     hrvLow: 'Take it easy',
     revised: 'Take it easy',
     recovering: 'Recovery comes first',
+    raceRecovery: 'Recovery comes first',
     noReading: 'No reading last night',
     notEnoughData: 'Not enough data yet',
     notConnected: 'Connect your watch',
@@ -17,6 +18,7 @@ export const readiness = {
     hrvLow: 'Heart-rate variability is down {{drop}}',
     revised: 'An earlier reading was outside your range',
     recovering: 'How you feel outranks the numbers',
+    raceRecovery: 'A rest day after your race',
     noReading: 'Go by how you feel today',
     notEnoughData: '{{nightCount}} of {{minNightCount}} nights recorded',
     notConnected: 'See each morning how you recovered',
@@ -29,6 +31,7 @@ export const readiness = {
       'Your watch has since updated its reading. Today stays gentle, so your run doesn’t keep changing.',
     recovering:
       'A watch can’t feel pain or illness. Give yourself time, whatever these numbers say.',
+    raceRecovery: 'After a race, your legs need longer than these numbers show. Rest today.',
     noReading:
       'If you wore your watch, open its app to sync, then pull down here. Until then, go by feel.',
     notEnoughData:

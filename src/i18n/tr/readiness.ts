@@ -9,6 +9,7 @@ export const readiness: typeof en = {
     hrvLow: 'Bugün ağırdan al',
     revised: 'Bugün ağırdan al',
     recovering: 'Önce iyileş',
+    raceRecovery: 'Önce toparlan',
     noReading: 'Dün gece ölçüm yok',
     notEnoughData: 'Henüz yeterli veri yok',
     notConnected: 'Saatini bağla',
@@ -19,6 +20,7 @@ export const readiness: typeof en = {
     hrvLow: 'Nabız değişkenliğin {{drop}} düşük',
     revised: 'İlk ölçüm normalinin dışındaydı',
     recovering: 'Sayılara değil, bedenine kulak ver',
+    raceRecovery: 'Yarış sonrası dinlenme günü',
     noReading: 'Bugün hissine güven',
     notEnoughData: '{{nightCount}}/{{minNightCount}} gece kaydedildi',
     notConnected: 'Ne kadar dinlendiğini her sabah gör',
@@ -31,6 +33,7 @@ export const readiness: typeof en = {
       'Saatin ölçümü sonradan güncelledi. Koşun sürekli değişmesin diye bugün hafif kalıyor.',
     recovering:
       'Saat ağrıyı ya da hastalığı hissedemez. Sayılar ne derse desin kendine zaman tanı.',
+    raceRecovery: 'Yarıştan sonra bacakların bu sayılardan daha geç toparlanır. Bugün dinlen.',
     noReading:
       'Saatini taktıysan uygulamasını açıp eşitle, sonra bu ekranı aşağı çek. O zamana kadar hissine güven.',
     notEnoughData:

@@ -10,6 +10,7 @@ import { expireWatchSnapshot } from '@/domain/watch/expireWatchSnapshot';
 import { getToday } from '../clock';
 import { applyPlanAction } from '../plan/planActions';
 import { deleteRace } from '../plan/deleteRace';
+import { saveRace } from '../plan/saveRace';
 import { syncDay } from '../syncDay';
 import { readWatchSnapshot } from './readWatchSnapshot';
 
@@ -148,6 +149,28 @@ describe('readWatchSnapshot', () => {
       daysToRace: null,
       day: { kind: 'noRace' },
     });
+  });
+
+  it('keeps an illness after the race is deleted', async () => {
+    const { services } = await createTestTraining();
+    applyPlanAction(services, { kind: 'illnessStart' });
+    deleteRace(services);
+    expect(readWatchSnapshot(services).readiness).toBe('recovering');
+  });
+
+  it.each([
+    ['2027-02-17', 'rest', 'raceRecovery'],
+    ['2027-02-24', 'run', 'go'],
+    ['2027-02-25', 'rest', 'raceRecovery'],
+    ['2027-03-11', 'rest', 'go'],
+  ])('on %s, a %s day after a marathon, gives readiness = %s', async (date, kind, readiness) => {
+    const training = await createTestTraining({ daysToRace: -1, leadDayCount: 34 });
+    const { services, race, health } = training;
+    saveRace(services, { ...race, date: '2027-06-13' });
+    await followPlan(training, services, date);
+    health.addNights(generateFakeNights(date, 15));
+    await syncDay(services);
+    expect(readWatchSnapshot(services)).toMatchObject({ readiness, day: { kind } });
   });
 
   it('has no last run for a free runner without runs', async () => {

@@ -9,6 +9,7 @@ import type { AccountServices } from '../appServices';
 import { readIsPro } from '../billing/readIsPro';
 import { getToday } from '../clock';
 import { readTraining } from '../plan/readTraining';
+import { readIsIll } from '../readiness/readIsIll';
 
 export function readWatchSnapshot(services: Pick<AccountServices, 'db' | 'clock'>): WatchSnapshot {
   const { db, clock } = services;
@@ -16,6 +17,7 @@ export function readWatchSnapshot(services: Pick<AccountServices, 'db' | 'clock'
   return buildWatchSnapshot({
     today,
     isPro: readIsPro(services),
+    isIll: readIsIll(services),
     training: readTraining(services),
     dayChecks: listDayChecks(db, getBaselineStartDate(today), today),
     isHealthConnected: readHealthImportState(db).access === 'granted',
