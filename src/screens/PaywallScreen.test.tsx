@@ -38,6 +38,29 @@ describe('PaywallScreen', () => {
     expect(await screen.findByText('Your 16 weeks to the marathon are ready.')).toBeOnTheScreen();
   });
 
+  it.each([
+    [/^Plan/, 'progress-first-run', 'A plan that adapts to you.'],
+    [/^Fueling/, 'progress-first-run', 'Know what to eat on race day.'],
+    [/^Fueling/, 'trial-eligible', 'Know what to eat on race day.'],
+    [/^Plan/, 'trial-eligible', 'Your 16 weeks to the marathon are ready.'],
+    [/^Plan/, 'today-lapsed', 'Your plan is waiting where you left it.'],
+  ])('leads with the tab %s in %s', async (name, scenario, expectedTitle) => {
+    await renderApp({ scenario });
+    fireEvent.press(await screen.findByRole('tab', { name }));
+    await screen.findByRole('button', { name: 'Restore' });
+    expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedTitle);
+  });
+
+  it.each([
+    [[/Form check/], 'See how you really run.'],
+    [[/Tuesday 16 February/, 'Unlock the coach'], 'A coach’s note after every run.'],
+  ])('leads with the feature behind %s', async (buttonNames, expectedTitle) => {
+    await renderApp({ scenario: 'trial-eligible' });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Runs' }));
+    for (const name of buttonNames) await pressButton(name);
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
   it('offers no second trial', async () => {
     await openPaywall({ prepare: (env) => seedAccount(env, { tier: 'lapsed' }) });
     expect(await screen.findByRole('radio', { name: /Annual/ })).toBeChecked();

@@ -14,13 +14,19 @@ import { LegalLinks } from '@/components/welcome/LegalLinks';
 import { colors, spacing } from '@/constants/theme';
 import { isUnlockResult, useCheckout, type CheckoutRequest } from '@/hooks/useCheckout';
 import { usePaywallOptions } from '@/hooks/usePaywallOptions';
-import type { RootStackParamList } from '@/types/navigation';
+import type { ProFeature, RootStackParamList, TabParamList } from '@/types/navigation';
+
+const TAB_FEATURES: Partial<Record<keyof TabParamList, ProFeature>> = {
+  Plan: 'plan',
+  Fueling: 'fueling',
+};
 
 export function PaywallScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
   const { t } = useTranslation();
+  const { feature, unlockedTab } = route.params ?? {};
   const paywallOptions = usePaywallOptions();
   const checkout = useCheckout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -33,7 +39,7 @@ export function PaywallScreen({
     checkout.mutate(request, {
       onSuccess: (result) => {
         if (!isUnlockResult(result)) return;
-        if (route.params) navigation.popTo('Tabs', { screen: route.params.unlockedTab });
+        if (unlockedTab) navigation.popTo('Tabs', { screen: unlockedTab });
         else navigation.goBack();
       },
     });
@@ -66,7 +72,7 @@ export function PaywallScreen({
       }
     >
       <ReceiptRefusalNotice />
-      <PaywallPitch>
+      <PaywallPitch feature={unlockedTab ? TAB_FEATURES[unlockedTab] : feature}>
         <OptionList {...paywallOptions} selectedId={selectedOption?.id} onSelect={setSelectedId} />
       </PaywallPitch>
       <View style={styles.links}>

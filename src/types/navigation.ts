@@ -10,6 +10,8 @@ export type TabParamList = {
   Progress: undefined;
 };
 
+export type ProFeature = 'plan' | 'fueling' | 'coach' | 'form';
+
 export type RootStackParamList = {
   Welcome: undefined;
   EmailSignIn: undefined;
@@ -26,8 +28,8 @@ export type RootStackParamList = {
   FormCapture: undefined;
   FormResult: { formCheckId: string };
   Watch: undefined;
-  /** `unlockedTab` opens after a purchase, in place of the screen below. */
-  Paywall: { unlockedTab: keyof TabParamList } | undefined;
+  /** The headline leads with `feature`, or with `unlockedTab`, which also opens after a purchase. */
+  Paywall: { feature?: ProFeature; unlockedTab?: keyof TabParamList } | undefined;
   Settings: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };

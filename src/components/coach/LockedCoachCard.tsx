@@ -28,7 +28,7 @@ export function LockedCoachCard(): ReactElement {
       <TextLink
         label={t('coach.locked.action')}
         icon={ChevronRight}
-        onPress={() => navigation.navigate('Paywall')}
+        onPress={() => navigation.navigate('Paywall', { feature: 'coach' })}
       />
     </Card>
   );

@@ -9,34 +9,51 @@ import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSavedProjection } from '@/hooks/useSavedProjection';
 import { useToday } from '@/hooks/useToday';
+import type { ProFeature } from '@/types/navigation';
 
-/** `children` are the options. They go above the features on a short screen or after a warning. */
-export function PaywallPitch({ children }: PropsWithChildren): ReactElement {
+interface PaywallPitchProps extends PropsWithChildren {
+  /** The locked feature that the runner tapped. */
+  feature?: ProFeature;
+}
+
+/** `children` are the options. They go above the features where the room is needed. */
+export function PaywallPitch({ feature, children }: PaywallPitchProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const projection = useSavedProjection();
   const isRaceHidden = useIsRaceHidden();
   const hasPlan = projection !== null && projection.raceDate >= today;
   const isShort = useIsShortScreen();
+  // A saved plan says more than the general words for that feature.
+  const leadFeature = feature === 'plan' && hasPlan ? undefined : feature;
 
   if (!hasPlan || isRaceHidden) {
+    const pitch = leadFeature ?? (hasPlan ? 'lapsed' : 'general');
     return (
       <>
         {!isShort && <BrandMark size={56} />}
         <AppText variant={isShort ? 'title' : 'display'} role="heading">
-          {t(hasPlan ? 'paywall.lapsedTitle' : 'paywall.generalTitle')}
+          {t(`paywall.${pitch}Title`)}
         </AppText>
-        <AppText>{t(hasPlan ? 'paywall.lapsedText' : 'paywall.generalText')}</AppText>
+        <AppText>{t(`paywall.${pitch}Text`)}</AppText>
         {!isShort && <FeatureList />}
         {children}
         {isShort && <FeatureList />}
       </>
     );
   }
-  const areOptionsFirst = isShort || projection.isUnderprepared;
+  const areOptionsFirst = isShort || leadFeature !== undefined || projection.isUnderprepared;
   return (
     <>
-      <AppText variant="title" role="heading">
+      {leadFeature && (
+        <>
+          <AppText variant="title" role="heading">
+            {t(`paywall.${leadFeature}Title`)}
+          </AppText>
+          <AppText>{t(`paywall.${leadFeature}Text`)}</AppText>
+        </>
+      )}
+      <AppText variant={leadFeature ? 'strong' : 'title'} role="heading">
         {t(`paywall.planTitles.${projection.distance}`, { weekCount: projection.weeks.length })}
       </AppText>
       <ProjectionSummary projection={projection} />

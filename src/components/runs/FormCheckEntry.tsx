@@ -18,7 +18,7 @@ export function FormCheckEntry(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const runIfPro = useProGate();
+  const runIfPro = useProGate('form');
   return (
     <Card onPress={() => runIfPro(() => navigation.navigate('FormCheck'))} style={styles.card}>
       <IconBadge icon={Video} color={colors.info} />
