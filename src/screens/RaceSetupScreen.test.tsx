@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { races } from '@/db/schema/plan';
+import { useAuthSessionStore } from '@/stores/authSessionStore';
 import { pressButton, pressControl } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -24,6 +26,22 @@ describe('RaceSetupScreen', () => {
     await pressButton('Save race');
     expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
     expect(screen.queryByText('Set a race to get a plan.')).toBeNull();
+  });
+
+  it('saves one race for two presses that arrive before the next render', async () => {
+    const { services } = await renderApp({ scenario: 'setup-history' });
+    await pressButton('Set a race');
+    await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
+    const button = screen.getByRole('button', { name: 'Save race' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await screen.findByRole('tab', { name: 'Today', selected: true });
+    const db = await services.openDatabase(
+      String(useAuthSessionStore.getState().authSession?.accountId),
+    );
+    expect(db.select().from(races).all()).toHaveLength(1);
   });
 
   it('names the earliest date for a race that is too soon, and keeps the choices', async () => {

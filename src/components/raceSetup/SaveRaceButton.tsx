@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../shared/Button';
@@ -29,6 +29,15 @@ export function SaveRaceButton({
     else saveRace(services, setup);
   });
 
+  // `save.isPending` disables the button only from the next frame on.
+  const isSavingRef = useRef(false);
+
+  function submitSetup(setup: RaceSetup): void {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    save.mutate(setup, { onSuccess: handleSaved, onError: () => (isSavingRef.current = false) });
+  }
+
   function handleSaved(): void {
     playSuccessHaptic();
     onSaved();
@@ -37,7 +46,7 @@ export function SaveRaceButton({
   // `form.handleSubmit` would render the whole form twice before a valid save.
   function handlePress(): void {
     const { setup, errors } = parseRaceForm(values, context);
-    if (setup) save.mutate(setup, { onSuccess: handleSaved });
+    if (setup) submitSetup(setup);
     else void form.trigger().then(() => onInvalid(errors));
   }
 
