@@ -50,8 +50,8 @@ export function useRunWeeks(): RunWeeks {
     weeks: data.pages.flatMap((page) => page.weeks),
     sessionsByRunId,
     loadNextPage: () => {
-      // Cancelling a refetch would keep pages that a write has made stale.
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      // A fetch in an inactive scope, or one that cancels a refetch, would mark stale pages as valid.
+      if (hasNextPage && scope.isActive()) void fetchNextPage({ cancelRefetch: false });
     },
   };
 }

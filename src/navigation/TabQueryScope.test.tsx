@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { pressButton, pressControl } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
@@ -36,4 +37,31 @@ it('refreshes the selected tab under a stack screen', async () => {
   expect(
     await screen.findByText('Set a race to get a plan.', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+it('refreshes a hidden tab that a link from Today selects', async () => {
+  await renderApp({ scenario: 'today-free' });
+  await pressControl('tab', 'Progress');
+  await pressControl('tab', 'Runs');
+  await pressButton('Add run');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Distance'), '5'));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Duration'), '17'));
+  await pressButton('Save run');
+  await screen.findByLabelText(/^Added run/);
+  await pressControl('tab', 'Today');
+  await pressButton(/This week/i);
+  expect(await screen.findByRole('button', { name: /^5K, 17:00/ })).toBeOnTheScreen();
+});
+
+it('refreshes Runs when its list reached its end while the tab was hidden', async () => {
+  await renderApp({ scenario: 'week-7' });
+  await pressControl('tab', 'Runs');
+  const list = screen.UNSAFE_getByType(FlatList);
+  await pressControl('tab', 'Today');
+  await pressButton('I did it');
+  await pressButton('Save run');
+  await screen.findByRole('tab', { name: 'Today', selected: true });
+  await act(async () => fireEvent(list, 'endReached'));
+  await pressControl('tab', 'Runs');
+  expect(await screen.findByText('Estimate')).toBeOnTheScreen();
 });
