@@ -85,6 +85,21 @@ describe('estimateFitness', () => {
     },
   );
 
+  it('does not slow the habitual pace for a break that began before all the evidence', () => {
+    const fitness = estimateFitness({
+      runs: [...createRuns(110), createRun(1), createRun(3), createRun(5)],
+      raceResults: [],
+      today,
+      planStartDate: addLocalDays(today, -109),
+    });
+    expect(fitness?.habitualPaceSecPerKm).toBe(360);
+  });
+
+  it('lowers a race result for a break that began more than 12 weeks ago', () => {
+    const fitness = estimateFitnessToday([createRun(100)], [createResult(100)]);
+    expect(fitness?.vdot).toBeCloseTo(49.81 * 0.8, 1);
+  });
+
   it('prefers a recent race result to training runs', () => {
     expect(estimateFitnessToday(createRuns(), [createResult(10)])).toMatchObject({
       vdot: expect.closeTo(49.81, 2),

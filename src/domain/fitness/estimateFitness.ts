@@ -49,12 +49,17 @@ export function estimateFitness(evidence: FitnessEvidence): Fitness | null {
   const resultVdot = result ? computeVdot(result.distanceKm, result.durationSec) : 0;
   const blendedVdot = resultWeight * resultVdot + (1 - resultWeight) * (training?.vdot ?? 0);
 
-  // A result already reflects any break before it.
-  const runDates = pastRuns.map((run) => run.date).filter((date) => !result || date >= result.date);
+  // The evidence already reflects any break that began before it.
+  const source = resultWeight >= 0.5 ? 'raceResult' : 'runs';
+  const windowStart = addLocalDays(today, -FITNESS_WINDOW_DAYS);
+  const runDates = pastRuns
+    .map((run) => run.date)
+    .filter((date) => !result || date >= result.date)
+    .filter((date) => source === 'raceResult' || date >= windowStart);
   const detrainingFactor = computeDetrainingFactor(runDates, today);
   return {
     vdot: blendedVdot * detrainingFactor,
-    source: resultWeight >= 0.5 ? 'raceResult' : 'runs',
+    source,
     habitualPaceSecPerKm: training && training.habitualPaceSecPerKm / detrainingFactor,
     weeklyKm: Math.max(
       computeMeanWeeklyKm(pastRuns, today),
