@@ -7,21 +7,23 @@ import type { LocalDate } from '@/domain/calendar/localDate';
 import { getEasyPaceSecPerKm } from '@/domain/fitness/paces';
 import { diffPlans } from '@/domain/plan/diffPlans';
 import { reshapePlan } from '@/domain/plan/reshape/reshapePlan';
+import { isBeginner } from '@/domain/plan/runDays';
 import type { Plan } from '@/domain/plan/types';
+import { estimatePlanFitness } from '@/domain/planHistory/planFitness';
 
 /** Recomputes the plan of `training` for its `today`, without storing it. */
 export function reshapeTraining(training: Training, savedPlan: Plan): Plan {
-  const { race, plan, runs, dayChecks, edits, today, fitness } = training;
-  return reshapePlan({
-    race,
-    savedPlan,
-    previousPlan: plan,
-    runs,
-    dayChecks,
-    edits,
-    today,
-    easyPaceSecPerKm: getEasyPaceSecPerKm(fitness),
-  });
+  const { race, plan: previousPlan, runs, dayChecks, edits, today, fitness } = training;
+  const input = { race, savedPlan, previousPlan, runs, dayChecks, edits, today };
+  const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
+  const plan = reshapePlan({ ...input, easyPaceSecPerKm });
+  if (!isBeginner(race.base) || today > race.date) return plan;
+
+  // A beginner's fitness excludes the run-walk weeks, which the reshaping may have changed.
+  const newPaceSecPerKm = getEasyPaceSecPerKm(estimatePlanFitness({ ...training, plan }, today));
+  return newPaceSecPerKm === easyPaceSecPerKm
+    ? plan
+    : reshapePlan({ ...input, easyPaceSecPerKm: newPaceSecPerKm });
 }
 
 /** Lists the rest days that have ended since `storedPlan` was computed. */

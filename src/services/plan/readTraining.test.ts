@@ -1,7 +1,10 @@
 import { expect, it } from 'vitest';
 
+import { importRuns } from '../runs/importRuns';
+import { updatePlan } from './applyPlanInput';
 import { predictFinishRange } from '@/domain/fitness/prediction';
 import { computePrescribedPaces } from '@/domain/planHistory/planFitness';
+import { generateRun } from '@dev/runs/generateRun';
 import { followPlan, requireTraining } from '@dev/scenarios/seedTraining';
 import { createTestTraining } from '@dev/testing/createTestTraining';
 
@@ -34,4 +37,24 @@ it('recovers the paces of an earlier morning after later runs have changed them'
   const training = requireTraining(services);
   expect(training.paces).not.toBeNull();
   expect(computePrescribedPaces(training, '2027-02-20')).toBeNull();
+});
+
+it('changes nothing in a second update after the first one extended the run-walk weeks', async () => {
+  const { services, clock, health, readPlan } = await createTestTraining({
+    ...SAVED_TODAY,
+    weeklyKm: 0,
+    leadDayCount: 500,
+    daysToRace: 500,
+  });
+  const timeZone = clock.getTimeZone();
+  health.addRuns(
+    ['2027-05-04', '2027-05-11', '2027-05-18'].map((date) =>
+      generateRun({ kind: 'easy', date, distanceKm: 3, timeZone, easyPaceSecPerKm: 660 }),
+    ),
+  );
+  clock.setDate('2027-05-19');
+  await importRuns(services);
+  const plan = readPlan();
+  updatePlan(services);
+  expect(readPlan()).toEqual(plan);
 });
