@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { isOpenRun } from './planSelectors';
+import { listMoveTargets } from './edits/moves';
+import { isOpenRun, listWeekSessions } from './planSelectors';
 import type { Race } from './race';
 import { createTestRace } from '@dev/plan/createTestRace';
 import { PlanDriver } from '@dev/plan/PlanDriver';
@@ -75,4 +76,34 @@ it('reports no change where a guardrail trims the distance and leaves the minute
     status: 'planned',
     changeReason: null,
   });
+});
+
+it('keeps three non-consecutive days in a run-walk week after week 9', () => {
+  const driver = createBeginnerPlan({ runDays: [0, 1, 2, 5, 6] }).openOn('2027-03-08');
+  const runDates = listWeekSessions(driver.plan, driver.getWeek())
+    .filter(isOpenRun)
+    .map(({ date }) => date);
+  expect(runDates).toEqual(['2027-03-09', '2027-03-12', '2027-03-14']);
+});
+
+it('refuses a move next to another run in a run-walk week after week 9', () => {
+  const { input, plan, today } = createBeginnerPlan().openOn('2027-03-08');
+  const targets = listMoveTargets(input.race, plan, '2027-03-09', today);
+  expect(targets.find(({ session }) => session.date === '2027-03-10')?.refusal).toBe(
+    'runWalkSpacing',
+  );
+});
+
+it('adds no run day to a week under way when a late run ends run-walk', () => {
+  const driver = createBeginnerPlan({ runDays: [0, 1, 2, 5, 6] })
+    .followUntil('2027-03-03')
+    .openOn('2027-03-10');
+  driver.addRun(3.5, '2027-03-05');
+  expect(driver.getSession('2027-03-13').type).toBe('rest');
+});
+
+it('keeps continuous running after a stored week of it, whatever the earlier run counts', () => {
+  const driver = createBeginnerPlan().followUntil('2027-03-15');
+  driver.update({ runs: driver.input.runs.filter(({ date }) => date >= '2027-02-01') });
+  expect(findNextWorkout(driver)?.name.key).toBe('easyStrides');
 });

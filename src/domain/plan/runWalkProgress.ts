@@ -2,7 +2,7 @@ import { RUN_WALK_WEEK_COUNT } from '../workouts/runWalkWorkouts';
 import type { RunWalkProgress } from '../workouts/types';
 import type { TrainingWeek } from './types';
 
-const MIN_RUN_COUNT_TO_ADVANCE = 2;
+export const MIN_RUN_COUNT_TO_ADVANCE = 2;
 
 /**
  * Pairs each of `weeks` with a beginner's progress. A week with two runs earns the next level, one

@@ -10,7 +10,6 @@ import {
   listWeekSessions,
 } from '../planSelectors';
 import type { Race } from '../race';
-import { isRunWalkWeek } from '../runDays';
 import type { ChangeReason, MoveRefusal, MoveTarget, Plan, Session } from '../types';
 
 const NO_RUN_REASONS: readonly (ChangeReason | null)[] = [
@@ -61,7 +60,11 @@ function validateMove(
       other === source.date ? target : other === target.date ? source : findSession(plan, other);
     return session ? getPlannedType(session) : 'rest';
   };
-  return validateDay(race, target, getTypeAfterMove) ?? validateDay(race, source, getTypeAfterMove);
+  const isRunWalk = source.workout.name.key === 'runWalk';
+  return (
+    validateDay(race, target, getTypeAfterMove, isRunWalk) ??
+    validateDay(race, source, getTypeAfterMove, isRunWalk)
+  );
 }
 
 function isMovable(session: Session): boolean {
@@ -73,6 +76,7 @@ function validateDay(
   race: Race,
   replaced: Session,
   getType: (date: LocalDate) => SessionType,
+  isRunWalk: boolean,
 ): MoveRefusal | null {
   const { date, changeReason } = replaced;
   const type = getType(date);
@@ -86,10 +90,7 @@ function validateDay(
   }
 
   const neighbours = [getType(addLocalDays(date, -1)), getType(addLocalDays(date, 1))];
-  if (
-    isRunWalkWeek(race.base, replaced.weekNumber) &&
-    neighbours.some((other) => other !== 'rest')
-  ) {
+  if (isRunWalk && neighbours.some((other) => other !== 'rest')) {
     return 'runWalkSpacing';
   }
   if (type === 'easy') return null;

@@ -26,6 +26,8 @@ export interface ReshapeContext {
   ledger: RunLedger;
   /** The numbered weeks finished so far. */
   pastWeeks: IndexedWeek[];
+  /** A beginner's run days in each week finished so far, lead-ins included. */
+  runCounts: number[];
   /** The days finished so far. */
   days: DayState[];
   getDate(day: number): LocalDate;
@@ -53,6 +55,7 @@ export function createContext(input: ReshapeInput): ReshapeContext {
     runIndex,
     ledger,
     pastWeeks: [],
+    runCounts: [],
     days: [],
     getDate: (day) => savedPlan.sessions[day]?.date ?? addLocalDays(race.startDate, day),
     getEvents: (date) => (date === today ? currentEvents : listPlanEvents(input, date)),

@@ -2,7 +2,6 @@ import type { LocalDate } from '../../calendar/localDate';
 import type { RunSummary } from '../../runs/types';
 import { isSamePrescription } from '../isSamePrescription';
 import { toMeters } from '../meters';
-import { countWeekDays } from '../planSelectors';
 import { RACE_DISTANCE_KM } from '../race';
 import { createSessionFactory } from '../sessionFactory';
 import { GOAL_RACE_SLOT, REST_SLOT, type Slot } from '../slots';
@@ -27,8 +26,7 @@ export function createSessions(context: ReshapeContext, weeks: TrainingWeek[]): 
   const actualSlots = context.days.map(({ day, date, isSkipped, current }) =>
     (isSkipped || date < today) && runsByDay[day]?.length === 0 ? REST_SLOT : current,
   );
-  const runCounts = countRunDays(context, weeks, actualSlots);
-  const createUpcomingSession = createUpcomingFactory(context, weeks, actualSlots, runCounts);
+  const createUpcomingSession = createUpcomingFactory(context, weeks, actualSlots);
 
   return context.days.map((state) => {
     const session = state.history ? { ...state.history } : createUpcomingSession(state);
@@ -46,31 +44,14 @@ function findRuns({ input, runIndex }: ReshapeContext, state: DayState): RunSumm
   return runs.filter((run) => run.date <= input.today);
 }
 
-/** Counts the days of each week that have a run, matched or not, or a run still ahead. */
-function countRunDays(
-  { input, days, runIndex }: ReshapeContext,
-  weeks: TrainingWeek[],
-  actualSlots: Slot[],
-): number[] {
-  const hasRun = ({ day, date }: DayState): boolean =>
-    actualSlots[day]?.type !== 'rest' || (date <= input.today && !!runIndex.getTotals(date));
-  let endDay = 0;
-  return weeks.map((week) => {
-    const firstDay = endDay;
-    endDay += countWeekDays(week);
-    return days.slice(firstDay, endDay).filter(hasRun).length;
-  });
-}
-
 /**
  * A session's steps follow its planned neighbours, so that easing one day never adds strides to the
  * next. Its reason follows `actualSlots`, so that it never mentions a run that did not take place.
  */
 function createUpcomingFactory(
-  { input: { race, easyPaceSecPerKm }, days }: ReshapeContext,
+  { input: { race, easyPaceSecPerKm }, days, runCounts }: ReshapeContext,
   weeks: TrainingWeek[],
   actualSlots: Slot[],
-  runCounts: number[],
 ): (state: DayState) => Session {
   const plannedSlots = days.map((state) => state.planned);
   const planned = createSessionFactory(race, weeks, plannedSlots, easyPaceSecPerKm, runCounts);

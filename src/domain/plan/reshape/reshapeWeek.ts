@@ -58,7 +58,7 @@ function capWeek(
 }
 
 /** Returns the stored session of a day that the runner has seen and that is now over. */
-function findHistory({ input }: ReshapeContext, day: number): Session | undefined {
+export function findHistory({ input }: ReshapeContext, day: number): Session | undefined {
   const { previousPlan, savedPlan, today } = input;
   const session = previousPlan.sessions[day];
   if (!session) return undefined;
