@@ -106,3 +106,9 @@ it('marks the session missed at midnight while the app is open', async () => {
   expect(await findButton(/Tempo .* km, Missed$/)).toBeOnTheScreen();
   expect(screen.getByText(/run is dropped, with nothing to make up/)).toBeOnTheScreen();
 });
+
+it('opens race set-up for a free runner without a race', async () => {
+  await renderApp({ scenario: 'progress-first-run' });
+  await pressButton('Set a race');
+  expect(await screen.findByText('What are you training for?')).toBeOnTheScreen();
+});

@@ -63,6 +63,14 @@ export function UpsellCard(): ReactElement {
         label={t(isLapsed ? 'today.upsell.renew' : 'today.upsell.action')}
         onPress={() => navigation.navigate('Paywall')}
       />
+      {!upcomingRace && (
+        <Button
+          label={t('settings.race.set')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('RaceSetup', { mode: 'create' })}
+        />
+      )}
     </Card>
   );
 }
