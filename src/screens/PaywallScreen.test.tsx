@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedAccount } from '@dev/scenarios/seedAccount';
+import { seedTraining } from '@dev/scenarios/seedTraining';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -59,6 +60,11 @@ describe('PaywallScreen', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Runs' }));
     for (const name of buttonNames) await pressButton(name);
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it('promises no week that has already passed', async () => {
+    await openPaywall({ prepare: (env) => seedTraining(env, { account: { tier: 'free' } }) });
+    expect(await screen.findByText('Your plan picks up from today.')).toBeOnTheScreen();
   });
 
   it('offers no second trial', async () => {

@@ -5,6 +5,7 @@ import { ProjectionSummary } from '../raceSetup/ProjectionSummary';
 import { AppText } from '../shared/AppText';
 import { BrandMark } from '../shared/BrandMark';
 import { FeatureList } from './FeatureList';
+import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendar/localDate';
 import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSavedProjection } from '@/hooks/useSavedProjection';
@@ -42,6 +43,9 @@ export function PaywallPitch({ feature, children }: PaywallPitchProps): ReactEle
       </>
     );
   }
+  const weekCount = projection.weeks.length;
+  const hasPastWeek =
+    countDaysBetween(today, projection.raceDate) < (weekCount - 1) * DAYS_PER_WEEK;
   const areOptionsFirst = isShort || leadFeature !== undefined || projection.isUnderprepared;
   return (
     <>
@@ -54,7 +58,9 @@ export function PaywallPitch({ feature, children }: PaywallPitchProps): ReactEle
         </>
       )}
       <AppText variant={leadFeature ? 'strong' : 'title'} role="heading">
-        {t(`paywall.planTitles.${projection.distance}`, { weekCount: projection.weeks.length })}
+        {hasPastWeek
+          ? t('paywall.startedTitle')
+          : t(`paywall.planTitles.${projection.distance}`, { weekCount })}
       </AppText>
       <ProjectionSummary projection={projection} />
       {!areOptionsFirst && <FeatureList />}

@@ -12,6 +12,7 @@ export const paywall = {
   coachText: 'Hear what your pace and heart rate say, with one thing to try next time.',
   formTitle: 'See how you really run.',
   formText: 'Film 20 seconds for your cadence, symmetry and tips. It stays on your phone.',
+  startedTitle: 'Your plan picks up from today.',
   planTitles: {
     '5k': 'Your {{weekCount}} weeks to the 5K are ready.',
     '10k': 'Your {{weekCount}} weeks to the 10K are ready.',

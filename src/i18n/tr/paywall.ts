@@ -14,6 +14,7 @@ export const paywall: typeof en = {
   coachText: 'Temponun ve nabzının ne anlattığını öğren, sonraki koşun için bir öneri al.',
   formTitle: 'Nasıl koştuğunu gör.',
   formText: '20 saniye çek; kadansını, simetrini ve ipuçlarını gör. Video telefonunda kalır.',
+  startedTitle: 'Planın bugünden devam etmeye hazır.',
   planTitles: {
     '5k': '{{weekCount}} haftalık 5K planın hazır.',
     '10k': '{{weekCount}} haftalık 10K planın hazır.',
