@@ -4,7 +4,7 @@ import { getRecoveryKind } from '@/domain/readiness/getRecoveryKind';
 import { readReadiness } from '@/services/readiness/readReadiness';
 
 import { useHealthStatus } from './useHealthStatus';
-import { useIsIll } from './useIsIll';
+import { useHealthReports } from './useHealthReports';
 import { useLocalQuery } from './useLocalQuery';
 import { useTraining } from './useTraining';
 
@@ -16,6 +16,6 @@ interface ReadinessData {
 export function useReadiness(): ReadinessData {
   const assessment = useLocalQuery(['readiness'], readReadiness);
   const isHealthConnected = useHealthStatus().access === 'granted';
-  const recoveryKind = getRecoveryKind(useTraining(), useIsIll());
+  const recoveryKind = getRecoveryKind(useTraining(), useHealthReports());
   return { assessment, badgeState: getBadgeState(assessment, { recoveryKind, isHealthConnected }) };
 }

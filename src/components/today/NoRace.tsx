@@ -3,19 +3,20 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IllnessNotice } from './HealthNotices';
+import { IllnessNotice, SoreNotice } from './HealthNotices';
 import { ReadinessBadge } from '@/components/readiness/ReadinessBadge';
 import { EmptyState } from '@/components/shared/EmptyState';
-import { useIsIll } from '@/hooks/useIsIll';
+import { useHealthReports } from '@/hooks/useHealthReports';
 
 export function NoRace(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isIll = useIsIll();
+  const { isIll, sore } = useHealthReports();
   return (
     <>
       <ReadinessBadge />
       {isIll && <IllnessNotice />}
+      {sore && <SoreNotice sore={sore} />}
       <EmptyState
         icon={Flag}
         title={t('today.noRace.title')}

@@ -3,7 +3,7 @@ import type { PaceGuide } from '../fitness/types';
 import type { Session } from '../plan/types';
 import { getBadgeState } from '../readiness/badgeState';
 import { computeReadiness } from '../readiness/computeReadiness';
-import { getRecoveryKind } from '../readiness/getRecoveryKind';
+import { getRecoveryKind, type HealthReports } from '../readiness/getRecoveryKind';
 import type { StoredDayCheck } from '../readiness/types';
 import type { RunSummary } from '../runs/types';
 import { deriveTodayState } from '../today/deriveTodayState';
@@ -16,7 +16,7 @@ type WatchTraining = TodayInput & { paces: PaceGuide | null };
 export interface WatchInput {
   today: LocalDate;
   isPro: boolean;
-  isIll: boolean;
+  healthReports: HealthReports;
   /** Null where no race is set. */
   training: WatchTraining | null;
   /** Those of the readiness baseline, up to `today`. */
@@ -32,7 +32,7 @@ export function buildWatchSnapshot(input: WatchInput): WatchSnapshot {
     return { date: today, readiness: null, daysToRace: null, day: { kind: 'free', lastRun: run } };
   }
 
-  const recoveryKind = getRecoveryKind(training, input.isIll);
+  const recoveryKind = getRecoveryKind(training, input.healthReports);
   const assessment = computeReadiness(dayChecks, today);
   const badgeState = getBadgeState(assessment, { recoveryKind, isHealthConnected });
   const day: WatchDay = training ? buildTrainingDay(training) : { kind: 'noRace' };

@@ -151,6 +151,13 @@ describe('readWatchSnapshot', () => {
     });
   });
 
+  it('keeps a sore niggle after the race is deleted', async () => {
+    const { services } = await createTestTraining();
+    applyPlanAction(services, { kind: 'niggle', niggle: 'sore' });
+    deleteRace(services);
+    expect(readWatchSnapshot(services).readiness).toBe('recovering');
+  });
+
   it('keeps an illness after the race is deleted', async () => {
     const { services } = await createTestTraining();
     applyPlanAction(services, { kind: 'illnessStart' });

@@ -9,7 +9,7 @@ import type { AccountServices } from '../appServices';
 import { readIsPro } from '../billing/readIsPro';
 import { getToday } from '../clock';
 import { readTraining } from '../plan/readTraining';
-import { readIsIll } from '../readiness/readIsIll';
+import { readHealthReports } from '../readiness/readHealthReports';
 
 export function readWatchSnapshot(services: Pick<AccountServices, 'db' | 'clock'>): WatchSnapshot {
   const { db, clock } = services;
@@ -17,7 +17,7 @@ export function readWatchSnapshot(services: Pick<AccountServices, 'db' | 'clock'
   return buildWatchSnapshot({
     today,
     isPro: readIsPro(services),
-    isIll: readIsIll(services),
+    healthReports: readHealthReports(services),
     training: readTraining(services),
     dayChecks: listDayChecks(db, getBaselineStartDate(today), today),
     isHealthConnected: readHealthImportState(db).access === 'granted',
