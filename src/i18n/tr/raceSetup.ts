@@ -121,7 +121,7 @@ export const raceSetup: typeof en = {
     shorterDistance: '{{distance}}, aynı gün',
     laterDate: 'Yarış tarihi {{date}}',
     runWalk: 'Aynı yarış, koş-yürü',
-    summary: '{{weeks}} · en yoğunu {{peak}}',
+    summary: '{{weeks}} · zirve {{peak}}',
     stillShort: 'En uzun koşu {{longest}}, yine kısa',
     sufficient: 'En uzun koşu {{longest}}, yeterli',
     undo: 'Önceki seçimime dön',
