@@ -54,7 +54,7 @@ export function RunsScreen(): ReactElement {
         extraData={sessionsByRunId}
         initialNumToRender={INITIAL_WEEK_COUNT}
         maxToRenderPerBatch={INITIAL_WEEK_COUNT}
-        windowSize={7}
+        windowSize={5}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <View style={[styles.header, styles.item]}>
