@@ -36,6 +36,12 @@ function addHealthRun({ clock, health }: DevEnvironment, distanceKm: number): vo
   clock.addMinutes(distanceKm * SLOWEST_RUN_MIN_PER_KM);
 }
 
+function deleteLatestHealthRun({ health }: DevEnvironment): void {
+  const runs = health.state.changes.flatMap((change) => ('run' in change ? change.run : []));
+  const [latestRun] = runs.sort((left, right) => right.start - left.start);
+  if (latestRun) health.deleteRun(latestRun.externalId);
+}
+
 function createChoices<Value extends string>(
   values: readonly Value[],
   selectedValue: string,
@@ -93,6 +99,7 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
           run: () => followPlanForDays(environment, dayCount),
         })),
         { label: 'Poor night', run: () => addPoorNight(environment) },
+        { label: 'Delete latest run', run: () => deleteLatestHealthRun(environment) },
       ],
     },
     {
@@ -112,7 +119,7 @@ export function listMenuSections(environment: DevEnvironment): MenuSection[] {
       title: 'Billing outcome',
       actions: createChoices(BILLING_OUTCOMES, billing.state.outcome, (outcome) => {
         billing.state.outcome = outcome;
-      }),
+      }).map((action) => ({ ...action, label: `Store ${action.label}` })),
     },
     {
       title: 'Photo picker outcome',

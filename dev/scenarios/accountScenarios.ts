@@ -1,4 +1,5 @@
 import { createFakePurchase } from '../billing-fake';
+import { followPlanForDays } from '../menu/trainingActions';
 import type { ScenarioGroup } from './scenario';
 import { seedAccount, type AccountSeed } from './seedAccount';
 import { seedHealthStore } from './seedHealthStore';
@@ -35,6 +36,13 @@ export const accountScenarios: ScenarioGroup = {
   'trial-underprepared': {
     description: 'The same runner on a low base, so that the paywall carries a warning',
     prepare: (env) => seedTraining(env, { ...NEW_RACE, weeklyKm: 30 }),
+  },
+  'trial-ending': {
+    description: 'A runner with a plan, two days before the trial ends',
+    prepare: async (env) => {
+      await seedTraining(env, { ...NEW_RACE, account: { tier: 'trial' }, weeklyKm: 56 });
+      await followPlanForDays(env, 5);
+    },
   },
   'prices-unavailable': {
     description: 'A lapsed runner, with a store that fails to list its offers',

@@ -34,6 +34,14 @@ export const formCheckScenarios: ScenarioGroup = {
     description: 'Week 7 with four form checks and a rising cadence',
     prepare: async (environment) => seedFormChecks(environment, await seedTraining(environment)),
   },
+  'form-clip-missing': {
+    description: 'The same form checks, with their clip files gone from the phone',
+    prepare: async (environment) => {
+      const services = await seedAccount(environment);
+      await seedFormChecks(environment, services);
+      environment.clipFiles.deleteAccountClips(services.accountId);
+    },
+  },
   'camera-denied': {
     description: 'A Pro runner who has denied camera access',
     prepare: (environment) => {

@@ -30,6 +30,18 @@ export const runsScenarios: ScenarioGroup = {
       await seedAccount(env, { tier: 'free' });
     },
   },
+  'health-slow-import': {
+    description: 'A health store, not yet connected, that stops answering after its first page',
+    prepare: async (env) => {
+      seedHealthStore(env);
+      await seedAccount(env, { tier: 'free' });
+      const { readRuns } = env.health;
+      env.health.readRuns = (cursor) => {
+        env.health.state.isReadHanging = cursor !== null;
+        return readRuns(cursor);
+      };
+    },
+  },
   'health-denied': {
     description: 'Health access was denied, so runs are added by hand',
     prepare: async (env) => {

@@ -4,13 +4,17 @@ import { generateRun, type RunOptions } from '../runs/generateRun';
 import type { Scenario, ScenarioGroup } from './scenario';
 import { seedAccount } from './seedAccount';
 import { seedHealthStore } from './seedHealthStore';
-import { followPlan, seedTraining, type TrainingSeed } from './seedTraining';
-import { getWeekday } from '@/domain/calendar/localDate';
+import { followPlan, requireTraining, seedTraining, type TrainingSeed } from './seedTraining';
+import { addLocalDays, getWeekday } from '@/domain/calendar/localDate';
 import type { Session } from '@/domain/plan/types';
 import type { SessionType } from '@/domain/workouts/types';
+import type { AccountServices } from '@/services/appServices';
 import { getToday } from '@/services/clock';
+import { deleteRace } from '@/services/plan/deleteRace';
+import { editRace } from '@/services/plan/editRace';
 import { applyPlanAction, type PlanAction } from '@/services/plan/planActions';
 import { readTraining } from '@/services/plan/readTraining';
+import { saveRace } from '@/services/plan/saveRace';
 import { connectHealth } from '@/services/runs/connectHealth';
 import { syncDay } from '@/services/syncDay';
 
@@ -41,7 +45,7 @@ function hasType(type: SessionType): (session: Session) => boolean {
   return (session) => session.type === type;
 }
 
-async function seedToday(environment: DevEnvironment, seed: TodaySeed): Promise<void> {
+async function seedToday(environment: DevEnvironment, seed: TodaySeed): Promise<AccountServices> {
   const { isTargetSession = () => true, action, run, idleDayCount = 0 } = seed;
   const { clock, health } = environment;
   const services = await seedTraining(environment, seed);
@@ -62,10 +66,19 @@ async function seedToday(environment: DevEnvironment, seed: TodaySeed): Promise<
   health.addNights(generateFakeNights(getToday(clock), NIGHT_COUNT));
   health.addNights(generateFakeNights(getToday(clock), 1, seed.lastNight));
   await syncDay(services);
+  return services;
 }
 
 function createScenario(description: string, seed: TodaySeed): Scenario {
   return { description, prepare: (environment) => seedToday(environment, seed) };
+}
+
+function createDeletedRaceScenario(description: string, action: PlanAction): Scenario {
+  return {
+    description,
+    prepare: async (environment) =>
+      deleteRace(await seedToday(environment, { action, idleDayCount: 1 })),
+  };
 }
 
 const TEMPO_DAY: TodaySeed = { isTargetSession: hasType('tempo') };
@@ -159,6 +172,37 @@ export const todayScenarios: ScenarioGroup = {
     daysToRace: 18,
   }),
   'today-race-day': createScenario('Race morning', RACE_DAY),
+  'today-race-day-short': createScenario('Race morning after short long runs', {
+    weeklyKm: 30,
+    daysToRace: 0,
+  }),
+  'today-race-recovery': {
+    description: 'A race saved the day after a half marathon, whose plan starts with rest',
+    prepare: async (environment) => {
+      const services = await seedToday(environment, {
+        ...RACE_DAY,
+        run: { kind: 'race' },
+        idleDayCount: 1,
+      });
+      const { race } = requireTraining(services);
+      saveRace(services, { ...race, name: 'Summer Half', date: addLocalDays(race.date, 84) });
+    },
+  },
+  'today-race-postponed': {
+    description: 'Tomorrow’s race moved later, with time away on days that an undo would remove',
+    prepare: async (environment) => {
+      const services = await seedTraining(environment, { ...RACE_DAY, daysToRace: 1 });
+      const { race } = requireTraining(services);
+      const date = addLocalDays(race.date, 1);
+      editRace(services, { ...race, date: addLocalDays(race.date, 45) });
+      applyPlanAction(services, {
+        kind: 'away',
+        date,
+        endDate: addLocalDays(date, 2),
+        mode: 'rest',
+      });
+    },
+  },
   'today-after-race': createScenario('Two days after a finished race', {
     ...RACE_DAY,
     run: { kind: 'race' },
@@ -182,6 +226,13 @@ export const todayScenarios: ScenarioGroup = {
       await connectHealth(await seedAccount(environment));
     },
   },
+  'today-no-race-ill': createDeletedRaceScenario('A race deleted during an illness', {
+    kind: 'illnessStart',
+  }),
+  'today-no-race-sore': createDeletedRaceScenario(
+    'A race deleted during a sore niggle',
+    SORE_NIGGLE,
+  ),
   'today-free': {
     description: 'A free runner with runs',
     prepare: async (environment) => {

@@ -1,5 +1,6 @@
 import {
   goBack,
+  openFueling,
   openLatestRun,
   openPlan,
   openRuns,
@@ -7,8 +8,10 @@ import {
   openWatch,
 } from '../navigationSteps';
 import {
+  advanceTimers,
   closeSheet,
   fillField,
+  installClock,
   press,
   pressDevActions,
   selectTab,
@@ -16,7 +19,9 @@ import {
   type ShotGroup,
 } from '../steps';
 
+const SLOW_STORE_DELAY_SEC = 12;
 const continueWithEmail = press('welcome.continueWithEmail');
+const closePaywall = press('common.close');
 const openDeletion = [openSettings, press('settings.deletion.action')];
 const confirmDeletion = press('settings.deletion.confirm');
 
@@ -60,11 +65,25 @@ export const accountShots: ShotGroup = {
   'trial-eligible': {
     'today-free': [],
     paywall: [openPlan],
-    'run-detail-locked': [press('common.close'), openRuns, openLatestRun],
-    'settings-free': [goBack, selectTab('common.tabs.today'), openSettings],
+    'paywall-fueling': [closePaywall, openFueling],
+    'paywall-form': [closePaywall, openRuns, press('formCheck.title')],
+    'run-detail-locked': [closePaywall, openLatestRun],
+    'paywall-coach': [press('coach.locked.action')],
+    'settings-free': [closePaywall, goBack, selectTab('common.tabs.today'), openSettings],
     'watch-free': [openWatch],
   },
   'trial-underprepared': { 'paywall-warning': [openPlan] },
+  'trial-ending': {
+    'today-trial-ending': [],
+    'paywall-slow-store': [
+      installClock,
+      pressDevActions('Store hang'),
+      press('paywall.trialEnding.action'),
+      press('paywall.annual.action'),
+      advanceTimers(SLOW_STORE_DELAY_SEC),
+      waitForText('paywall.storeIsSlow'),
+    ],
+  },
   'prices-unavailable': { 'paywall-prices-error': [openPlan] },
 
   'no-subscriptions': { 'paywall-no-offers': [openPlan] },
@@ -112,6 +131,14 @@ export const accountShots: ShotGroup = {
       waitForText('welcome.deletion.pending.title'),
       pressDevActions('online'),
       waitForText('welcome.deletion.unconfirmed.title'),
+    ],
+  },
+  'health-long-history': {
+    'welcome-deletion-in-progress': [
+      pressDevActions('hang'),
+      ...openDeletion,
+      confirmDeletion,
+      waitForText('welcome.deletion.inProgress.title'),
     ],
   },
   'render-failure': { 'failure-render': [] },

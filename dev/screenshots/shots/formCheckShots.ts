@@ -41,6 +41,7 @@ export const formCheckShots: ShotGroup = {
     'form-result': [press(/^1\d\d /)],
     'form-result-delete-sheet': [press('formCheck.result.delete')],
   },
+  'form-clip-missing': { 'form-result-no-clip': [openRuns, openFormCheck, press(/^1\d\d /)] },
   'camera-denied': {
     'form-check-denied': [openRuns, openFormCheck],
     'form-check-guide': [pressDevActions('Camera granted')],

@@ -10,7 +10,7 @@ export const fuelingShots: ShotGroup = {
   'fueling-5k': {
     'fueling-5k': [openFueling],
     'fueling-5k-carb-load': [selectTab('fueling.tabs.carbLoad')],
-    'fueling-practice-empty': [selectTab('fueling.tabs.practice')],
+    'fueling-5k-practice': [selectTab('fueling.tabs.practice')],
   },
   'fueling-no-weight': {
     'fueling-no-weight': [openFueling, selectTab('fueling.tabs.carbLoad')],
@@ -22,5 +22,9 @@ export const fuelingShots: ShotGroup = {
     'fueling-share-sheet': [press('fueling.plan.share')],
   },
   'fueling-unlocked': { 'fueling-unlocked': [openFueling, selectTab('fueling.tabs.practice')] },
-  'fueling-upset': { 'fueling-upset': [openFueling, selectTab('fueling.tabs.practice')] },
+  'fueling-upset': {
+    'fueling-upset': [openFueling, selectTab('fueling.tabs.practice')],
+    'fueling-log-edit-sheet': [press(/^\d+\sg\//)],
+    'fueling-log-delete-sheet': [press('fueling.log.delete')],
+  },
 };

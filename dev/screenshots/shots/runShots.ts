@@ -1,4 +1,4 @@
-import { openLatestRun, openProgress, openRuns } from '../navigationSteps';
+import { goBack, openLatestRun, openProgress, openRuns } from '../navigationSteps';
 import {
   choosePhoto,
   fillField,
@@ -10,6 +10,13 @@ import {
 
 export const runShots: ShotGroup = {
   'health-read-failure': { 'runs-read-failure': [openRuns] },
+  'health-slow-import': {
+    'runs-import-progress': [
+      openRuns,
+      press('runs.health.notAsked.action'),
+      waitForText('runs.health.importing.progress_other'),
+    ],
+  },
   'health-denied': {
     'runs-denied': [openRuns],
     'run-form': [press('runs.addRun')],
@@ -27,9 +34,15 @@ export const runShots: ShotGroup = {
 
   'health-not-connected': { 'runs-not-connected': [openRuns] },
   'runs-history': {
-    'run-duplicate-sheet': [
-      pressDevActions('Run 5 km'),
+    'run-not-found': [
       openRuns,
+      openLatestRun,
+      pressDevActions('Delete latest run', '+1 d'),
+      waitForText('runDetail.notFound.title'),
+    ],
+    'run-duplicate-sheet': [
+      goBack,
+      pressDevActions('Run 5 km'),
       press('runs.addRun'),
       fillField('runs.form.distance', '5'),
       fillField('runs.form.duration', '30'),

@@ -1,5 +1,15 @@
-import { openReadiness, openSettings, openWatch } from '../navigationSteps';
-import { press, pressDevActions, type Step, type ShotGroup } from '../steps';
+import { goBack, openFueling, openReadiness, openSettings, openWatch } from '../navigationSteps';
+import {
+  advanceTimers,
+  installClock,
+  press,
+  pressDevActions,
+  waitForText,
+  type Step,
+  type ShotGroup,
+} from '../steps';
+
+const TOAST_TIMEOUT_SEC = 10;
 
 const TODAY_SCENARIOS = [
   'today-intervals',
@@ -22,6 +32,10 @@ const TODAY_SCENARIOS = [
   'today-no-paces',
   'today-taper-short',
   'today-race-day',
+  'today-race-day-short',
+  'today-race-recovery',
+  'today-no-race-ill',
+  'today-no-race-sore',
   'today-after-race',
   'today-after-race-no-run',
   'today-lapsed',
@@ -61,7 +75,20 @@ export const todayShots: ShotGroup = {
     'watch-updating': [openSettings, openWatch],
   },
   'watch-no-reading': { 'today-toast': [press('today.actions.sleptBadly')] },
-  'today-free': { 'today-free-no-race': [] },
+  'today-free': { 'today-free-no-race': [], 'paywall-fueling-no-race': [openFueling] },
+  'today-race-postponed': {
+    'session-not-found': [
+      installClock,
+      press(/^(Sat|Cumartesi)/),
+      press('plan.menu.changes'),
+      // The first undoes the time away, and the second the race edit.
+      press('common.undo'),
+      press('common.undo'),
+      goBack,
+      advanceTimers(TOAST_TIMEOUT_SEC),
+      waitForText('session.notFound.title'),
+    ],
+  },
   'today-before-plan': { 'today-before-plan': [], 'watch-before-plan': [openSettings, openWatch] },
   'today-no-race': { 'watch-no-race': [openSettings, openWatch] },
 };
