@@ -1,10 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
 
 import type { DevEnvironment } from '@dev/devEnvironment';
 import { seedAccount } from '@dev/scenarios/seedAccount';
 import { renderApp } from '@dev/testing/renderApp';
+
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
+const SLOW_LOAD_MS = 500;
+
+function waitForSlowLoad() {
+  return new Promise((resolve) => setTimeout(resolve, SLOW_LOAD_MS));
+}
 
 async function failFirstOpen(environment: DevEnvironment) {
   await seedAccount(environment);
@@ -32,6 +43,32 @@ it('keeps the sign-in when secure storage is unreadable, and opens Today on a re
   expect(screen.getByText('Your sign-in could not be read')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('keeps the splash screen over a secure-storage failure until the fonts have loaded', async () => {
+  const events: string[] = [];
+  jest.mocked(hide).mockImplementationOnce(() => events.push('splashHidden'));
+  jest.mocked(loadAsync).mockImplementationOnce(async () => {
+    await waitForSlowLoad();
+    events.push('fontsLoaded');
+  });
+  await renderApp({ scenario: 'secure-storage-failure' });
+  expect(events).toEqual(['fontsLoaded', 'splashHidden']);
+});
+
+it('first shows a secure-storage failure in the stored language', async () => {
+  const storedJson = JSON.stringify({ state: { language: 'tr', unit: 'km' }, version: 0 });
+  const readSlowly = () => waitForSlowLoad().then(() => storedJson);
+  await renderApp({
+    scenario: 'secure-storage-failure',
+    // `restorePreferences` reads the item, and `rehydrate` reads it again.
+    prepare: () =>
+      jest
+        .mocked(AsyncStorage.getItem)
+        .mockImplementationOnce(readSlowly)
+        .mockImplementationOnce(readSlowly),
+  });
+  expect(screen.getByRole('button', { name: 'Tekrar dene' })).toBeOnTheScreen();
 });
 
 it('leads from a permanently unreadable sign-in to Welcome', async () => {
