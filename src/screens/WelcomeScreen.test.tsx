@@ -78,6 +78,32 @@ describe('WelcomeScreen', () => {
     expect(fetch.mock.calls.map(([request]) => request.method)).toEqual(['DELETE']);
   });
 
+  it('reports no deletion for a secure-storage failure when none was requested', async () => {
+    const env = await renderWithApple();
+    env.secureStorage.state.isFailing = true;
+    await pressButton('Sign in with Apple');
+    await screen.findByText(/^Signing in with Apple didn’t work/);
+    expect(screen.queryByText('Deleting didn’t finish')).toBeNull();
+  });
+
+  it('reports a secure-storage failure during a pending deletion', async () => {
+    const env = await renderWithPendingDeletion();
+    env.secureStorage.state.isFailing = true;
+    await pressButton('Try again');
+    expect(await screen.findByText('Deleting didn’t finish')).toBeOnTheScreen();
+  });
+
+  it('reports a deletion from an earlier launch whose database cannot be deleted', async () => {
+    await renderWithApple(async (environment) => {
+      const services = await seedAccount(environment, { tier: 'free' });
+      await requestAccountDeletion(services, await loadAuthSession(services));
+      jest
+        .spyOn(environment.services, 'deleteDatabase')
+        .mockRejectedValue(new Error('SQLITE_IOERR'));
+    });
+    expect(await screen.findByText('Deleting didn’t finish')).toBeOnTheScreen();
+  });
+
   it('shows a second account none of the first one’s cached data, reminders or unit', async () => {
     const env = await renderWithApple(
       async (environment) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../shared/Banner';
 import { usePendingDeletions } from '@/hooks/useAccountDeletion';
+import { DeletionQueueReadError } from '@/services/account/completeAccountDeletions';
 import { useAuthSessionStore } from '@/stores/authSessionStore';
 
 const DELETION_TONES = {
@@ -17,12 +18,14 @@ const DELETION_TONES = {
 export function SignedOutNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { signOutReason } = useAuthSessionStore();
-  const { data, isError, isFetchedAfterMount, isFetching, refetch } = usePendingDeletions();
+  const { data, error, isFetchedAfterMount, isFetching, refetch } = usePendingDeletions();
 
   if (signOutReason === 'revoked') return <Banner message={t('welcome.signedOut')} />;
   const initialStatus = signOutReason === 'deleted' ? 'inProgress' : null;
   const queueStatus = data === 'unreachable' ? 'pending' : data;
-  const fetchedStatus = isError ? 'failed' : queueStatus;
+  const isUnfinished = queueStatus ? queueStatus === 'pending' : initialStatus !== null;
+  const hasFailed = error instanceof DeletionQueueReadError ? isUnfinished : error !== null;
+  const fetchedStatus = hasFailed ? 'failed' : queueStatus;
   const status = isFetchedAfterMount ? fetchedStatus : initialStatus;
   if (!status) return null;
 

@@ -11,6 +11,9 @@ type Services = Pick<AppServices, 'api' | 'secureStorage' | 'deleteDatabase' | '
  */
 export type DeletionStatus = 'pending' | 'unreachable' | 'deleted' | 'unconfirmed';
 
+/** The queue could not be read, so whether it holds a deletion is unknown. */
+export class DeletionQueueReadError extends Error {}
+
 const NO_CONTENT_STATUS = 204;
 
 async function deleteLocalData(services: Services, accountId: string): Promise<void> {
@@ -32,7 +35,9 @@ async function deleteServerAccount({ api }: Services, token: string): Promise<De
  * `pending` while any is left, else the latest one's status, or null for an empty queue.
  */
 export async function completeAccountDeletions(services: Services): Promise<DeletionStatus | null> {
-  const deletions = await loadPendingDeletions(services);
+  const deletions = await loadPendingDeletions(services).catch((cause: unknown) => {
+    throw new DeletionQueueReadError('Reading the pending deletions failed', { cause });
+  });
   for (const { accountId } of deletions) await deleteLocalData(services, accountId);
 
   const statuses: DeletionStatus[] = [];
