@@ -78,6 +78,14 @@ it('tells a 5K runner that neither gels nor loading are needed', async () => {
   await expectText('Loading not needed');
 });
 
+it('tells a 5K runner on the practice log that no fuel is needed, without a rate', async () => {
+  await renderApp({ scenario: 'fueling-5k' });
+  await pressControl('tab', 'Fueling');
+  await pressControl('tab', 'Practice log');
+  expect(screen.queryByText('Your race-day carbs')).toBeNull();
+  await expectText('No fuel needed in the race');
+});
+
 it('asks for a missing weight, then shows the carb-load with Turkish foods', async () => {
   await renderApp({ scenario: 'fueling-no-weight', language: 'tr' });
   await pressControl('tab', 'Beslenme');

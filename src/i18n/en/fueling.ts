@@ -203,6 +203,7 @@ export const fueling = {
       notStarted: 'Train your gut on long runs',
       upset: 'Ease back next time',
       unsettled: 'Nearly there',
+      noFuel: 'No fuel needed in the race',
       shortRace: 'Nothing to build up for this race',
       lowIntake: 'Comfortable so far',
       building_one: 'One more comfortable long run unlocks {{maxRate}} g/h',
@@ -215,6 +216,8 @@ export const fueling = {
       upset:
         'Take each gel in small sips with water, and skip one if your stomach turns. Eat at least two hours before. If it happens again, try another brand.',
       unsettled: 'Change one thing next time: more water with each gel, or a lighter breakfast.',
+      noFuel:
+        'Your race takes under an hour, and runs this short need no fuel. Only longer training runs call for a gel.',
       shortRace: 'More carbs only help beyond 90 minutes. Long runs are still good practice.',
       lowIntake:
         'Runs over 90 minutes step up to {{rate}} g/h. Three comfortable ones at that rate unlock {{maxRate}}.',

@@ -206,6 +206,7 @@ export const fueling: typeof en = {
       notStarted: 'Mideni uzun koşularda alıştır',
       upset: 'Bir dahakine biraz azalt',
       unsettled: 'Az kaldı',
+      noFuel: 'Yarışta takviyeye gerek yok',
       shortRace: 'Yarışın için fazlası gerekmez',
       lowIntake: 'Şimdilik miden rahat',
       building_one: '{{maxRate}} g/sa için bir rahat uzun koşu kaldı',
@@ -219,6 +220,8 @@ export const fueling: typeof en = {
         'Jelleri suyla yudum yudum al, miden bulanırsa birini atla. Koşudan en az iki saat önce ye. Tekrarlarsa başka bir marka dene.',
       unsettled:
         'Bir dahakine tek bir şeyi değiştir: her jelle daha çok su iç ya da kahvaltını hafiflet.',
+      noFuel:
+        'Yarışın bir saatten kısa sürecek. Bu kadar kısa koşularda takviye gerekmez; jeli yalnızca daha uzun antrenmanlarda alırsın.',
       shortRace:
         'Daha çok karbonhidrat ancak 90 dakikadan sonra işe yarar. Uzun koşular yine de iyi bir provadır.',
       lowIntake:
