@@ -1,12 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function openRun(name: RegExp, options: Parameters<typeof renderApp>[0] = {}) {
-  await renderApp({ scenario: 'coach-runs', ...options });
+  const environment = await renderApp({ scenario: 'coach-runs', ...options });
   fireEvent.press(await screen.findByRole('tab', { name: 'Runs' }));
   await pressButton(name);
+  return environment;
 }
 
 describe('RunDetailScreen', () => {
@@ -15,6 +17,17 @@ describe('RunDetailScreen', () => {
     expect(await screen.findByText(/^You ran 5 fast repeats/)).toBeOnTheScreen();
     await pressButton('Show all 10 splits');
     expect(screen.getByLabelText(/^9\.4 km: /)).toBeOnTheScreen();
+  });
+
+  it('offers a way back from a run that was deleted in the health store', async () => {
+    const { health } = await openRun(/Tuesday 16 February/);
+    for (const change of health.state.changes) {
+      if ('run' in change) health.deleteRun(change.run.externalId);
+    }
+    await act(async () => focusManager.onFocus());
+    await screen.findByText('This run is gone');
+    fireEvent.press(screen.getByText('Back'));
+    expect(await screen.findByRole('tab', { name: 'Runs' })).toBeOnTheScreen();
   });
 
   it('locks the coach for a free runner', async () => {

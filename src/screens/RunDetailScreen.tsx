@@ -40,6 +40,7 @@ export function RunDetailScreen({
           icon={Footprints}
           title={t('runDetail.notFound.title')}
           message={t('runDetail.notFound.message')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

@@ -29,3 +29,15 @@ it('offers an unlinked run for the session again', async () => {
   await pressButton(/Don’t count it/);
   expect(await screen.findByRole('button', { name: 'Count it' })).toBeOnTheScreen();
 });
+
+it('offers a way back from a session that an undone race edit removed', async () => {
+  await renderApp({ scenario: 'today-race-postponed' });
+  await pressButton(/^Saturday/);
+  await pressButton('See what changed');
+  // The last Undo button belongs to the race edit.
+  await pressButton('Undo');
+  await pressButton('Back');
+  await screen.findByText('No session on this day');
+  fireEvent.press(screen.getByText('Back'));
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ import type { RootStackParamList } from '@/types/navigation';
 
 export function SessionDetailScreen({
   route,
+  navigation,
 }: NativeStackScreenProps<RootStackParamList, 'SessionDetail'>): ReactElement {
   const { t, formatter } = useTextContext();
   const { date } = route.params;
@@ -42,6 +43,7 @@ export function SessionDetailScreen({
           icon={CalendarOff}
           title={t('session.notFound.title')}
           message={t('session.notFound.message')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>
