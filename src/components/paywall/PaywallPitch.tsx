@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProjectionSummary } from '../raceSetup/ProjectionSummary';
 import { AppText } from '../shared/AppText';
 import { BrandMark } from '../shared/BrandMark';
+import { Divider } from '../shared/Divider';
 import { FeatureList } from './FeatureList';
 import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendar/localDate';
 import { useIsRaceHidden } from '@/hooks/useIsRaceHidden';
@@ -55,6 +56,7 @@ export function PaywallPitch({ feature, children }: PaywallPitchProps): ReactEle
             {t(`paywall.${leadFeature}Title`)}
           </AppText>
           <AppText>{t(`paywall.${leadFeature}Text`)}</AppText>
+          {!isShort && <Divider />}
         </>
       )}
       <AppText variant={leadFeature ? 'strong' : 'title'} role="heading">

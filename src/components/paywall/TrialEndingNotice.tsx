@@ -22,9 +22,10 @@ export function TrialEndingNotice(): ReactElement | null {
   if (!endDate || isDismissed) return null;
   return (
     <Banner
-      message={t('paywall.trialEnding.message', {
+      title={t('paywall.trialEnding.title', {
         date: formatter.formatDate(endDate, 'dayLongMonth'),
       })}
+      message={t('paywall.trialEnding.message')}
       action={{
         label: t('paywall.trialEnding.action'),
         onPress: () => navigation.navigate('Paywall'),

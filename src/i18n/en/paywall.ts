@@ -59,7 +59,8 @@ export const paywall = {
     notFound: 'The store has no active subscription for you.',
   },
   trialEnding: {
-    message: 'Your trial ends on {{date}}. Nothing is charged, and your plan is kept but locked.',
+    title: 'Your trial ends on {{date}}',
+    message: 'Nothing is charged, and your plan is kept but locked.',
     action: 'Keep Pro',
   },
   refusal: {

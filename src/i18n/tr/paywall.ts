@@ -60,7 +60,8 @@ export const paywall: typeof en = {
     notFound: 'Mağazada etkin bir aboneliğin görünmüyor.',
   },
   trialEnding: {
-    message: 'Denemen {{date}} günü bitiyor. Ücret alınmaz; planın saklanır ama kilitlenir.',
+    title: 'Denemen {{date}} günü bitiyor',
+    message: 'Ücret alınmaz; planın saklanır ama kilitlenir.',
     action: 'Pro ile devam et',
   },
   refusal: {
