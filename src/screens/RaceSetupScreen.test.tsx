@@ -84,6 +84,28 @@ describe('RaceSetupScreen', () => {
     expect(screen.getByLabelText('Finish time')).toHaveDisplayValue('1:30:00');
   });
 
+  it.each([
+    ['Race name', 'Name'],
+    ['Weekly maximum', 'Distance per week'],
+  ])('labels the field of the %s sheet "%s"', async (title, expectedLabel) => {
+    await openSetup('setup-history');
+    await pressButton(new RegExp(`^${title}`));
+    expect(screen.getByLabelText(expectedLabel)).toHaveDisplayValue('');
+  });
+
+  it('shows no likely finish for an underprepared projection', async () => {
+    await openSetup('setup-low-base');
+    await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
+    await screen.findByText('Your longest run would be short');
+    expect(screen.queryByText('Likely finish')).toBeNull();
+  });
+
+  it('shows the likely finish for a sufficient projection', async () => {
+    await openSetup('setup-low-base');
+    await chooseRace('10K', 3, 'Sunday 13 June 2027');
+    expect(await screen.findByText('Likely finish')).toBeOnTheScreen();
+  });
+
   it('asks before discarding edits', async () => {
     await openSetup('setup-history');
     await pressControl('radio', '5K');

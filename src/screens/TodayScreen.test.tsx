@@ -18,6 +18,7 @@ it.each([
   ['today-after-race', 'You did it'],
   ['today-after-race-no-run', 'Add my result'],
   ['today-no-race', 'Set a race to get a plan.'],
+  ['today-no-race-ill', /^Run again only when you feel well/],
   ['today-free', 'Last run'],
 ])('shows %s', async (scenario, expectedText) => {
   await renderApp({ scenario });
@@ -30,6 +31,17 @@ it('marks a goal on race day that is faster than the likely finish', async () =>
       seedTraining(environment, { daysToRace: 0, setup: { goalTimeSec: 3 * 3600 } }),
   });
   expect(await screen.findByText('Stretch goal')).toBeOnTheScreen();
+});
+
+it('shows an underprepared runner no likely finish on race day', async () => {
+  await renderApp({ scenario: 'today-race-day-short' });
+  await screen.findByText('Plan for a careful race');
+  expect(screen.queryByText('Likely finish')).toBeNull();
+});
+
+it('marks the goal of an underprepared runner as a stretch on race day', async () => {
+  await renderApp({ scenario: 'today-race-day-short' });
+  expect(screen.getByText('Stretch goal')).toBeOnTheScreen();
 });
 
 it('hides the session from a lapsed runner, and says that the plan is kept', async () => {

@@ -41,12 +41,12 @@ export const PreviewCard = memo(function PreviewCard({
       </CardHeader>
       <ProjectionChart projection={projection} />
       <ProjectionStats projection={projection}>
-        {finishRange && (
+        {finishRange && !projection.isUnderprepared ? (
           <Stat
             label={t('raceSetup.projection.likelyFinish')}
             value={describeFinishRange(finishRange, formatter)}
           />
-        )}
+        ) : null}
       </ProjectionStats>
       {firstRun && <FirstRun session={firstRun} />}
     </Card>

@@ -89,7 +89,7 @@ export function NameEditor({ fields }: EditorProps): ReactElement {
     <FormTextField
       fields={fields}
       field="name"
-      label={t('raceSetup.name.title')}
+      label={t('raceSetup.name.label')}
       placeholder={t('raceSetup.name.placeholder')}
       autoCapitalize="words"
     />
@@ -152,7 +152,7 @@ export function WeeklyMaxEditor({ fields }: EditorProps): ReactElement {
     <DistanceField
       fields={fields}
       field="weeklyMax"
-      label={t('raceSetup.weeklyMax.title')}
+      label={t('raceSetup.weeklyMax.label')}
       hint={t('raceSetup.weeklyMax.hint')}
     />
   );

@@ -62,6 +62,7 @@ export const raceSetup = {
   },
   name: {
     title: 'Race name',
+    label: 'Name',
     placeholder: 'Istanbul Marathon',
   },
   goal: {
@@ -82,6 +83,7 @@ export const raceSetup = {
   },
   weeklyMax: {
     title: 'Weekly maximum',
+    label: 'Distance per week',
     hint: 'No week will go over this. Leave it empty to let the plan decide.',
   },
   runWalk: {

@@ -129,7 +129,7 @@ export const today = {
     },
     illness: {
       title: 'Feeling better?',
-      message: 'Your plan waits until you feel well and have had 24 hours without fever.',
+      message: 'Run again only when you feel well and have had 24 hours without fever.',
       better: 'I’m better, no fever',
     },
     gap: {

@@ -65,6 +65,7 @@ export const raceSetup: typeof en = {
   },
   name: {
     title: 'Yarışın adı',
+    label: 'Ad',
     placeholder: 'İstanbul Maratonu',
   },
   goal: {
@@ -86,6 +87,7 @@ export const raceSetup: typeof en = {
   },
   weeklyMax: {
     title: 'Haftalık üst sınır',
+    label: 'Bir haftadaki mesafe',
     hint: 'Hiçbir hafta bunu aşmaz. Boş bırakırsan plan karar verir.',
   },
   runWalk: {

@@ -131,7 +131,7 @@ export const today: typeof en = {
     },
     illness: {
       title: 'Daha iyi misin?',
-      message: 'İyileşip 24 saati ateşsiz geçirene kadar planın seni bekler.',
+      message: 'İyileşip 24 saati ateşsiz geçirene kadar koşuya dönme.',
       better: 'İyileştim, ateşim yok',
     },
     gap: {
@@ -201,7 +201,7 @@ export const today: typeof en = {
   },
   upsell: {
     chip: 'Pacelight Pro',
-    title: 'Bugün ne koşacağını ve nedenini bil',
+    title: 'Bugün ne koşacağını bil',
     readyTitle: 'Planın hazır',
     readyMessage: '{{race}}, {{date}}. Bugünkü koşunu görmek için Pro’ya geç.',
     lapsedTitle: 'Planın seni bekliyor',
