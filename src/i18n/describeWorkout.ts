@@ -163,3 +163,8 @@ function formatStepTime(durationSec: number, { t, formatter }: TextContext): str
     ? formatter.formatDuration(durationSec)
     : t('workouts.seconds', { value: durationSec });
 }
+
+/** A prediction assumes the long runs that an underprepared runner lacks. */
+export function describeFinishLabel(isUnderprepared: boolean, t: TextContext['t']): string {
+  return t(isUnderprepared ? 'plan.summary.bestCaseFinish' : 'plan.summary.likelyFinish');
+}

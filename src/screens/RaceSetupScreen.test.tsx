@@ -93,11 +93,11 @@ describe('RaceSetupScreen', () => {
     expect(screen.getByLabelText(expectedLabel)).toHaveDisplayValue('');
   });
 
-  it('shows no likely finish for an underprepared projection', async () => {
+  it('labels the finish of an underprepared projection a best case', async () => {
     await openSetup('setup-low-base');
     await chooseRace('Marathon', 3, 'Sunday 13 June 2027');
     await screen.findByText('Your longest run would be short');
-    expect(screen.queryByText('Likely finish')).toBeNull();
+    expect(screen.getByText('Best-case finish')).toBeOnTheScreen();
   });
 
   it('shows the likely finish for a sufficient projection', async () => {

@@ -33,10 +33,10 @@ it('marks a goal on race day that is faster than the likely finish', async () =>
   expect(await screen.findByText('Stretch goal')).toBeOnTheScreen();
 });
 
-it('shows an underprepared runner no likely finish on race day', async () => {
+it('labels the finish of an underprepared runner a best case on race day', async () => {
   await renderApp({ scenario: 'today-race-day-short' });
   await screen.findByText('Plan for a careful race');
-  expect(screen.queryByText('Likely finish')).toBeNull();
+  expect(screen.getByText('Best-case finish')).toBeOnTheScreen();
 });
 
 it('marks the goal of an underprepared runner as a stretch on race day', async () => {

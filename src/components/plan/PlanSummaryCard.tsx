@@ -9,16 +9,15 @@ import { Chip } from '@/components/shared/Chip';
 import { ProgressRing } from '@/components/shared/ProgressRing';
 import { colors, spacing } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/calendar/localDate';
-import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
-import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
-import { projectPlan } from '@/domain/raceSetup/projectPlan';
+import type { Race } from '@/domain/plan/race';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeFinishRange } from '@/i18n/describeWorkout';
+import { useRaceOutlook, type RaceOutlook } from '@/hooks/useRaceOutlook';
 import type { Training } from '@/services/plan/readTraining';
 
 export function PlanSummaryCard({ training }: { training: Training }): ReactElement {
   const { t } = useTranslation();
   const { race, plan, today } = training;
+  const outlook = useRaceOutlook(training);
   const dayCount = Math.max(0, countDaysBetween(today, race.date));
   const startedWeeks = plan.weeks.filter(
     ({ number, startDate }) => number > 0 && startDate <= today,
@@ -42,23 +41,19 @@ export function PlanSummaryCard({ training }: { training: Training }): ReactElem
           {today > race.date ? (
             <AppText variant="heading">{t('plan.summary.finished')}</AppText>
           ) : (
-            <FinishPrediction training={training} />
+            <FinishPrediction race={race} outlook={outlook} />
           )}
         </View>
       </View>
-      <ProjectionChart
-        projection={projectPlan(race, listActualWeeks(training))}
-        currentIndex={startedWeeks.length - 1}
-      />
+      <ProjectionChart projection={outlook.projection} currentIndex={startedWeeks.length - 1} />
     </Card>
   );
 }
 
-function FinishPrediction({ training: { race, fitness } }: { training: Training }): ReactElement {
+function FinishPrediction({ race, outlook }: { race: Race; outlook: RaceOutlook }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const range = predictFinishRange(race, fitness);
-  const isSupported = isGoalSupported(race, fitness);
+  const { finishLabel, finishRange, isStretchGoal } = outlook;
   // Seconds matter in a short race, and only suggest false precision in a long one.
   const formatTime =
     race.distance === '5k' || race.distance === '10k'
@@ -67,19 +62,19 @@ function FinishPrediction({ training: { race, fitness } }: { training: Training 
 
   return (
     <>
-      <AppText variant="caption">{t('plan.summary.likelyFinish')}</AppText>
-      {range ? (
-        <AppText variant="subtitle">{describeFinishRange(range, formatter)}</AppText>
+      <AppText variant="caption">{finishLabel}</AppText>
+      {finishRange ? (
+        <AppText variant="subtitle">{finishRange}</AppText>
       ) : (
         <AppText variant="strong">{t('plan.summary.noPrediction')}</AppText>
       )}
       {race.goalTimeSec !== null && (
         <View style={styles.goal}>
           <Chip
-            label={t(isSupported ? 'plan.summary.goal' : 'plan.summary.stretchGoal', {
+            label={t(isStretchGoal ? 'plan.summary.stretchGoal' : 'plan.summary.goal', {
               time: formatTime(race.goalTimeSec),
             })}
-            color={isSupported ? colors.accent : colors.warning}
+            color={isStretchGoal ? colors.warning : colors.accent}
           />
         </View>
       )}

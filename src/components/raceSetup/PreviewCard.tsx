@@ -16,7 +16,11 @@ import { colors, sessionColors, spacing } from '@/constants/theme';
 import type { Session } from '@/domain/plan/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeAmount } from '@/i18n/describeSession';
-import { describeFinishRange, describeWorkoutName } from '@/i18n/describeWorkout';
+import {
+  describeFinishLabel,
+  describeFinishRange,
+  describeWorkoutName,
+} from '@/i18n/describeWorkout';
 import type { RacePreview } from '@/services/raceSetup/previewRaceSetup';
 
 export const PreviewCard = memo(function PreviewCard({
@@ -41,12 +45,12 @@ export const PreviewCard = memo(function PreviewCard({
       </CardHeader>
       <ProjectionChart projection={projection} />
       <ProjectionStats projection={projection}>
-        {finishRange && !projection.isUnderprepared ? (
+        {finishRange && (
           <Stat
-            label={t('raceSetup.projection.likelyFinish')}
+            label={describeFinishLabel(projection.isUnderprepared, t)}
             value={describeFinishRange(finishRange, formatter)}
           />
-        ) : null}
+        )}
       </ProjectionStats>
       {firstRun && <FirstRun session={firstRun} />}
     </Card>

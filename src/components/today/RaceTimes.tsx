@@ -3,30 +3,23 @@ import type { ReactElement } from 'react';
 import { Stat } from '@/components/shared/Stat';
 import { StatRow } from '@/components/shared/StatRow';
 import { colors } from '@/constants/theme';
-import { isGoalSupported, predictFinishRange } from '@/domain/fitness/prediction';
-import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
-import { projectPlan } from '@/domain/raceSetup/projectPlan';
+import { useRaceOutlook } from '@/hooks/useRaceOutlook';
 import { useTextContext } from '@/hooks/useTextContext';
-import { describeFinishRange } from '@/i18n/describeWorkout';
 import type { Training } from '@/services/plan/readTraining';
 
 export function RaceTimes({ training }: { training: Training }): ReactElement | null {
   const { t, formatter } = useTextContext();
-  const { race, fitness } = training;
-  const { isUnderprepared } = projectPlan(race, listActualWeeks(training));
-  const range = isUnderprepared ? null : predictFinishRange(race, fitness);
-  const isSupported = !isUnderprepared && isGoalSupported(race, fitness);
-  if (!range && race.goalTimeSec === null) return null;
+  const { race } = training;
+  const { finishLabel, finishRange, isStretchGoal } = useRaceOutlook(training);
+  if (!finishRange && race.goalTimeSec === null) return null;
   return (
     <StatRow>
-      {range && (
-        <Stat label={t('today.card.predicted')} value={describeFinishRange(range, formatter)} />
-      )}
+      {finishRange && <Stat label={finishLabel} value={finishRange} />}
       {race.goalTimeSec !== null && (
         <Stat
-          label={t(isSupported ? 'today.card.goal' : 'today.card.stretchGoal')}
+          label={t(isStretchGoal ? 'today.card.stretchGoal' : 'today.card.goal')}
           value={formatter.formatElapsedTime(race.goalTimeSec)}
-          color={isSupported ? colors.accent : colors.warning}
+          color={isStretchGoal ? colors.warning : colors.accent}
         />
       )}
     </StatRow>

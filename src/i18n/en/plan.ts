@@ -7,6 +7,7 @@ export const plan = {
     countdown_one: '{{count}} day to race day',
     countdown_other: '{{count}} days to race day',
     likelyFinish: 'Likely finish',
+    bestCaseFinish: 'Best-case finish',
     noPrediction: 'After three timed runs without walks',
     finished: 'Race day is behind you',
     goal: 'Goal {{time}}',

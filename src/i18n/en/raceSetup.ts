@@ -104,7 +104,6 @@ export const raceSetup = {
     summary: 'Weekly distance over {{weeks}}, peaking at {{peak}}.',
     peakWeek: 'Peak week',
     longestRun: 'Longest run',
-    likelyFinish: 'Likely finish',
     firstWorkout: 'First run · {{date}}',
   },
   warning: {

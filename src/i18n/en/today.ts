@@ -40,7 +40,6 @@ export const today = {
     next: 'Next run · {{day}}',
     goal: 'Goal',
     stretchGoal: 'Stretch goal',
-    predicted: 'Likely finish',
   },
   stats: {
     pace: 'Pace {{unit}}',

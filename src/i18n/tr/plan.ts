@@ -9,6 +9,7 @@ export const plan: typeof en = {
     countdown_one: 'Yarışa {{count}} gün var',
     countdown_other: 'Yarışa {{count}} gün var',
     likelyFinish: 'Tahmini bitiş',
+    bestCaseFinish: 'En iyimser bitiş',
     noPrediction: 'Süre tuttuğun üç kesintisiz koşudan sonra',
     finished: 'Yarış günü geride kaldı',
     goal: 'Hedef {{time}}',

@@ -108,7 +108,6 @@ export const raceSetup: typeof en = {
     summary: '{{weeks}} boyunca haftalık mesafe; en yoğun hafta {{peak}}.',
     peakWeek: 'Zirve haftası',
     longestRun: 'En uzun koşu',
-    likelyFinish: 'Tahmini bitiş',
     firstWorkout: 'İlk koşu · {{date}}',
   },
   warning: {

@@ -42,7 +42,6 @@ export const today: typeof en = {
     next: 'Sıradaki koşu · {{day}}',
     goal: 'Hedef',
     stretchGoal: 'İddialı hedef',
-    predicted: 'Tahmini bitiş',
   },
   stats: {
     pace: 'Tempo {{unit}}',
