@@ -74,6 +74,13 @@ describe('previewEditedRace', () => {
     );
   });
 
+  it('projects the saved plan for an unchanged set-up', async () => {
+    const { services, training } = await createSavedRace();
+    expect(previewEditedRace(services, training, setup).projection).toEqual(
+      previewEditedRace(services, training, { ...setup, name: 'Renamed' }).projection,
+    );
+  });
+
   it('stores nothing', async () => {
     const { services, training } = await createSavedRace();
     previewEditedRace(services, training, { ...setup, distance: 'half', date: '2027-07-03' });

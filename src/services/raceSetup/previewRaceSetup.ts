@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { getToday } from '../clock';
 import { previewRaceEdit } from '../plan/editRace';
 import { readFitness, type PlanServices, type Training } from '../plan/readTraining';
@@ -12,6 +14,7 @@ import type { RaceSetup } from '@/domain/plan/race';
 import { countPlanWeeks } from '@/domain/plan/raceDate';
 import type { PlanDiff, Session } from '@/domain/plan/types';
 import { estimatePlanFitness } from '@/domain/planHistory/planFitness';
+import { EMPTY_DIFF } from '@/domain/planHistory/mergePlanDiffs';
 import { listActualWeeks } from '@/domain/raceSetup/listActualWeeks';
 import {
   listAlternatives,
@@ -64,7 +67,10 @@ export function previewEditedRace(
   const { today, race: previousRace, plan: previousPlan } = training;
   const fitness = estimatePlanFitness({ ...training, race: { ...previousRace, ...setup } }, today);
   const easyPaceSecPerKm = getEasyPaceSecPerKm(fitness);
-  const { plan, diff } = previewRaceEdit(services, setup);
+  const isUnchanged = isEqual({ ...previousRace, ...setup }, previousRace);
+  const { plan, diff } = isUnchanged
+    ? { plan: previousPlan, diff: EMPTY_DIFF }
+    : previewRaceEdit(services, setup);
   const projection = projectPlan(setup, listActualWeeks({ ...training, race: setup, plan }));
   return {
     projection,
